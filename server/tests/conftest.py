@@ -1,0 +1,91 @@
+"""Fixtures for every test: the application on a throwaway database built by the migrations."""
+
+import os
+import secrets
+
+import pytest
+from httpx2 import ASGITransport, AsyncClient
+
+from dev.databases import (
+    DEFAULT_DATABASE_URL,
+    create_database,
+    drop_database,
+    replace_database_name,
+)
+from dev.mailer import ConsoleMailer
+from tests.support.clock import FakeClock
+from true_crime_story.app import create_app
+from true_crime_story.database import open_database
+from true_crime_story.migrations.metadata import load_metadata
+from true_crime_story.migrations.runner import upgrade_database
+from true_crime_story.services import Services
+from true_crime_story.settings import Settings
+
+
+@pytest.fixture(scope="session")
+def anyio_backend():
+    return "asyncio"
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    """A new database on the server that DATABASE_URL names. The named one is not touched."""
+    server_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+    url = replace_database_name(server_url, f"true_crime_story_test_{secrets.token_hex(6)}")
+    create_database(url)
+    try:
+        upgrade_database(url)
+        yield url
+    finally:
+        drop_database(url)
+
+
+@pytest.fixture
+async def database(database_url):
+    """The test database with every table empty. Tests really commit."""
+    async with open_database(database_url) as database:
+        async with database.begin_transaction() as session:
+            for table in reversed(load_metadata().sorted_tables):
+                await session.execute(table.delete())
+        yield database
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return Settings(
+        database_url=database_url,
+        media_directory=tmp_path / "media",
+        session_secret="test-session-secret-0123456789abcdef",
+        public_url="https://stories.example.com",
+        smtp_host="127.0.0.1",
+        smtp_security="none",
+        mail_sender="True Crime Story <sign-in@example.com>",
+    )
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def mailer():
+    return ConsoleMailer()
+
+
+@pytest.fixture
+def services(clock, mailer):
+    return Services(clock=clock, mailer=mailer)
+
+
+@pytest.fixture
+async def app(settings, services, database):
+    app = create_app(settings, services)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+async def client(app):
+    async with AsyncClient(transport=ASGITransport(app), base_url="http://test") as client:
+        yield client

@@ -1,0 +1,50 @@
+"""Assembles the ASGI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from true_crime_story import health
+from true_crime_story.database import Database
+from true_crime_story.error_handlers import add_error_handlers
+from true_crime_story.errors import ErrorCode, describe_errors
+from true_crime_story.services import Services
+from true_crime_story.settings import Settings
+
+MAX_BODY_BYTES = 64 * 1024
+
+ROUTERS = [
+    health.router,
+]
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    """Build the application. Nothing connects to PostgreSQL before it starts."""
+    database = Database(settings.database_url)
+
+    @asynccontextmanager
+    async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await database.close()
+
+    app = FastAPI(
+        title="True Crime Story",
+        version="1.0.0",
+        lifespan=run_lifespan,
+        responses=describe_errors(
+            ErrorCode.REQUEST_TOO_LARGE, ErrorCode.INVALID_REQUEST, ErrorCode.DATABASE_UNAVAILABLE
+        ),
+        generate_unique_id_function=lambda route: route.name,
+        max_body_size=MAX_BODY_BYTES,
+        # The documentation pages load scripts from a CDN.
+        docs=None,
+    )
+    app.state.settings = settings
+    app.state.services = services
+    app.state.database = database
+
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,88 @@
+"""The declarative base and the connection pools."""
+
+from collections.abc import AsyncIterator
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, ClassVar
+
+from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy.ext.asyncio import (
+    AsyncConnection,
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase
+
+POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 10
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def get_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        # Stored as VARCHAR, so that a new member needs no migration.
+        StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=get_enum_values),
+    }
+
+
+def _create_engine(database_url: str, **options: Any) -> AsyncEngine:
+    return create_async_engine(
+        database_url,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        # Parameters hold email addresses, which must not reach the logs through an exception.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        **options,
+    )
+
+
+class Database:
+    """Two pools, so that writes waiting for a row lock never delay reads. Both connect lazily."""
+
+    def __init__(self, database_url: str) -> None:
+        self.read_engine = _create_engine(
+            database_url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
+        )
+        self.write_engine = _create_engine(database_url, pool_pre_ping=True)
+        self._session_factory = async_sessionmaker(self.write_engine, expire_on_commit=False)
+
+    def connect_autocommit(self) -> AsyncConnection:
+        """Return a connection for reads, which saves the round trips of BEGIN and COMMIT."""
+        return self.read_engine.connect()
+
+    def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
+        """Return a session that commits on exit, or rolls back on an exception."""
+        return self._session_factory.begin()
+
+    async def close(self) -> None:
+        await self.read_engine.dispose()
+        await self.write_engine.dispose()
+
+
+@asynccontextmanager
+async def open_database(database_url: str) -> AsyncIterator[Database]:
+    database = Database(database_url)
+    try:
+        yield database
+    finally:
+        await database.close()

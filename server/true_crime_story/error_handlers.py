@@ -1,0 +1,63 @@
+"""Turns every exception into a `{code, detail}` response."""
+
+import logging
+from collections.abc import Mapping
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy import exc as sqlalchemy_errors
+from starlette.exceptions import HTTPException
+
+from true_crime_story.errors import ApiError, ErrorCode, ErrorResponse
+
+logger = logging.getLogger(__name__)
+
+FRAMEWORK_ERROR_CODES = {
+    404: ErrorCode.NOT_FOUND,
+    405: ErrorCode.METHOD_NOT_ALLOWED,
+    413: ErrorCode.REQUEST_TOO_LARGE,
+}
+
+
+def create_error_response(
+    code: ErrorCode, detail: str, headers: Mapping[str, str] | None = None
+) -> JSONResponse:
+    body = ErrorResponse(code=code, detail=detail).model_dump(mode="json")
+    return JSONResponse(body, status_code=code.status_code, headers=headers)
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        headers = {"WWW-Authenticate": "Bearer"} if error.code.status_code == 401 else None
+        return create_error_response(error.code, error.detail, headers)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(
+        _request: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        # The rejected input is left out: it can be a secret, or text that UTF-8 cannot encode.
+        detail = "; ".join(
+            f"{'.'.join(map(str, item['loc']))}: {item['msg']}" for item in error.errors()
+        )
+        return create_error_response(ErrorCode.INVALID_REQUEST, detail)
+
+    @app.exception_handler(HTTPException)
+    async def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
+        code = FRAMEWORK_ERROR_CODES.get(error.status_code, ErrorCode.INVALID_REQUEST)
+        return create_error_response(code, error.detail, error.headers)
+
+    @app.exception_handler(sqlalchemy_errors.OperationalError)
+    @app.exception_handler(sqlalchemy_errors.InterfaceError)
+    @app.exception_handler(sqlalchemy_errors.TimeoutError)
+    async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
+        logger.error("Database unavailable: %s", error)
+        return create_error_response(
+            ErrorCode.DATABASE_UNAVAILABLE, "The database is unavailable.", {"Retry-After": "1"}
+        )
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        # Starlette raises the error again after this response, and the ASGI server logs it.
+        return create_error_response(ErrorCode.INTERNAL_ERROR, "Internal server error.")
