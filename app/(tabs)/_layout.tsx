@@ -1,0 +1,37 @@
+import { TabList, Tabs, TabSlot, TabTrigger } from 'expo-router/ui';
+import House from 'lucide-react-native/icons/house';
+import Library from 'lucide-react-native/icons/library';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import TabButton from '@/components/tabs/tabButton';
+import { colors } from '@/lib/colors';
+
+const TABS = [
+  { name: 'home', href: '/', icon: House },
+  { name: 'library', href: '/library', icon: Library },
+  { name: 'settings', href: '/settings', icon: Settings },
+] as const;
+
+export default function TabsLayout() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs style={{ flex: 1 }}>
+      <TabSlot style={{ flex: 1 }} />
+      <TabList
+        role="tablist"
+        style={{
+          justifyContent: 'center',
+          backgroundColor: colors.chrome,
+          paddingBottom: insets.bottom,
+        }}>
+        {TABS.map(({ name, href, icon }) => (
+          <TabTrigger key={name} name={name} href={href} asChild>
+            <TabButton icon={icon} label={t(`common.tabs.${name}`)} />
+          </TabTrigger>
+        ))}
+      </TabList>
+    </Tabs>
+  );
+}

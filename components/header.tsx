@@ -1,0 +1,44 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import HeaderBar from '@/components/headerBar';
+import IconButton from '@/components/iconButton';
+import Text from '@/components/text';
+import { navigateBack } from '@/lib/navigation';
+
+/** The header of a pushed screen: a back button, the title under an optional caption, actions. */
+export default function Header({
+  title,
+  caption,
+  actions,
+  isScrolled,
+  onBack = navigateBack,
+}: {
+  title?: string;
+  caption?: string;
+  actions?: ReactNode;
+  isScrolled?: SharedValue<boolean>;
+  onBack?: () => void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <HeaderBar isScrolled={isScrolled}>
+      <IconButton icon={ArrowLeft} isDirectional label={t('common.back')} onPress={onBack} />
+      <View className="flex-1 items-start">
+        {!!caption && (
+          <Text variant="caption" numberOfLines={1}>
+            {caption}
+          </Text>
+        )}
+        {!!title && (
+          <Text role="heading" variant="bodyStrong" numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </HeaderBar>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '@/lib/colors';
+import { ANIMATION_DURATION_MS } from '@/lib/layout';
+
+/** The row under the status bar that every header fills. It tints while `isScrolled` is true. */
+export default function HeaderBar({
+  isScrolled,
+  children,
+}: {
+  isScrolled?: SharedValue<boolean>;
+  children: ReactNode;
+}) {
+  const insets = useSafeAreaInsets();
+  const tintStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isScrolled?.get() ? 1 : 0, { duration: ANIMATION_DURATION_MS }),
+  }));
+  return (
+    <View style={{ paddingTop: insets.top }}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.chrome }, tintStyle]}
+      />
+      <View className="min-h-[60px] flex-row items-center gap-1 px-2.5 py-1">{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Text from '@/components/text';
+import { mergeClassNames } from '@/lib/classNames';
+
+function Toast({ message }: MessageComponentProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="items-center px-gutter" style={{ paddingTop: insets.top + 8 }}>
+      <View
+        role="alert"
+        className={mergeClassNames(
+          'max-w-lg rounded-card px-5 py-3',
+          message.type === 'danger' ? 'bg-accentFill' : 'bg-surfaceRaised'
+        )}>
+        <Text color="onAccent" className="text-center">
+          {message.message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export default function ToastHost() {
+  return <FlashMessage position="top" duration={3500} MessageComponent={Toast} />;
+}

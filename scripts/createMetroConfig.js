@@ -1,0 +1,28 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const REPOSITORY_ROOT = path.dirname(__dirname);
+const EXCLUDED_DIRECTORIES = ['server', 'content', 'screenshots', 'test-results'];
+
+function createDirectoryPattern(directory) {
+  const directoryPath = path.join(REPOSITORY_ROOT, directory, path.sep);
+  return new RegExp(`^${directoryPath.replace(/[^\w]/g, '\\$&')}`);
+}
+
+/** Builds the Metro configuration of the release project (the repository root) or of `dev/`. */
+function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [REPOSITORY_ROOT];
+  config.resolver.blockList = [
+    config.resolver.blockList,
+    EXCLUDED_DIRECTORIES.map(createDirectoryPattern),
+  ].flat();
+  return withNativeWind(config, {
+    input: path.join(REPOSITORY_ROOT, 'global.css'),
+    // The native default is 14, which would make a phone differ from the preview.
+    inlineRem: 16,
+  });
+}
+
+module.exports = { createMetroConfig };

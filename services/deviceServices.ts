@@ -1,0 +1,6 @@
+import { tokenStorage } from '@/services/tokenStorage';
+
+/** The native implementations that the release and the development build share. */
+export const deviceServices = {
+  tokenStorage,
+};

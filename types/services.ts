@@ -1,0 +1,12 @@
+export type TokenStorage = {
+  getToken: () => Promise<string | null>;
+  setToken: (token: string) => Promise<void>;
+  deleteToken: () => Promise<void>;
+};
+
+/** Everything that differs between the release, the development build, the preview and tests. */
+export type Services = {
+  /** The server's origin, with no trailing slash. */
+  apiUrl: string;
+  tokenStorage: TokenStorage;
+};
