@@ -22,6 +22,7 @@ function createMetroConfig(projectRoot) {
     input: path.join(REPOSITORY_ROOT, 'global.css'),
     // The native default is 14, which would make a phone differ from the preview.
     inlineRem: 16,
+    disableTypeScriptGeneration: true,
   });
 }
 

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import Text from '@/components/text';
+import { formatCaseNumber } from '@/lib/caseNumber';
+
+export default function CaseOverline({
+  caseSummary: { number, location, year },
+  className,
+}: {
+  caseSummary: { number: number; location: string; year: number };
+  className?: string;
+}) {
+  const { t } = useTranslation();
+  return (
+    <Text variant="overline" className={className}>
+      {t('case.overline', { number: formatCaseNumber(number), location, year })}
+    </Text>
+  );
+}

@@ -1,0 +1,59 @@
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { ApiDriver } from '@/e2e/support/apiDriver';
+import { startApiServer, startPreviewServer } from '@/e2e/support/servers';
+
+type WorkerFixtures = { apiUrl: string; previewUrl: string };
+type TestFixtures = {
+  api: ApiDriver;
+  /** The app on another device, with storage of its own. */
+  secondPage: Page;
+};
+
+async function connectToApi(context: BrowserContext, apiUrl: string): Promise<void> {
+  await context.addInitScript((url) => localStorage.setItem('preview.apiUrl', url), apiUrl);
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  apiUrl: [
+    async ({}, provide) => {
+      const server = await startApiServer();
+      await provide(server.url);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 300_000 },
+  ],
+  previewUrl: [
+    async ({}, provide) => {
+      const server = await startPreviewServer();
+      await provide(server.url);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ previewUrl }, provide) => provide(previewUrl),
+  context: async ({ context, apiUrl }, provide) => {
+    const uncaughtErrors: string[] = [];
+    context.on('weberror', (webError) => uncaughtErrors.push(webError.error().message));
+    await connectToApi(context, apiUrl);
+    await provide(context);
+    expect(uncaughtErrors).toEqual([]);
+  },
+  secondPage: async ({ browser, apiUrl }, provide) => {
+    const context = await browser.newContext();
+    await connectToApi(context, apiUrl);
+    await provide(await context.newPage());
+    await context.close();
+  },
+  api: async ({ playwright, apiUrl }, provide) => {
+    const request = await playwright.request.newContext({
+      baseURL: apiUrl,
+      failOnStatusCode: true,
+    });
+    const api = new ApiDriver(apiUrl, request);
+    await provide(api);
+    await api.setClock(null);
+    await request.dispose();
+  },
+});
+
+export { expect };

@@ -1,0 +1,3 @@
+export function formatCaseNumber(caseNumber: number): string {
+  return String(caseNumber).padStart(2, '0');
+}

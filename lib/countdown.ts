@@ -1,0 +1,18 @@
+import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
+
+export type Countdown = { days: number; hours: number; minutes: number };
+
+/** Rounds up to whole minutes, so that it reads zero only once `targetTime` is reached. */
+export function getCountdown(targetTime: number, now: number): Countdown {
+  const totalMinutes = Math.max(0, Math.ceil((targetTime - now) / millisecondsInMinute));
+  return {
+    days: Math.floor(totalMinutes / minutesInDay),
+    hours: Math.floor((totalMinutes % minutesInDay) / minutesInHour),
+    minutes: totalMinutes % minutesInHour,
+  };
+}
+
+/** Releases fall on whole minutes, so a countdown changes exactly when the minute does. */
+export function getDelayToNextMinute(now: number): number {
+  return millisecondsInMinute - (now % millisecondsInMinute);
+}

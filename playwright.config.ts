@@ -1,0 +1,39 @@
+import { defineConfig } from '@playwright/test';
+import { findChromiumPath } from '@/e2e/support/chromium';
+
+const VIEWPORTS = {
+  '320': { width: 320, height: 640 },
+  '390': { width: 390, height: 844 },
+  tablet: { width: 1180, height: 820 },
+};
+const SCREENSHOT_LANGUAGES = ['en', 'de', 'ar'];
+
+const screenshotProjects = Object.entries(VIEWPORTS).flatMap(([size, viewport]) =>
+  SCREENSHOT_LANGUAGES.map((locale) => ({
+    name: `screenshots-${size}-${locale}`,
+    testDir: 'e2e/screenshots',
+    use: { viewport, locale, deviceScaleFactor: size === 'tablet' ? 1 : 2 },
+  }))
+);
+
+export default defineConfig({
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: 2,
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  use: {
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    timezoneId: 'UTC',
+    launchOptions: { executablePath: findChromiumPath() },
+  },
+  projects: [
+    {
+      name: 'journeys',
+      testDir: 'e2e/journeys',
+      use: { viewport: VIEWPORTS['390'], locale: 'en' },
+    },
+    ...screenshotProjects,
+  ],
+});
