@@ -2,6 +2,7 @@
 
 import os
 import secrets
+from functools import partial
 
 import pytest
 from httpx2 import ASGITransport, AsyncClient
@@ -12,7 +13,9 @@ from dev.databases import (
     drop_database,
     replace_database_name,
 )
+from dev.identity_verifier import DevIdentityVerifier
 from dev.mailer import ConsoleMailer
+from tests.support.accounts import create_account
 from tests.support.clock import FakeClock
 from true_crime_story.app import create_app
 from true_crime_story.database import open_database
@@ -75,7 +78,7 @@ def mailer():
 
 @pytest.fixture
 def services(clock, mailer):
-    return Services(clock=clock, mailer=mailer)
+    return Services(clock=clock, mailer=mailer, identity_verifier=DevIdentityVerifier())
 
 
 @pytest.fixture
@@ -89,3 +92,14 @@ async def app(settings, services, database):
 async def client(app):
     async with AsyncClient(transport=ASGITransport(app), base_url="http://test") as client:
         yield client
+
+
+@pytest.fixture
+def sign_in(database, settings, clock):
+    """`await sign_in()` returns a new account, with its `user_id` and request `headers`."""
+    return partial(create_account, database, settings, clock)
+
+
+@pytest.fixture
+async def account(sign_in):
+    return await sign_in()

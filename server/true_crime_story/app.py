@@ -6,9 +6,13 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from true_crime_story import health
+from true_crime_story.accounts.router import router as accounts_router
 from true_crime_story.database import Database
 from true_crime_story.error_handlers import add_error_handlers
-from true_crime_story.errors import ErrorCode, describe_errors
+from true_crime_story.errors import describe_common_errors
+from true_crime_story.jobs import schedule_jobs
+from true_crime_story.logs import RequestLogMiddleware
+from true_crime_story.profile.router import router as profile_router
 from true_crime_story.services import Services
 from true_crime_story.settings import Settings
 
@@ -16,6 +20,8 @@ MAX_BODY_BYTES = 64 * 1024
 
 ROUTERS = [
     health.router,
+    accounts_router,
+    profile_router,
 ]
 
 
@@ -25,16 +31,15 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+        with schedule_jobs(database, services):
+            yield
         await database.close()
 
     app = FastAPI(
         title="True Crime Story",
         version="1.0.0",
         lifespan=run_lifespan,
-        responses=describe_errors(
-            ErrorCode.REQUEST_TOO_LARGE, ErrorCode.INVALID_REQUEST, ErrorCode.DATABASE_UNAVAILABLE
-        ),
+        responses=describe_common_errors(),
         generate_unique_id_function=lambda route: route.name,
         max_body_size=MAX_BODY_BYTES,
         # The documentation pages load scripts from a CDN.
@@ -44,6 +49,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.database = database
 
+    app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -64,7 +64,7 @@ class Database:
             database_url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
         )
         self.write_engine = _create_engine(database_url, pool_pre_ping=True)
-        self._session_factory = async_sessionmaker(self.write_engine, expire_on_commit=False)
+        self._write_session_factory = async_sessionmaker(self.write_engine, expire_on_commit=False)
 
     def connect_autocommit(self) -> AsyncConnection:
         """Return a connection for reads, which saves the round trips of BEGIN and COMMIT."""
@@ -72,7 +72,7 @@ class Database:
 
     def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Return a session that commits on exit, or rolls back on an exception."""
-        return self._session_factory.begin()
+        return self._write_session_factory.begin()
 
     async def close(self) -> None:
         await self.read_engine.dispose()

@@ -9,7 +9,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from true_crime_story.database import Database
 from true_crime_story.services import Services
@@ -42,10 +42,12 @@ async def begin_transaction(request: HTTPConnection) -> AsyncIterator[AsyncSessi
         yield session
 
 
-async def connect_autocommit(request: HTTPConnection) -> AsyncIterator[AsyncConnection]:
+async def open_read_session(request: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    # A session connects on its first query. A connection taken here would be held while the
+    # current-reader dependency waits for another, and a full pool would deadlock.
     database = await get_database(request)
-    async with database.connect_autocommit() as connection:
-        yield connection
+    async with AsyncSession(database.read_engine) as session:
+        yield session
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
@@ -55,4 +57,4 @@ Now = Annotated[datetime, Depends(get_current_time)]
 
 # The function scope commits before the response starts, so a failed commit is never a 2xx.
 WriteSession = Annotated[AsyncSession, Depends(begin_transaction, scope="function")]
-ReadConnection = Annotated[AsyncConnection, Depends(connect_autocommit, scope="function")]
+ReadSession = Annotated[AsyncSession, Depends(open_read_session, scope="function")]

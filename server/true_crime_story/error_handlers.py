@@ -6,6 +6,7 @@ from collections.abc import Mapping
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from psycopg.errors import ForeignKeyViolation
 from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
 
@@ -30,6 +31,8 @@ def create_error_response(
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        if error.code.status_code >= 500:
+            logger.error("%s: %s", error.code, error.detail)
         headers = {"WWW-Authenticate": "Bearer"} if error.code.status_code == 401 else None
         return create_error_response(error.code, error.detail, headers)
 
@@ -56,6 +59,18 @@ def add_error_handlers(app: FastAPI) -> None:
         return create_error_response(
             ErrorCode.DATABASE_UNAVAILABLE, "The database is unavailable.", {"Retry-After": "1"}
         )
+
+    @app.exception_handler(sqlalchemy_errors.IntegrityError)
+    async def handle_write_for_deleted_user(
+        _request: Request, error: sqlalchemy_errors.IntegrityError
+    ) -> JSONResponse:
+        """Another device can delete the account between authentication and the write."""
+        cause = error.orig
+        if isinstance(cause, ForeignKeyViolation) and (cause.diag.constraint_name or "").endswith(
+            "_user_id"
+        ):
+            return create_error_response(ErrorCode.SESSION_EXPIRED, "The account was deleted.")
+        raise error
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

@@ -67,3 +67,13 @@ def describe_errors(*codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
         status_code: {"model": ErrorResponse, "description": ", ".join(status_codes)}
         for status_code, status_codes in codes_by_status.items()
     }
+
+
+def describe_common_errors() -> dict[int | str, dict[str, Any]]:
+    """Return the `responses` that every route shares."""
+    responses = describe_errors(
+        ErrorCode.REQUEST_TOO_LARGE, ErrorCode.INVALID_REQUEST, ErrorCode.DATABASE_UNAVAILABLE
+    )
+    # Starlette refuses an excessive Content-Length itself, in plain text.
+    responses[413]["content"] = {"text/plain": {"schema": {"type": "string"}}}
+    return responses

@@ -3,7 +3,7 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from true_crime_story.dependencies import ReadConnection
+from true_crime_story.dependencies import ReadSession
 from true_crime_story.schemas import Schema
 
 router = APIRouter(tags=["health"])
@@ -14,7 +14,7 @@ class Health(Schema):
 
 
 @router.get("/health")
-async def get_health(connection: ReadConnection) -> Health:
+async def get_health(session: ReadSession) -> Health:
     """Answer 200 while this process can query PostgreSQL."""
-    await connection.execute(select(1))
+    await session.execute(select(1))
     return Health()

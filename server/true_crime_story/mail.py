@@ -1,13 +1,13 @@
 """Outgoing mail."""
 
 import smtplib
-import ssl
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
 
 import anyio
 
+from true_crime_story.http_client import get_tls_context
 from true_crime_story.settings import Settings
 
 SMTP_TIMEOUT_SECONDS = 15
@@ -22,7 +22,6 @@ class Mailer(Protocol):
 class SmtpMailer:
     def __init__(self, settings: Settings) -> None:
         self._settings = settings
-        self._tls_context = ssl.create_default_context()
         # With its own limiter, a hanging SMTP server cannot occupy the threads that serve files.
         self._limiter = anyio.CapacityLimiter(MAX_SMTP_CONNECTIONS)
 
@@ -40,7 +39,7 @@ class SmtpMailer:
         settings = self._settings
         with self._connect() as smtp:
             if settings.smtp_security == "starttls":
-                smtp.starttls(context=self._tls_context)
+                smtp.starttls(context=get_tls_context())
             if settings.smtp_username:
                 smtp.login(settings.smtp_username, settings.smtp_password.get_secret_value())
             smtp.send_message(message)
@@ -49,6 +48,6 @@ class SmtpMailer:
         host, port = self._settings.smtp_host, self._settings.smtp_port
         if self._settings.smtp_security == "tls":
             return smtplib.SMTP_SSL(
-                host, port, timeout=SMTP_TIMEOUT_SECONDS, context=self._tls_context
+                host, port, timeout=SMTP_TIMEOUT_SECONDS, context=get_tls_context()
             )
         return smtplib.SMTP(host, port, timeout=SMTP_TIMEOUT_SECONDS)

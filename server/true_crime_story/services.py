@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 
+from true_crime_story.accounts.identity import IdentityVerifier
 from true_crime_story.clock import Clock
 from true_crime_story.mail import Mailer
 
@@ -10,3 +11,4 @@ class Services:
 
     clock: Clock
     mailer: Mailer
+    identity_verifier: IdentityVerifier

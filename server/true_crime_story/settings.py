@@ -1,18 +1,50 @@
 """Settings, read from environment variables named after the fields in upper case."""
 
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import HttpUrl, SecretStr, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from joserfc.errors import JoseError
+from joserfc.jwk import ECKey
+from pydantic import BaseModel, BeforeValidator, HttpUrl, PositiveInt, SecretStr, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 
 
+def split_commas(value: object) -> object:
+    if isinstance(value, str):
+        return [item.strip() for item in value.split(",") if item.strip()]
+    return value
+
+
+CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
+
+
+class AppleSignInSettings(BaseModel):
+    """Read from APPLE_SIGN_IN__BUNDLE_ID and so on. Setting one field requires all."""
+
+    bundle_id: str
+    services_id: str
+    team_id: str
+    key_id: str
+    private_key: SecretStr
+
+    @field_validator("private_key")
+    @classmethod
+    def check_private_key(cls, private_key: SecretStr) -> SecretStr:
+        try:
+            ECKey.import_key(private_key.get_secret_value())
+        except (JoseError, ValueError):
+            raise ValueError("must be the PEM text of Apple's .p8 key file") from None
+        return private_key
+
+
 class EnvironmentSettings(BaseSettings):
     # A validation error must not print the secrets among its inputs.
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_ignore_empty=True, env_nested_delimiter="__", hide_input_in_errors=True
+    )
 
 
 class DatabaseSettings(EnvironmentSettings):
@@ -48,6 +80,10 @@ class Settings(StorageSettings):
     smtp_password: SecretStr = SecretStr("")
     mail_sender: str
 
+    sign_in_requests_per_client_per_hour: PositiveInt = 100
+    apple_sign_in: AppleSignInSettings | None = None
+    google_client_ids: CommaSeparatedList = []
+
     @field_validator("session_secret")
     @classmethod
     def check_secret_strength(cls, secret: SecretStr) -> SecretStr:
@@ -58,3 +94,7 @@ class Settings(StorageSettings):
                 "generate one with `openssl rand -hex 32`"
             )
         return secret
+
+    def build_public_url(self, path: str) -> str:
+        """Return the absolute URL of `path`, which starts with a slash."""
+        return f"{str(self.public_url).rstrip('/')}{path}"

@@ -1,0 +1,57 @@
+"""The current reader, loaded in one autocommit query. A guest costs no query."""
+
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPBearer
+from fastapi.security.utils import get_authorization_scheme_param
+
+from true_crime_story.access.reader import Reader, load_reader
+from true_crime_story.accounts.tokens import decode_token
+from true_crime_story.dependencies import get_current_time, get_database, get_settings
+from true_crime_story.errors import ApiError, ErrorCode
+
+# For `describe_errors`, on routes that take OptionalReader or CurrentReader.
+OPTIONAL_READER_ERRORS = (ErrorCode.SESSION_EXPIRED,)
+CURRENT_READER_ERRORS = (ErrorCode.SESSION_EXPIRED, ErrorCode.ACCOUNT_REQUIRED)
+
+
+def get_bearer_token(request: Request) -> str:
+    scheme, token = get_authorization_scheme_param(request.headers["Authorization"])
+    if scheme.lower() != "bearer":
+        raise ApiError(ErrorCode.SESSION_EXPIRED, "The Authorization scheme must be Bearer.")
+    return token
+
+
+async def authenticate_token(connection: HTTPConnection, token: str) -> Reader:
+    """Return the owner of `token`, for a request or a WebSocket, or raise `session_expired`."""
+    settings = await get_settings(connection)
+    now = await get_current_time(connection)
+    claims = decode_token(token, secret=settings.session_secret, now=now)
+    reader = await load_reader(await get_database(connection), token_id=claims.token_id, now=now)
+    if reader is None:
+        raise ApiError(ErrorCode.SESSION_EXPIRED, "The session token was revoked.")
+    return reader
+
+
+async def get_optional_reader(request: Request) -> Reader | None:
+    """Return None for a guest. An invalid token is an error, never a guest."""
+    if "Authorization" not in request.headers:
+        return None
+    return await authenticate_token(request, get_bearer_token(request))
+
+
+async def get_current_reader(
+    request: Request,
+    # Only declares the security scheme in OpenAPI.
+    _credentials: Annotated[object, Depends(HTTPBearer(auto_error=False))],
+) -> Reader:
+    reader = await get_optional_reader(request)
+    if reader is None:
+        raise ApiError(ErrorCode.ACCOUNT_REQUIRED, "This route requires a session token.")
+    return reader
+
+
+OptionalReader = Annotated[Reader | None, Depends(get_optional_reader)]
+CurrentReader = Annotated[Reader, Depends(get_current_reader)]

@@ -1,0 +1,47 @@
+"""Timed maintenance. No answer of the API depends on when these jobs run."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import UTC
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import delete, func, select, update
+
+from true_crime_story.accounts.models import EmailCode, RateLimit, SessionToken, SignInNonce
+from true_crime_story.accounts.platform_sign_in import revoke_orphaned_apple_tokens
+from true_crime_story.cases.models import Case, CaseStatus
+from true_crime_story.clock import Clock
+from true_crime_story.database import Database
+from true_crime_story.services import Services
+
+MAINTENANCE_LOCK_ID = 1
+EXPIRING_MODELS = (EmailCode, RateLimit, SessionToken, SignInNonce)
+
+
+async def run_maintenance(database: Database, clock: Clock) -> None:
+    """Mark due cases as released and purge expired rows, unless another process is doing so."""
+    now = clock.get_current_time()
+    async with database.begin_transaction() as session:
+        if not await session.scalar(select(func.pg_try_advisory_xact_lock(MAINTENANCE_LOCK_ID))):
+            return
+        await session.execute(
+            update(Case)
+            .where(Case.status == CaseStatus.SCHEDULED, Case.release_at <= now)
+            .values(status=CaseStatus.RELEASED)
+        )
+        for model in EXPIRING_MODELS:
+            await session.execute(delete(model).where(model.expires_at <= now))
+
+
+@contextmanager
+def schedule_jobs(database: Database, services: Services) -> Iterator[None]:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    scheduler.add_job(run_maintenance, "interval", [database, services.clock], minutes=1)
+    scheduler.add_job(
+        revoke_orphaned_apple_tokens, "interval", [database, services.identity_verifier], hours=1
+    )
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown(wait=False)

@@ -1,0 +1,48 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from true_crime_story.access.reader import Reader
+from true_crime_story.accounts.models import EmailCode, User
+from true_crime_story.errors import ApiError, ErrorCode
+from true_crime_story.profile.schemas import Profile, ProfileUpdate
+from true_crime_story.unlocks.service import get_weekly_unlock
+
+
+async def load_profile(session: AsyncSession, *, reader: Reader, now: datetime) -> Profile:
+    user = await _load_user(session, user_id=reader.user_id)
+    return Profile(
+        id=user.id,
+        email=user.email,
+        language=user.language,
+        text_size=user.text_size,
+        line_spacing=user.line_spacing,
+        page_theme=user.page_theme,
+        alerts_on=user.alerts_on,
+        premium_until=reader.premium_until,
+        trial_used=user.trial_used,
+        weekly_unlock=await get_weekly_unlock(session, user_id=user.id, now=now),
+    )
+
+
+async def update_preferences(
+    session: AsyncSession, *, user_id: UUID, changes: ProfileUpdate
+) -> None:
+    if values := changes.model_dump(exclude_none=True, by_alias=False):
+        await session.execute(update(User).where(User.id == user_id).values(values))
+
+
+async def delete_user(session: AsyncSession, *, user_id: UUID) -> None:
+    """Delete the user and, through the foreign keys, every row of theirs."""
+    user = await _load_user(session, user_id=user_id, with_lock=True)
+    await session.execute(delete(EmailCode).where(EmailCode.email == user.email))
+    await session.delete(user)
+
+
+async def _load_user(session: AsyncSession, *, user_id: UUID, with_lock: bool = False) -> User:
+    user = await session.get(User, user_id, with_for_update=with_lock)
+    if user is None:
+        raise ApiError(ErrorCode.SESSION_EXPIRED, "The account was deleted.")
+    return user
