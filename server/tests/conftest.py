@@ -16,6 +16,7 @@ from dev.databases import (
 from dev.identity_verifier import DevIdentityVerifier
 from dev.mailer import ConsoleMailer
 from tests.support.accounts import create_account
+from tests.support.cases import import_test_case
 from tests.support.clock import FakeClock
 from true_crime_story.app import create_app
 from true_crime_story.database import open_database
@@ -103,3 +104,9 @@ def sign_in(database, settings, clock):
 @pytest.fixture
 async def account(sign_in):
     return await sign_in()
+
+
+@pytest.fixture
+def publish_case(app, tmp_path):
+    """`await publish_case()` imports this week's case, and returns its `Case` row."""
+    return partial(import_test_case, app, tmp_path)

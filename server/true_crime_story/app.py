@@ -7,11 +7,15 @@ from fastapi import FastAPI
 
 from true_crime_story import health
 from true_crime_story.accounts.router import router as accounts_router
+from true_crime_story.cases.catalog import Catalog
+from true_crime_story.cases.router import router as cases_router
 from true_crime_story.database import Database
 from true_crime_story.error_handlers import add_error_handlers
 from true_crime_story.errors import describe_common_errors
 from true_crime_story.jobs import schedule_jobs
 from true_crime_story.logs import RequestLogMiddleware
+from true_crime_story.media.router import router as media_router
+from true_crime_story.polling import run_polling
 from true_crime_story.profile.router import router as profile_router
 from true_crime_story.services import Services
 from true_crime_story.settings import Settings
@@ -22,17 +26,21 @@ ROUTERS = [
     health.router,
     accounts_router,
     profile_router,
+    cases_router,
+    media_router,
 ]
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     """Build the application. Nothing connects to PostgreSQL before it starts."""
     database = Database(settings.database_url)
+    catalog = Catalog(database)
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         with schedule_jobs(database, services):
-            yield
+            async with run_polling(catalog.refresh_cases):
+                yield
         await database.close()
 
     app = FastAPI(
@@ -48,6 +56,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.database = database
+    app.state.catalog = catalog
 
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)

@@ -1,0 +1,113 @@
+from tests.support.case_files import build_case_files, build_translation_files, replace_text
+from tests.support.clock import WEEK_START
+from true_crime_story.cases.schemas import CaseList
+from true_crime_story.clock import WEEK
+
+
+async def list_fields(client, *field_names, **request_options):
+    items = (await client.get("/cases", **request_options)).json()["items"]
+    return [tuple(item[name] for name in field_names) for item in items]
+
+
+async def test_schedule_is_empty_when_nothing_is_scheduled(client, publish_case):
+    await publish_case("released")
+    await publish_case("draft", release_at=None)
+
+    response = await client.get("/schedule")
+
+    assert response.json() == {
+        "serverTime": "2030-03-03T12:00:00Z",
+        "nextReleaseAt": None,
+        "upcomingReleaseTimes": [],
+        "nextCaseNumber": None,
+    }
+
+
+async def test_schedule_lists_the_coming_releases_in_order(client, publish_case):
+    for week_offset in (3, 0, 1):
+        await publish_case(f"case-{week_offset}", release_at=WEEK_START + week_offset * WEEK)
+
+    schedule = (await client.get("/schedule")).json()
+
+    assert (schedule["nextReleaseAt"], schedule["nextCaseNumber"]) == ("2030-03-08T00:00:00Z", 2)
+    assert schedule["upcomingReleaseTimes"] == ["2030-03-08T00:00:00Z", "2030-03-22T00:00:00Z"]
+
+
+async def test_list_has_the_released_cases_numbered_and_newest_first(client, publish_case):
+    await publish_case("weekly")
+    await publish_case("older", release_at=WEEK_START - WEEK)
+    await publish_case("scheduled", release_at=WEEK_START + WEEK)
+    await publish_case("draft", release_at=None)
+
+    assert await list_fields(client, "slug", "number") == [("weekly", 2), ("older", 1)]
+
+
+async def test_list_matches_its_declared_schema(client, publish_case):
+    await publish_case()
+
+    body = (await client.get("/cases")).json()
+
+    assert CaseList.model_validate(body).model_dump(mode="json") == body
+
+
+async def test_case_is_listed_from_the_instant_of_its_release(client, publish_case, clock):
+    case = await publish_case(release_at=WEEK_START + WEEK)
+
+    clock.now = case.release_at
+
+    assert await list_fields(client, "slug") == [("dark-light",)]
+
+
+async def test_list_carries_the_access_of_the_reader(client, publish_case, account):
+    await publish_case("weekly")
+    await publish_case("older", release_at=WEEK_START - WEEK)
+
+    rows = await list_fields(client, "access", headers=account.headers)
+
+    assert [access["badge"] for (access,) in rows] == ["open", "premium"]
+
+
+async def test_list_falls_back_to_english_case_by_case(client, publish_case):
+    await publish_case(files=build_case_files() | build_translation_files("de", "Das Licht"))
+    await publish_case("older", release_at=WEEK_START - WEEK)
+
+    rows = await list_fields(client, "title", "language", "isFallback", params={"lang": "de"})
+
+    assert rows == [("Das Licht", "de", False), ("The Dark Light", "en", True)]
+
+
+async def test_unchanged_list_answers_not_modified(client, publish_case):
+    await publish_case()
+    entity_tag = (await client.get("/cases")).headers["ETag"]
+
+    response = await client.get("/cases", headers={"If-None-Match": entity_tag})
+
+    assert (response.status_code, response.content) == (304, b"")
+
+
+async def test_correction_invalidates_the_entity_tag(client, publish_case):
+    await publish_case()
+    headers = {"If-None-Match": (await client.get("/cases")).headers["ETag"]}
+
+    await publish_case(files=replace_text(build_case_files(), "en/case.yaml", "Dark", "Dim"))
+
+    assert await list_fields(client, "title", headers=headers) == [("The Dim Light",)]
+
+
+async def test_guest_entity_tag_does_not_match_for_an_account(client, publish_case, account):
+    await publish_case()
+    entity_tag = (await client.get("/cases")).headers["ETag"]
+
+    response = await client.get("/cases", headers={**account.headers, "If-None-Match": entity_tag})
+
+    assert response.status_code == 200
+
+
+async def test_list_is_compressed_only_for_a_client_that_accepts_gzip(client, publish_case):
+    await publish_case()
+
+    compressed = await client.get("/cases", headers={"Accept-Encoding": "gzip"})
+    plain = await client.get("/cases", headers={"Accept-Encoding": "identity"})
+
+    assert [item.headers.get("Content-Encoding") for item in (compressed, plain)] == ["gzip", None]
+    assert compressed.json() == plain.json()

@@ -1,0 +1,57 @@
+import asyncio
+
+from sqlalchemy import event, update
+from sqlalchemy.exc import OperationalError
+
+from tests.support.clock import WEEK_START
+from true_crime_story import polling
+from true_crime_story.cases.catalog import Catalog
+from true_crime_story.cases.models import Case
+from true_crime_story.clock import WEEK
+
+
+async def test_refresh_drops_a_case_that_another_process_unscheduled(
+    app, publish_case, database, clock
+):
+    await publish_case(release_at=WEEK_START + WEEK)
+    async with database.begin_transaction() as session:
+        await session.execute(update(Case).values(release_at=None))
+
+    await app.state.catalog.refresh_cases()
+
+    assert app.state.catalog.list_scheduled_cases(clock.now) == []
+
+
+async def test_refresh_without_a_change_costs_one_query(publish_case, database):
+    await publish_case()
+    catalog = Catalog(database)
+    await catalog.refresh_cases()
+    statements = []
+    for engine in (database.read_engine, database.write_engine):
+        event.listen(engine.sync_engine, "after_execute", lambda *args: statements.append(args))
+
+    await catalog.refresh_cases()
+
+    assert len(statements) == 1
+
+
+async def test_catalog_that_never_loaded_is_unavailable_rather_than_empty(app, client, database):
+    app.state.catalog = Catalog(database)
+
+    response = await client.get("/cases")
+
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+
+
+async def test_polling_continues_after_a_failed_step(monkeypatch):
+    monkeypatch.setattr(polling, "POLL_INTERVAL_SECONDS", 0)
+    calls = asyncio.Queue()
+
+    async def fail_to_connect():
+        calls.put_nowait("call")
+        raise OperationalError(None, None, ConnectionError())
+
+    async with polling.run_polling(fail_to_connect), asyncio.timeout(10):
+        received_calls = [await calls.get() for _ in range(3)]
+
+    assert received_calls == ["call"] * 3

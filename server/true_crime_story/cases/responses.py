@@ -1,0 +1,41 @@
+"""Responses for JSON that is already serialized."""
+
+import functools
+import gzip
+import hashlib
+
+from fastapi import Request, Response
+
+JSON_MEDIA_TYPE = "application/json"
+# Replies depend on the reader, so a shared cache must not store them.
+PRIVATE_HEADERS = {"Cache-Control": "private, no-cache", "Vary": "Accept-Encoding, Authorization"}
+COMPRESSED_BODY_CACHE_SIZE = 32
+COMPRESSION_LEVEL = 6
+
+
+def create_json_response(body: bytes) -> Response:
+    return Response(body, media_type=JSON_MEDIA_TYPE, headers=PRIVATE_HEADERS)
+
+
+def create_gzip_response(request: Request, gzip_body: bytes) -> Response:
+    if "gzip" not in request.headers.get("Accept-Encoding", ""):
+        return create_json_response(gzip.decompress(gzip_body))
+    headers = {**PRIVATE_HEADERS, "Content-Encoding": "gzip"}
+    return Response(gzip_body, media_type=JSON_MEDIA_TYPE, headers=headers)
+
+
+def create_conditional_response(request: Request, body: bytes) -> Response:
+    """Answer 304 if the client has `body` already, and compress it otherwise."""
+    entity_tag = f'"{hashlib.sha256(body).hexdigest()[:32]}"'
+    if entity_tag in request.headers.get("If-None-Match", ""):
+        response = Response(status_code=304, headers=PRIVATE_HEADERS)
+    else:
+        response = create_gzip_response(request, _compress_body(body))
+    # Weak, because the compressed and the plain representation share it.
+    response.headers["ETag"] = f"W/{entity_tag}"
+    return response
+
+
+@functools.lru_cache(COMPRESSED_BODY_CACHE_SIZE)
+def _compress_body(body: bytes) -> bytes:
+    return gzip.compress(body, COMPRESSION_LEVEL, mtime=0)

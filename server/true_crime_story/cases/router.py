@@ -1,0 +1,101 @@
+"""Content routes. They answer from the catalog and open no session.
+
+Path ids are strings, so that a malformed id is answered like an unknown one.
+"""
+
+from fastapi import APIRouter, Request, Response
+
+from true_crime_story.accounts.dependencies import (
+    CURRENT_READER_ERRORS,
+    OPTIONAL_READER_ERRORS,
+    CurrentReader,
+    OptionalReader,
+)
+from true_crime_story.cases import service
+from true_crime_story.cases.dependencies import AppCatalog
+from true_crime_story.cases.responses import (
+    create_conditional_response,
+    create_gzip_response,
+    create_json_response,
+)
+from true_crime_story.cases.schemas import CaseDetail, CaseFile, CaseList, Chapter, Schedule
+from true_crime_story.dependencies import Now
+from true_crime_story.errors import ErrorCode, describe_errors
+from true_crime_story.language import Language
+
+router = APIRouter(tags=["cases"])
+
+
+@router.get("/schedule")
+async def get_schedule(response: Response, catalog: AppCatalog, now: Now) -> Schedule:
+    # The app sets its clock by `serverTime`, which a cached copy would put in the past.
+    response.headers["Cache-Control"] = "no-store"
+    return service.get_schedule(catalog=catalog, now=now)
+
+
+@router.get(
+    "/cases",
+    response_model=CaseList,
+    responses={
+        304: {"description": "If-None-Match holds the current ETag."},
+        **describe_errors(*OPTIONAL_READER_ERRORS),
+    },
+)
+async def list_cases(
+    request: Request,
+    catalog: AppCatalog,
+    reader: OptionalReader,
+    now: Now,
+    lang: Language = Language.EN,
+) -> Response:
+    """List every released case, newest first."""
+    serializer = service.CaseSerializer(catalog=catalog, reader=reader, language=lang, now=now)
+    return create_conditional_response(request, serializer.serialize_case_list())
+
+
+@router.get(
+    "/cases/{case_id}",
+    response_model=CaseDetail,
+    responses=describe_errors(*OPTIONAL_READER_ERRORS, ErrorCode.CASE_NOT_FOUND),
+)
+async def get_case(
+    case_id: str,
+    catalog: AppCatalog,
+    reader: OptionalReader,
+    now: Now,
+    lang: Language = Language.EN,
+) -> Response:
+    serializer = service.CaseSerializer(catalog=catalog, reader=reader, language=lang, now=now)
+    return create_json_response(serializer.serialize_case_detail(case_id))
+
+
+@router.get(
+    "/chapters/{chapter_id}",
+    response_model=Chapter,
+    responses=describe_errors(*CURRENT_READER_ERRORS, ErrorCode.CHAPTER_NOT_FOUND),
+)
+async def get_chapter(
+    chapter_id: str, request: Request, catalog: AppCatalog, reader: OptionalReader, now: Now
+) -> Response:
+    """A guest may read the free chapters."""
+    chapter = service.get_readable_chapter(
+        catalog=catalog, reader=reader, chapter_id=chapter_id, now=now
+    )
+    return create_gzip_response(request, chapter.gzip_json)
+
+
+@router.get(
+    "/casefiles/{case_id}",
+    response_model=CaseFile,
+    responses=describe_errors(*CURRENT_READER_ERRORS, ErrorCode.CASE_NOT_FOUND),
+)
+async def get_case_file(
+    case_id: str,
+    catalog: AppCatalog,
+    reader: CurrentReader,
+    now: Now,
+    lang: Language = Language.EN,
+) -> Response:
+    """Any account gets the evidence. The other sections need full access."""
+    serializer = service.CaseSerializer(catalog=catalog, reader=reader, language=lang, now=now)
+    return create_json_response(serializer.serialize_case_file(case_id))

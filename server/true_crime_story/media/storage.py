@@ -1,0 +1,53 @@
+"""The media directory. Files are named by content hash, so none ever changes once written."""
+
+import hashlib
+import io
+import os
+import shutil
+from pathlib import Path
+from tempfile import NamedTemporaryFile
+from typing import BinaryIO
+
+ILLUSTRATION_URL_PREFIX = "/media/illustrations"
+FILE_MODE = 0o644
+
+
+def hash_file(path: Path) -> str:
+    with path.open("rb") as file:
+        return hashlib.file_digest(file, "sha256").hexdigest()
+
+
+class MediaStorage:
+    """`illustrations/` is public. `sources/` holds the uploads and must never be served whole."""
+
+    def __init__(self, media_directory: Path) -> None:
+        self._media_directory = media_directory
+
+    def get_illustration_path(self, file_name: str) -> Path:
+        return self._media_directory / "illustrations" / file_name
+
+    def get_source_path(self, content_hash: str) -> Path:
+        return self._media_directory / "sources" / content_hash
+
+    def save_illustration_file(self, file_name: str, content: bytes) -> None:
+        _write_atomically(self.get_illustration_path(file_name), io.BytesIO(content))
+
+    def save_source_file(self, path: Path) -> str:
+        """Copy the file at `path` unless it is stored already, and return its content hash."""
+        content_hash = hash_file(path)
+        if not self.get_source_path(content_hash).exists():
+            with path.open("rb") as file:
+                _write_atomically(self.get_source_path(content_hash), file)
+        return content_hash
+
+
+def _write_atomically(path: Path, content: BinaryIO) -> None:
+    """A killed process leaves no partial file under a name that claims its content."""
+    path.parent.mkdir(parents=True, exist_ok=True)
+    with NamedTemporaryFile(dir=path.parent, prefix=".", delete=False) as temporary_file:
+        shutil.copyfileobj(content, temporary_file)
+        temporary_file.flush()
+        os.fsync(temporary_file.fileno())
+    temporary_path = Path(temporary_file.name)
+    temporary_path.chmod(FILE_MODE)
+    temporary_path.replace(path)

@@ -1,0 +1,38 @@
+"""What a correction may not change, because readers' records refer to it."""
+
+from collections.abc import Iterator
+
+from true_crime_story.cases.models import Case
+from true_crime_story.language import Language
+from true_crime_story.publishing.case_parser import ParsedCase, ParsedChapter
+from true_crime_story.publishing.problems import Problem
+
+
+def find_released_case_problems(stored_case: Case, parsed_case: ParsedCase) -> Iterator[Problem]:
+    """Progress and highlights identify a chapter by its language and index."""
+    for language in (translation.language for translation in stored_case.translations):
+        names = [chapter.name for chapter in stored_case.chapters if chapter.language == language]
+        if language in parsed_case.translations:
+            chapters = parsed_case.translations[language].chapters
+            yield from _find_chapter_order_problems(language, names, chapters)
+        else:
+            yield Problem(language, None, "A language cannot be removed from a released case.")
+
+
+def _find_chapter_order_problems(
+    language: Language, stored_names: list[str], chapters: list[ParsedChapter]
+) -> Iterator[Problem]:
+    if len(chapters) != len(stored_names):
+        message = (
+            f"The case was released with {len(stored_names)} chapters, and there are now "
+            f"{len(chapters)}. Chapters cannot be added or removed after the release."
+        )
+        yield Problem(language, None, message)
+        return
+    for chapter, stored_name in zip(chapters, stored_names, strict=True):
+        if chapter.name != stored_name and chapter.name in stored_names:
+            message = (
+                f"This was chapter {stored_names.index(chapter.name) + 1}. "
+                "Chapters cannot be reordered after the release."
+            )
+            yield Problem(chapter.path, None, message)
