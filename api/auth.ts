@@ -1,0 +1,14 @@
+import type { ApiClient } from '@/api/client';
+import type { Language } from '@/lib/languages';
+
+export function requestEmailCode(api: ApiClient, email: string, language: Language) {
+  return api.post('/auth/email/request', { body: { email, language } });
+}
+
+export function verifyEmailCode(api: ApiClient, email: string, code: string) {
+  return api.post('/auth/email/verify', { body: { email, code } });
+}
+
+export function revokeToken(api: ApiClient) {
+  return api.post('/auth/sign-out', {});
+}

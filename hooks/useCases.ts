@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { createCaseQuery, createCasesQuery } from '@/api/cases';
+import { useApi } from '@/providers/data';
+import { useAppSelector } from '@/store/hooks';
+
+function useContentLanguage() {
+  return useAppSelector((state) => state.preferences.language);
+}
+
+/** `data` is every released case, newest first. It stays set when a refetch fails. */
+export function useCases() {
+  return useQuery(createCasesQuery(useApi(), useContentLanguage()));
+}
+
+export function useCase(caseId: string | undefined) {
+  return useQuery(createCaseQuery(useApi(), caseId, useContentLanguage()));
+}
+
+/** Observes the revision that `useCase` last loaded, and sends no request. */
+export function useCachedCaseRevision(caseId: string | undefined): number | undefined {
+  return useQuery({
+    ...createCaseQuery(useApi(), caseId, useContentLanguage()),
+    enabled: false,
+    select: (caseDetail) => caseDetail.revision,
+  }).data;
+}

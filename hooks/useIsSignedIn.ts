@@ -1,0 +1,6 @@
+import { useAppSelector } from '@/store/hooks';
+import { selectIsSignedIn } from '@/store/sessionSlice';
+
+export function useIsSignedIn(): boolean {
+  return useAppSelector(selectIsSignedIn);
+}

@@ -1,0 +1,22 @@
+import { useCallback } from 'react';
+import { shallowEqual } from 'react-redux';
+import { useDataLayer } from '@/providers/data';
+import { useAppSelector } from '@/store/hooks';
+import { saveProgress, selectLatestProgress, selectProgress } from '@/store/progress';
+import type { ReadingPosition, ReadingProgress } from '@/types/api';
+
+/** Renders its caller at every saved position of the case, so call it in a small component. */
+export function useProgress(caseId: string): ReadingProgress | undefined {
+  return useAppSelector((state) => selectProgress(state, caseId), shallowEqual);
+}
+
+/** The progress of the case that was read last. */
+export function useLatestProgress(): ReadingProgress | undefined {
+  return useAppSelector(selectLatestProgress, shallowEqual);
+}
+
+/** Returns a stable function. Call it only for the reader's own movement. */
+export function useSaveProgress(): (position: ReadingPosition) => void {
+  const dataLayer = useDataLayer();
+  return useCallback((position) => saveProgress(dataLayer, position), [dataLayer]);
+}

@@ -1,0 +1,12 @@
+import type { ApiClient } from '@/api/client';
+import type { QueryCache } from '@/api/queryCache';
+import type { AppStore } from '@/store/store';
+
+/** What the functions that read, write and synchronize the reader's data operate on. */
+export type DataContext = {
+  store: AppStore;
+  api: ApiClient;
+  queryCache: QueryCache;
+  /** Resolves when the current state is in storage, or after the reader was told that it is not. */
+  saveState: () => Promise<void>;
+};

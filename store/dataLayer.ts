@@ -1,0 +1,67 @@
+import { createApiClient } from '@/api/client';
+import { createQueryCache } from '@/api/queryCache';
+import { i18n } from '@/lib/i18n';
+import { showToast } from '@/lib/toast';
+import { serverTimeSet } from '@/store/clockSlice';
+import { reachabilityChanged } from '@/store/connectivitySlice';
+import type { DataContext } from '@/store/dataContext';
+import { createStateSaver, loadState } from '@/store/persistence';
+import { selectSignedInUserId, tokenChanged } from '@/store/sessionSlice';
+import { createAppStore, subscribeToValue, type AppStore } from '@/store/store';
+import { createSynchronizer, type Synchronizer } from '@/store/synchronizer';
+import type { Services } from '@/types/services';
+
+type DataServices = Pick<Services, 'apiUrl' | 'httpAdapter' | 'tokenStorage'>;
+
+export type DataLayer = DataContext & { synchronizer: Synchronizer };
+
+/** Restores the store from the device and connects it to the API. Sends no request itself. */
+export async function loadDataLayer(services: DataServices): Promise<DataLayer> {
+  const store = createAppStore(await loadState(services.tokenStorage));
+  const queryCache = createQueryCache();
+  const saveState = reportSaveFailures(createStateSaver(store, services.tokenStorage));
+  const api = createApiClient({
+    baseUrl: services.apiUrl,
+    adapter: services.httpAdapter,
+    getToken: () => store.getState().session.token,
+    onTokenRenewed: (token) => store.dispatch(tokenChanged(token)),
+    onSessionExpired: () => {
+      store.dispatch(tokenChanged(null));
+      showToast(i18n.t('sync.sessionExpired'));
+      void queryCache.refreshQueries();
+    },
+    onReachabilityChange: (isReachable) => store.dispatch(reachabilityChanged(isReachable)),
+    onServerTime: (serverTimeMs) => store.dispatch(serverTimeSet(serverTimeMs)),
+  });
+  const context = { store, api, queryCache, saveState };
+  const synchronizer = createSynchronizer(context);
+
+  store.subscribe(() => void saveState());
+  subscribeSynchronizer(store, synchronizer);
+  return { ...context, synchronizer };
+}
+
+/** The state stays in memory and is saved with the next change. Each outage shows one message. */
+function reportSaveFailures(saveState: () => Promise<void>): () => Promise<void> {
+  let isFailing = false;
+  return async () => {
+    try {
+      await saveState();
+      isFailing = false;
+    } catch {
+      if (!isFailing) showToast(i18n.t('sync.storageFull'), 'danger');
+      isFailing = true;
+    }
+  };
+}
+
+function subscribeSynchronizer(store: AppStore, synchronizer: Synchronizer): void {
+  subscribeToValue(store, (state) => state.writeQueue, synchronizer.flushWrites);
+  subscribeToValue(store, selectSignedInUserId, synchronizer.synchronizeNow);
+  subscribeToValue(store, (state) => state.connectivity.hasNetwork, synchronizer.synchronizeNow);
+  subscribeToValue(
+    store,
+    (state) => state.connectivity.isServerReachable,
+    (isReachable) => (isReachable ? synchronizer.synchronizeNow() : synchronizer.synchronizeLater())
+  );
+}

@@ -1,0 +1,5 @@
+import { useSelector, useStore } from 'react-redux';
+import type { AppStore, RootState } from '@/store/store';
+
+export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore.withTypes<AppStore>();

@@ -1,0 +1,32 @@
+import * as v from 'valibot';
+import { LANGUAGES } from '@/lib/languages';
+import { LINE_SPACINGS, MAX_TEXT_SIZE, MIN_TEXT_SIZE, PAGE_THEMES } from '@/lib/preferences';
+
+export const TimestampSchema = v.pipe(v.string(), v.isoTimestamp());
+
+export const PreferencesSchema = v.object({
+  language: v.picklist(LANGUAGES),
+  textSize: v.pipe(v.number(), v.minValue(MIN_TEXT_SIZE), v.maxValue(MAX_TEXT_SIZE)),
+  lineSpacing: v.picklist(LINE_SPACINGS),
+  pageTheme: v.picklist(PAGE_THEMES),
+  alertsOn: v.boolean(),
+});
+
+export const ReadingPositionSchema = v.object({
+  caseId: v.string(),
+  chapterIndex: v.number(),
+  offset: v.number(),
+});
+
+export const ReadingProgressSchema = v.object({
+  ...ReadingPositionSchema.entries,
+  updatedAt: TimestampSchema,
+  furthestChapterIndex: v.number(),
+  furthestOffset: v.number(),
+});
+
+/** The payload of each kind of queued write. A kind added here needs a `WRITE_HANDLERS` entry. */
+export const WRITE_PAYLOAD_SCHEMAS = {
+  progress: ReadingPositionSchema,
+  preferences: v.partial(PreferencesSchema),
+};

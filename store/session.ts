@@ -1,0 +1,35 @@
+import { revokeToken } from '@/api/auth';
+import type { DataContext } from '@/store/dataContext';
+import { updatePreferences } from '@/store/preferences';
+import { accountDataCleared, signedIn } from '@/store/sessionSlice';
+import { writesDiscarded } from '@/store/writeQueueSlice';
+import type { SignInResult } from '@/types/api';
+
+async function clearAccountData({ store, queryCache, saveState }: DataContext): Promise<void> {
+  store.dispatch(accountDataCleared());
+  await Promise.all([queryCache.clearQueries(), saveState()]);
+}
+
+/** Resolves when the session is in storage and the mounted screens have the account's data. */
+export async function startSession(
+  context: DataContext,
+  { userId, token, isNewAccount }: SignInResult
+): Promise<void> {
+  const { store, queryCache, saveState } = context;
+  const previousUserId = store.getState().session.userId;
+  // The previous account's unsent writes stay queued until it signs in again.
+  if (previousUserId !== null && previousUserId !== userId) await clearAccountData(context);
+
+  store.dispatch(signedIn({ userId, token }));
+  if (isNewAccount) updatePreferences(context, store.getState().preferences);
+  await Promise.all([queryCache.refreshQueries(), saveState()]);
+}
+
+/** Discards the account's unsent writes and data. It works offline too. */
+export async function endSession(context: DataContext): Promise<void> {
+  const { userId, token } = context.store.getState().session;
+  // If this request fails, the token is still deleted from the device, its only holder.
+  if (token !== null) revokeToken(context.api).catch(() => undefined);
+  if (userId !== null) context.store.dispatch(writesDiscarded(userId));
+  await clearAccountData(context);
+}

@@ -1,0 +1,38 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { clockSlice } from '@/store/clockSlice';
+import { connectivitySlice } from '@/store/connectivitySlice';
+import { preferencesSlice } from '@/store/preferencesSlice';
+import { progressSlice } from '@/store/progressSlice';
+import { sessionSlice } from '@/store/sessionSlice';
+import { writeQueueSlice } from '@/store/writeQueueSlice';
+
+const rootReducer = combineSlices(
+  clockSlice,
+  connectivitySlice,
+  preferencesSlice,
+  progressSlice,
+  sessionSlice,
+  writeQueueSlice
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppStore = ReturnType<typeof createAppStore>;
+
+export function createAppStore(preloadedState?: Partial<RootState>) {
+  return configureStore({ reducer: rootReducer, preloadedState });
+}
+
+/** Calls `listener` whenever the selected value changes. Returns the unsubscribe function. */
+export function subscribeToValue<Value>(
+  store: AppStore,
+  selectValue: (state: RootState) => Value,
+  listener: (value: Value) => void
+): () => void {
+  let previousValue = selectValue(store.getState());
+  return store.subscribe(() => {
+    const value = selectValue(store.getState());
+    if (value === previousValue) return;
+    previousValue = value;
+    listener(value);
+  });
+}

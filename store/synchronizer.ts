@@ -1,0 +1,110 @@
+import { fetchSchedule } from '@/api/schedule';
+import type { DataContext } from '@/store/dataContext';
+import { pullProfile } from '@/store/preferences';
+import { pullProgress } from '@/store/progress';
+import { selectIsSignedIn, selectSignedInUserId } from '@/store/sessionSlice';
+import { selectQueuedWrites } from '@/store/writeQueueSlice';
+import { sendQueuedWrites } from '@/store/writes/sendQueuedWrites';
+
+const FIRST_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+/** Doubles with each failure. The jitter spreads the retries of all devices after an outage. */
+function getRetryDelayMs(failureCount: number): number {
+  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+  return delayMs * (0.5 + Math.random() / 2);
+}
+
+async function pullServerState(context: DataContext): Promise<void> {
+  await fetchSchedule(context.api);
+  const userId = selectSignedInUserId(context.store.getState());
+  if (userId === null) return;
+  await pullProfile(context, userId);
+  await pullProgress(context, userId);
+}
+
+export type Synchronizer = ReturnType<typeof createSynchronizer>;
+
+/**
+ * Pulls the server's state and sends the write queue, one request at a time, so that a response
+ * never overwrites the result of a later write. Retries with backoff until both have succeeded.
+ */
+export function createSynchronizer(context: DataContext) {
+  let isPullDue = false;
+  let isRunning = false;
+  let isStopped = false;
+  let failureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function hasWork(): boolean {
+    const state = context.store.getState();
+    if (isStopped || !state.connectivity.hasNetwork) return false;
+    return isPullDue || (selectIsSignedIn(state) && selectQueuedWrites(state).length > 0);
+  }
+
+  function cancelRetry(): void {
+    clearTimeout(retryTimer);
+    retryTimer = undefined;
+  }
+
+  function scheduleRetry(): void {
+    if (isStopped) return;
+    retryTimer ??= setTimeout(() => {
+      retryTimer = undefined;
+      void runUntilIdle();
+    }, getRetryDelayMs(failureCount));
+  }
+
+  async function pullIfDue(): Promise<void> {
+    if (!isPullDue) return;
+    isPullDue = false;
+    try {
+      await pullServerState(context);
+    } catch (error) {
+      isPullDue = true;
+      throw error;
+    }
+  }
+
+  async function runUntilIdle(): Promise<void> {
+    if (isRunning) return;
+    isRunning = true;
+    try {
+      while (hasWork()) {
+        // A failed pull does not hold back the writes.
+        await pullIfDue().finally(() => sendQueuedWrites(context));
+      }
+      failureCount = 0;
+    } catch {
+      scheduleRetry();
+      failureCount += 1;
+    } finally {
+      isRunning = false;
+    }
+  }
+
+  return {
+    /** Pulls and sends now, without waiting for a pending retry. */
+    synchronizeNow(): void {
+      isPullDue = true;
+      cancelRetry();
+      void runUntilIdle();
+    },
+
+    /** Pulls after the backoff delay, which also detects that the server is reachable again. */
+    synchronizeLater(): void {
+      isPullDue = true;
+      if (!isRunning) scheduleRetry();
+    },
+
+    /** Sends the queue, unless a retry is pending: new writes do not shorten the backoff. */
+    flushWrites(): void {
+      if (retryTimer === undefined) void runUntilIdle();
+    },
+
+    stop(): void {
+      isStopped = true;
+      cancelRetry();
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import type { components } from '@/api/schema';
+
+type Schemas = components['schemas'];
+
+export type Block = Schemas['Block'];
+export type CaseAccess = Schemas['CaseAccess'];
+export type CaseDetail = Schemas['CaseDetail'];
+export type CaseSummary = Schemas['CaseSummary'];
+export type Chapter = Schemas['Chapter'];
+export type ChapterSummary = Schemas['ChapterSummary'];
+export type ErrorCode = Schemas['ErrorCode'];
+export type ErrorResponse = Schemas['ErrorResponse'];
+export type Illustration = Schemas['Illustration'];
+export type Profile = Schemas['Profile'];
+export type ReadingProgress = Schemas['ReadingProgress'];
+export type Schedule = Schemas['Schedule'];
+export type SignInResult = Schemas['SignInResult'];
+export type StrokeData = Schemas['StrokeData'];
+
+export type Preferences = Pick<
+  Profile,
+  'language' | 'textSize' | 'lineSpacing' | 'pageTheme' | 'alertsOn'
+>;
+/** `offset` is a fraction, from 0 to 1, of the chapter's text. */
+export type ReadingPosition = Pick<ReadingProgress, 'caseId' | 'chapterIndex' | 'offset'>;
