@@ -1,13 +1,19 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import AccountGateSheet from '@/components/gate/accountGateSheet';
+import OfflineStrip from '@/components/offlineStrip';
 import ToastHost from '@/components/toastHost';
 import { colors } from '@/lib/colors';
 import { FONT_ASSETS } from '@/lib/fonts';
 import { i18n } from '@/lib/i18n';
+import { AccountGateProvider } from '@/providers/accountGate';
+import { DataProvider } from '@/providers/data';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -17,21 +23,36 @@ const NAVIGATION_THEME = {
 // A screen that a link opens has Home beneath it.
 export const unstable_settings = { anchor: '(tabs)' };
 
+void SplashScreen.preventAutoHideAsync();
+
 export default function RootLayout() {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  if (!areFontsLoaded && !fontError) return null;
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <I18nextProvider i18n={i18n}>
-        <ThemeProvider value={NAVIGATION_THEME}>
-          <BottomSheetModalProvider>
-            <Stack screenOptions={{ headerShown: false }} />
-          </BottomSheetModalProvider>
-          <ToastHost />
-          <StatusBar style="light" />
-        </ThemeProvider>
+        <DataProvider>{(areFontsLoaded || fontError) && <RootNavigator />}</DataProvider>
       </I18nextProvider>
     </GestureHandlerRootView>
+  );
+}
+
+/** Mounts when the fonts and the stored state have loaded. */
+function RootNavigator() {
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <ThemeProvider value={NAVIGATION_THEME}>
+      <AccountGateProvider>
+        <BottomSheetModalProvider>
+          <OfflineStrip>
+            <Stack screenOptions={{ headerShown: false }} />
+          </OfflineStrip>
+          <AccountGateSheet />
+        </BottomSheetModalProvider>
+      </AccountGateProvider>
+      <ToastHost />
+      <StatusBar style="light" />
+    </ThemeProvider>
   );
 }

@@ -1,3 +1,5 @@
+import type { AxiosAdapter } from 'axios';
+
 export type TokenStorage = {
   getToken: () => Promise<string | null>;
   setToken: (token: string) => Promise<void>;
@@ -8,5 +10,7 @@ export type TokenStorage = {
 export type Services = {
   /** The server's origin, with no trailing slash. */
   apiUrl: string;
+  /** Answers requests instead of the network. */
+  httpAdapter?: AxiosAdapter;
   tokenStorage: TokenStorage;
 };

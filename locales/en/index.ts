@@ -1,11 +1,15 @@
 import caseStrings from './case.json';
 import common from './common.json';
+import gate from './gate.json';
 import home from './home.json';
 import library from './library.json';
+import sync from './sync.json';
 
 export const en = {
   case: caseStrings,
   common,
+  gate,
   home,
   library,
+  sync,
 };
