@@ -9,10 +9,7 @@ const VERSIONED_CONTENT_OPTIONS = { staleTime: Infinity, refetchOnWindowFocus: t
 export function createCasesQuery(api: ApiClient, language: Language) {
   return queryOptions({
     queryKey: ['cases', language],
-    queryFn: async ({ signal }) => {
-      const { items } = await api.get('/cases', { query: { lang: language }, signal });
-      return items;
-    },
+    queryFn: ({ signal }) => api.get('/cases', { query: { lang: language }, signal }),
   });
 }
 

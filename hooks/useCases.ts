@@ -7,7 +7,7 @@ function useContentLanguage() {
   return useAppSelector((state) => state.preferences.language);
 }
 
-/** `data` is every released case, newest first. It stays set when a refetch fails. */
+/** `data.items` is every released case, newest first. `data` stays set when a refetch fails. */
 export function useCases() {
   return useQuery(createCasesQuery(useApi(), useContentLanguage()));
 }

@@ -1,0 +1,40 @@
+import { ApiError } from '@/api/errors';
+import { PROFILE, SIGN_IN_RESULT } from '@/dev/standIns/api/accountData';
+import {
+  ACCOUNT_CASES,
+  CHAPTERS,
+  GUEST_CASES,
+  GUEST_CHAPTERS,
+  SCHEDULE,
+} from '@/dev/standIns/api/caseData';
+import type { RouteHandlers } from '@/dev/standIns/api/routeTypes';
+import type { ErrorCode } from '@/types/api';
+
+export function throwApiError(status: number, code: ErrorCode): never {
+  throw new ApiError(status, { code, detail: 'Sent by the API stand-in.' });
+}
+
+/** Fixed data in a guest's and an account's variant. A write is echoed and not stored. */
+export const DEFAULT_HANDLERS: RouteHandlers = {
+  'GET /schedule': () => SCHEDULE,
+  'GET /cases': ({ token }) => ({ items: token ? ACCOUNT_CASES : GUEST_CASES }),
+  'GET /cases/{case_id}': ({ token, path }) =>
+    (token ? ACCOUNT_CASES : GUEST_CASES).find(({ id }) => id === path.case_id) ??
+    throwApiError(404, 'case_not_found'),
+  'GET /chapters/{chapter_id}': ({ token, path }) =>
+    (token ? CHAPTERS : GUEST_CHAPTERS).find(({ id }) => id === path.chapter_id) ??
+    throwApiError(403, 'account_required'),
+
+  'POST /auth/email/request': () => undefined,
+  'POST /auth/email/verify': () => SIGN_IN_RESULT,
+  'POST /auth/sign-out': () => undefined,
+  'GET /me': () => PROFILE,
+  'PATCH /me': ({ body }) => Object.assign({ ...PROFILE }, body),
+
+  'GET /progress': () => ({ items: [] }),
+  'PUT /progress': ({ body }) => ({
+    ...body,
+    furthestChapterIndex: body.chapterIndex,
+    furthestOffset: body.offset,
+  }),
+};

@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+import Button from '@/components/button';
+import { useRequireAccount } from '@/hooks/useRequireAccount';
+import { renderApp } from '@/tests/support/renderApp';
+
+const saveCase = jest.fn();
+
+function GatedScreen() {
+  const requireAccount = useRequireAccount();
+  return <Button label="Save case" onPress={() => requireAccount(saveCase)} />;
+}
+
+function renderGatedScreen({ isSignedIn = false } = {}) {
+  return renderApp({ url: '/gated', extraRoutes: { gated: GatedScreen }, isSignedIn });
+}
+
+test('the gate is absent until an action needs an account', async () => {
+  await renderGatedScreen();
+
+  expect(screen.getByRole('button', { name: 'Save case' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Create free account' })).toBeNull();
+});
+
+test('an account runs the action at once', async () => {
+  const { user } = await renderGatedScreen({ isSignedIn: true });
+
+  await user.press(screen.getByRole('button', { name: 'Save case' }));
+
+  expect(saveCase).toHaveBeenCalledTimes(1);
+});
+
+test('a guest gets the gate instead of the action', async () => {
+  const { user } = await renderGatedScreen();
+
+  await user.press(screen.getByRole('button', { name: 'Save case' }));
+
+  expect(screen.getByRole('button', { name: 'Create free account' })).toBeOnTheScreen();
+  expect(saveCase).not.toHaveBeenCalled();
+});

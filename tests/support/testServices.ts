@@ -1,0 +1,24 @@
+import { SIGN_IN_RESULT } from '@/dev/standIns/api/accountData';
+import type { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
+import { createMemoryTokenStorage } from '@/dev/standIns/memoryTokenStorage';
+import { createStateSaver, loadState } from '@/store/persistence';
+import { signedIn } from '@/store/sessionSlice';
+import { createAppStore } from '@/store/store';
+import type { Services } from '@/types/services';
+
+/** One stand-in for every service. */
+export function createTestServices(api: ApiStandIn): Services {
+  return {
+    apiUrl: 'https://api.test',
+    httpAdapter: api.adapter,
+    tokenStorage: createMemoryTokenStorage(),
+  };
+}
+
+/** Leaves the device as an earlier sign-in would have. */
+export async function storeSession({ tokenStorage }: Services): Promise<void> {
+  const store = createAppStore(await loadState(tokenStorage));
+  const saveState = createStateSaver(store, tokenStorage);
+  store.dispatch(signedIn({ userId: SIGN_IN_RESULT.userId, token: SIGN_IN_RESULT.token }));
+  await saveState();
+}
