@@ -1,6 +1,12 @@
 import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { ApiError, ServerUnreachableError } from '@/api/errors';
-import type { ApiPath, HttpMethod, Operation, RequestOptions, ResponseBody } from '@/api/operations';
+import type {
+  ApiPath,
+  HttpMethod,
+  Operation,
+  RequestOptions,
+  ResponseBody,
+} from '@/api/operations';
 import type { ErrorResponse } from '@/types/api';
 
 const REQUEST_TIMEOUT_MS = 15_000;
