@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -59,7 +60,7 @@ async def revoke_token(session: AsyncSession, *, token_id: UUID) -> None:
 
 def encode_token(claims: TokenClaims, *, secret: SecretStr) -> str:
     payload = {"jti": str(claims.token_id), "exp": claims.expires_at, "aud": AUDIENCE}
-    return jwt.encode(payload, secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, _load_key(secret), ALGORITHM)
 
 
 def decode_token(token: str, *, secret: SecretStr, now: datetime) -> TokenClaims:
@@ -67,7 +68,7 @@ def decode_token(token: str, *, secret: SecretStr, now: datetime) -> TokenClaims
     try:
         payload = jwt.decode(
             token,
-            secret.get_secret_value(),
+            _load_key(secret),
             [ALGORITHM],
             audience=AUDIENCE,
             # PyJWT would compare `exp` with the system clock instead of `now`.
@@ -79,3 +80,8 @@ def decode_token(token: str, *, secret: SecretStr, now: datetime) -> TokenClaims
     if expires_at <= now:
         raise ApiError(ErrorCode.SESSION_EXPIRED, "The session token has expired.")
     return TokenClaims(UUID(payload["jti"]), expires_at)
+
+
+@cache
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)

@@ -105,5 +105,5 @@ class AppleClient:
             "iat": now,
             "exp": now + CLIENT_SECRET_LIFETIME,
         }
-        private_key = self._settings.private_key.get_secret_value()
+        private_key = jwt.Key.load(self._settings.private_key.get_secret_value(), "ES256")
         return jwt.encode(claims, private_key, "ES256", headers={"kid": self._settings.key_id})

@@ -4,8 +4,9 @@ from collections.abc import Sequence
 from typing import Any
 
 from authlib.oidc.core import CodeIDToken
-from joserfc import jws, jwt
+from joserfc import jwt
 from joserfc.errors import JoseError
+from jwt import InvalidTokenError, get_unverified_header
 
 from true_crime_story.accounts.providers.key_cache import KeyCache
 from true_crime_story.accounts.schemas import normalize_email
@@ -29,7 +30,7 @@ class IdTokenValidator:
     async def validate_token(self, id_token: str, *, nonce: str | None) -> Claims:
         """Check the signature, issuer, audience, expiry and, unless it is None, `nonce`."""
         try:
-            key_id = jws.extract_compact(id_token.encode()).headers().get("kid")
+            key_id = get_unverified_header(id_token).get("kid")
             token = jwt.decode(id_token, await self._keys.get_key_set(key_id), ["RS256"])
             claims = CodeIDToken(
                 token.claims,
@@ -42,7 +43,7 @@ class IdTokenValidator:
                 params={"nonce": nonce},
             )
             claims.validate(int(self._clock.get_current_time().timestamp()), LEEWAY_SECONDS)
-        except (JoseError, ValueError) as error:
+        except (InvalidTokenError, JoseError, ValueError) as error:
             detail = f"The identity token was refused with {type(error).__name__}."
             raise ApiError(ErrorCode.INVALID_IDENTITY_TOKEN, detail) from error
         return claims

@@ -1,0 +1,32 @@
+import pytest
+
+from tests.support.rows import count_rows
+from true_crime_story.jobs import EXPIRING_MODELS, run_maintenance
+
+
+@pytest.fixture
+async def expiring_rows(client, account):
+    await client.post("/auth/email/request", json={"email": account.email})
+    await client.post("/auth/nonce")
+
+
+async def count_expiring_rows(database):
+    return [await count_rows(database, model) for model in EXPIRING_MODELS]
+
+
+@pytest.mark.usefixtures("expiring_rows")
+async def test_maintenance_purges_expired_rows(database, clock):
+    clock.advance(days=180)
+
+    await run_maintenance(database, clock)
+
+    assert not any(await count_expiring_rows(database))
+
+
+@pytest.mark.usefixtures("expiring_rows")
+async def test_maintenance_keeps_valid_rows(database, clock):
+    clock.advance(minutes=9)
+
+    await run_maintenance(database, clock)
+
+    assert all(await count_expiring_rows(database))
