@@ -1,5 +1,6 @@
 """Development commands: `python -m dev --help`."""
 
+import asyncio
 import json
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -12,8 +13,12 @@ import uvicorn
 from dev import databases
 from dev.app import create_dev_app
 from dev.identity_verifier import DevLogin
+from dev.seed import seed_database
 from dev.settings import SERVER_DIRECTORY, DevSettings
+from true_crime_story.clock import SystemClock
 from true_crime_story.migrations.runner import upgrade_database
+
+PREVIEW_URL = "http://localhost:8081"
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -41,6 +46,7 @@ def prepare_database() -> None:
     with report_database_errors():
         databases.create_database(settings.database_url)
     upgrade_database(settings.database_url)
+    asyncio.run(seed_database(settings, now=SystemClock().get_current_time()))
 
 
 @cli.command("drop")
@@ -66,7 +72,10 @@ def serve_api(
 ) -> None:
     """Run the API with stand-ins for mail, Apple and Google."""
     app = create_dev_app(DevSettings(), with_test_controls=test_controls)
-    typer.echo(f"Test logins: {', '.join(DevLogin)}. Sign-in codes are printed here.")
+    typer.echo(f"API:         http://localhost:{port}")
+    typer.echo(f"Preview:     {PREVIEW_URL}")
+    typer.echo(f"Test logins: {', '.join(DevLogin)}")
+    typer.echo("Any address signs in by email: its code is printed here.")
     # A phone on the same network reaches the server by the computer's address.
     host = "127.0.0.1" if test_controls else "0.0.0.0"
     uvicorn.run(app, host=host, port=port, log_level="warning")

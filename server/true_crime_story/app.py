@@ -17,8 +17,10 @@ from true_crime_story.logs import RequestLogMiddleware
 from true_crime_story.media.router import router as media_router
 from true_crime_story.polling import run_polling
 from true_crime_story.profile.router import router as profile_router
+from true_crime_story.progress.router import router as progress_router
 from true_crime_story.services import Services
 from true_crime_story.settings import Settings
+from true_crime_story.unlocks.router import router as unlocks_router
 
 MAX_BODY_BYTES = 64 * 1024
 
@@ -28,6 +30,8 @@ ROUTERS = [
     profile_router,
     cases_router,
     media_router,
+    progress_router,
+    unlocks_router,
 ]
 
 

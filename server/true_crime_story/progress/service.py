@@ -4,6 +4,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from true_crime_story.cases.entries import CatalogCase
+from true_crime_story.errors import ApiError, ErrorCode
 from true_crime_story.last_write_wins import Columns, build_upsert, execute_upsert
 from true_crime_story.progress.models import Progress
 from true_crime_story.progress.schemas import ProgressUpdate, ReadingProgress
@@ -22,8 +24,17 @@ PROGRESS_UPSERT = build_upsert(
 
 
 async def save_progress(
-    session: AsyncSession, *, user_id: UUID, progress: ProgressUpdate, now: datetime
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    case: CatalogCase,
+    progress: ProgressUpdate,
+    now: datetime,
 ) -> ReadingProgress:
+    if progress.chapter_index >= case.chapter_count:
+        raise ApiError(
+            ErrorCode.CHAPTER_NOT_FOUND, f"chapterIndex must be less than {case.chapter_count}."
+        )
     values = {
         **progress.model_dump(by_alias=False),
         "user_id": user_id,
