@@ -10,7 +10,10 @@ type TestFixtures = {
 };
 
 async function connectToApi(context: BrowserContext, apiUrl: string): Promise<void> {
-  await context.addInitScript((url) => localStorage.setItem('preview.apiUrl', url), apiUrl);
+  await context.addInitScript((url) => {
+    // The script also runs in about:blank, which has no storage.
+    if (location.protocol === 'http:') localStorage.setItem('preview.apiUrl', url);
+  }, apiUrl);
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({

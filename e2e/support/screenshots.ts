@@ -6,7 +6,7 @@ const MAX_CAPTURE_COUNT = 12;
 export async function saveScreenshot(page: Page, name: string): Promise<void> {
   const directory = test.info().project.name.replace('screenshots-', '');
   const path = `screenshots/${directory}/${name}.png`;
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
 
   let previousCapture = await page.screenshot({ path });
   for (let captureCount = 1; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
