@@ -1,4 +1,4 @@
-"""Fills a development database with the starter cases and the test logins."""
+"""Fills a development database with the starter cases, the test logins and sample votes."""
 
 from datetime import datetime
 from pathlib import Path
@@ -7,6 +7,7 @@ import typer
 
 from dev.seed_accounts import seed_accounts
 from dev.seed_cases import WEEK_OFFSETS_BY_SLUG, get_seed_week_start, seed_case
+from dev.seed_votes import seed_votes
 from dev.settings import SERVER_DIRECTORY
 from true_crime_story.clock import get_week_start
 from true_crime_story.database import open_database
@@ -32,6 +33,7 @@ async def seed_database(
             ):
                 typer.echo(f"Imported {directory.name}")
         await seed_accounts(session, now=now)
+        await seed_votes(session, now=now)
 
     if week_start != get_week_start(now):
         typer.echo("The release dates are from an earlier week. `npm run dev:reset` renews them.")

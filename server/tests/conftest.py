@@ -110,3 +110,8 @@ async def account(sign_in):
 def publish_case(app, tmp_path):
     """`await publish_case()` imports this week's case, and returns its `Case` row."""
     return partial(import_test_case, app, tmp_path)
+
+
+@pytest.fixture
+async def case(publish_case):
+    return await publish_case()

@@ -12,6 +12,9 @@ from true_crime_story.cases.router import router as cases_router
 from true_crime_story.database import Database
 from true_crime_story.error_handlers import add_error_handlers
 from true_crime_story.errors import describe_common_errors
+from true_crime_story.events.hub import EventHub
+from true_crime_story.events.openapi import add_event_schemas
+from true_crime_story.events.router import router as events_router
 from true_crime_story.jobs import schedule_jobs
 from true_crime_story.logs import RequestLogMiddleware
 from true_crime_story.media.router import router as media_router
@@ -21,6 +24,7 @@ from true_crime_story.progress.router import router as progress_router
 from true_crime_story.services import Services
 from true_crime_story.settings import Settings
 from true_crime_story.unlocks.router import router as unlocks_router
+from true_crime_story.votes.router import router as votes_router
 
 MAX_BODY_BYTES = 64 * 1024
 
@@ -30,6 +34,8 @@ ROUTERS = [
     profile_router,
     cases_router,
     media_router,
+    votes_router,
+    events_router,
     progress_router,
     unlocks_router,
 ]
@@ -39,11 +45,14 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     """Build the application. Nothing connects to PostgreSQL before it starts."""
     database = Database(settings.database_url)
     catalog = Catalog(database)
+    event_hub = EventHub(database, catalog, services.clock)
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         with schedule_jobs(database, services):
-            async with run_polling(catalog.refresh_cases):
+            async with run_polling(
+                catalog.refresh_cases, event_hub.publish_catalog_changes, event_hub.publish_results
+            ):
                 yield
         await database.close()
 
@@ -61,9 +70,11 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.database = database
     app.state.catalog = catalog
+    app.state.event_hub = event_hub
 
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    add_event_schemas(app)
     return app

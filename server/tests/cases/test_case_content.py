@@ -5,15 +5,11 @@ import pytest
 from tests.support.accounts import add_subscription, create_bearer_headers
 from tests.support.case_files import build_case_files, build_translation_files, replace_text
 from tests.support.clock import WEEK_START
+from tests.support.errors import get_error
 from true_crime_story.cases.schemas import CaseDetail, CaseFile, Chapter
 from true_crime_story.clock import WEEK
 
 LOCKED_SECTIONS = ("timeline", "places", "theories")
-
-
-@pytest.fixture
-async def case(publish_case):
-    return await publish_case()
 
 
 @pytest.fixture
@@ -64,7 +60,7 @@ async def test_scheduled_case_answers_like_an_unknown_one(client, publish_case, 
 async def test_malformed_case_id_is_not_found(client):
     response = await client.get("/cases/not-an-id")
 
-    assert (response.status_code, response.json()["code"]) == (404, "case_not_found")
+    assert get_error(response) == (404, "case_not_found")
 
 
 async def test_guest_sees_the_chapters_past_the_free_ones_as_locked(client, case):
@@ -101,7 +97,7 @@ async def test_guest_reads_a_free_chapter_with_its_note_and_illustration(client,
 async def test_guest_is_refused_a_locked_chapter(client, case):
     response = await client.get(f"/chapters/{case.chapters[2].id}")
 
-    assert (response.status_code, response.json()["code"]) == (403, "account_required")
+    assert get_error(response) == (403, "account_required")
 
 
 async def test_account_reads_the_last_chapter_of_an_older_case(client, older_case, account):
@@ -115,7 +111,7 @@ async def test_invalid_token_gets_no_guest_content(client, case):
 
     response = await client.get(f"/chapters/{case.chapters[0].id}", headers=headers)
 
-    assert (response.status_code, response.json()["code"]) == (401, "session_expired")
+    assert get_error(response) == (401, "session_expired")
 
 
 async def test_correction_is_served_under_the_same_chapter_id(client, case, publish_case):
@@ -130,7 +126,7 @@ async def test_correction_is_served_under_the_same_chapter_id(client, case, publ
 async def test_guest_is_refused_the_case_file(client, case):
     response = await client.get(f"/casefiles/{case.id}")
 
-    assert (response.status_code, response.json()["code"]) == (403, "account_required")
+    assert get_error(response) == (403, "account_required")
 
 
 async def test_account_gets_the_whole_file_of_the_weekly_case(client, case, account):

@@ -4,6 +4,7 @@ from sqlalchemy import event, update
 from sqlalchemy.exc import OperationalError
 
 from tests.support.clock import WEEK_START
+from tests.support.errors import get_error
 from true_crime_story import polling
 from true_crime_story.cases.catalog import Catalog
 from true_crime_story.cases.models import Case
@@ -40,7 +41,7 @@ async def test_catalog_that_never_loaded_is_unavailable_rather_than_empty(app, c
 
     response = await client.get("/cases")
 
-    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")
 
 
 async def test_polling_continues_after_a_failed_step(monkeypatch):

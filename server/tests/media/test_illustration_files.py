@@ -3,6 +3,8 @@ import io
 import pytest
 from PIL import Image
 
+from tests.support.errors import get_error
+
 
 @pytest.fixture
 async def cover(client, publish_case):
@@ -63,4 +65,4 @@ async def test_uploaded_file_is_not_served(client, settings, template):
 async def test_unknown_file_is_not_found(client, file_name):
     response = await client.get(f"/media/illustrations/{file_name}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")

@@ -11,11 +11,6 @@ from true_crime_story.clock import WEEK
 
 
 @pytest.fixture
-async def case(publish_case):
-    return await publish_case()
-
-
-@pytest.fixture
 def put_progress(client, account, case, clock):
     async def put(chapter_index=0, offset=0.5, *, age_seconds=0, **fields):
         body = {

@@ -9,6 +9,7 @@ from true_crime_story.accounts.models import EmailCode, User
 from true_crime_story.errors import ApiError, ErrorCode
 from true_crime_story.profile.schemas import Profile, ProfileUpdate
 from true_crime_story.unlocks.service import get_weekly_unlock
+from true_crime_story.votes.service import delete_votes
 
 
 async def load_profile(session: AsyncSession, *, reader: Reader, now: datetime) -> Profile:
@@ -37,6 +38,7 @@ async def update_preferences(
 async def delete_user(session: AsyncSession, *, user_id: UUID) -> None:
     """Delete the user and, through the foreign keys, every row of theirs."""
     user = await _load_user(session, user_id=user_id, with_lock=True)
+    await delete_votes(session, user_id=user_id)
     await session.execute(delete(EmailCode).where(EmailCode.email == user.email))
     await session.delete(user)
 

@@ -2,13 +2,43 @@
 
 from collections.abc import Iterator
 
-from true_crime_story.cases.models import Case
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from true_crime_story.cases.models import Case, VerdictOption
 from true_crime_story.language import Language
+from true_crime_story.publishing.case_layout import MANIFEST_PATH
 from true_crime_story.publishing.case_parser import ParsedCase, ParsedChapter
 from true_crime_story.publishing.problems import Problem
+from true_crime_story.votes.models import Vote
 
 
-def find_released_case_problems(stored_case: Case, parsed_case: ParsedCase) -> Iterator[Problem]:
+async def find_released_case_problems(
+    session: AsyncSession, *, stored_case: Case, parsed_case: ParsedCase
+) -> list[Problem]:
+    return [
+        *_find_chapter_problems(stored_case, parsed_case),
+        *await _find_option_problems(session, stored_case, parsed_case),
+    ]
+
+
+async def _find_option_problems(
+    session: AsyncSession, stored_case: Case, parsed_case: ParsedCase
+) -> list[Problem]:
+    removed_options = select(VerdictOption.key).where(
+        VerdictOption.case_id == stored_case.id,
+        VerdictOption.key.not_in(parsed_case.manifest.verdict_options),
+    )
+    # The lock waits for votes in flight and holds off new ones, so the next query sees them all.
+    await session.execute(removed_options.with_for_update())
+    has_votes = exists().where(Vote.option_id == VerdictOption.id)
+    return [
+        Problem(MANIFEST_PATH, None, f"The verdict option {key} has votes and cannot be removed.")
+        for key in await session.scalars(removed_options.where(has_votes))
+    ]
+
+
+def _find_chapter_problems(stored_case: Case, parsed_case: ParsedCase) -> Iterator[Problem]:
     """Progress and highlights identify a chapter by its language and index."""
     for language in (translation.language for translation in stored_case.translations):
         names = [chapter.name for chapter in stored_case.chapters if chapter.language == language]

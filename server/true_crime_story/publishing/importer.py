@@ -81,7 +81,9 @@ async def _apply_correction(
     session: AsyncSession, case: Case, new_case: Case, parsed_case: ParsedCase, now: datetime
 ) -> None:
     if is_released(case, now):
-        raise_for_problems(list(find_released_case_problems(case, parsed_case)))
+        raise_for_problems(
+            await find_released_case_problems(session, stored_case=case, parsed_case=parsed_case)
+        )
     new_case.revision = case.revision + 1
     new_case.release_at = case.release_at
     new_case.status = case.status

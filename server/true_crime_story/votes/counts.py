@@ -1,0 +1,80 @@
+"""Vote counts, kept per option so that reading them costs the same for any number of votes."""
+
+from collections import defaultdict
+from collections.abc import Collection, Mapping
+from uuid import UUID
+
+from sqlalchemy import bindparam, exists, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+
+from true_crime_story.cases.entries import CatalogCase
+from true_crime_story.cases.models import Case
+from true_crime_story.errors import ApiError, ErrorCode
+from true_crime_story.votes.models import Vote, VoteCount
+from true_crime_story.votes.schemas import OptionResult, VoteResults
+
+# FOR NO KEY UPDATE, which does not block the writes that only reference the case.
+CASE_LOCK = select(Case.id).where(Case.id == bindparam("case_id")).with_for_update(key_share=True)
+
+_count_insert = insert(VoteCount)
+COUNT_UPSERT = _count_insert.on_conflict_do_update(
+    index_elements=[VoteCount.case_id, VoteCount.option_id],
+    set_={"vote_count": VoteCount.vote_count + _count_insert.excluded.vote_count},
+)
+
+COUNTS_FOR_VOTER_QUERY = select(VoteCount.option_id, VoteCount.vote_count).where(
+    VoteCount.case_id == bindparam("case_id"),
+    exists().where(Vote.user_id == bindparam("user_id"), Vote.case_id == bindparam("case_id")),
+)
+
+
+async def change_vote_counts(
+    session: AsyncSession, *, case_id: UUID, deltas_by_option_id: Mapping[UUID, int]
+) -> None:
+    """Add the deltas. Call it last, and for several cases in `case_id` order.
+
+    The case's row stays locked until the commit, so that two opposite changes of vote cannot
+    deadlock on each other's counts.
+    """
+    connection = await session.connection()
+    await connection.execute(CASE_LOCK, {"case_id": case_id})
+    await connection.execute(
+        COUNT_UPSERT,
+        [
+            {"case_id": case_id, "option_id": option_id, "vote_count": delta}
+            for option_id, delta in deltas_by_option_id.items()
+        ],
+    )
+
+
+async def load_results_for_voter(
+    connection: AsyncConnection, *, user_id: UUID, case: CatalogCase
+) -> VoteResults:
+    rows = await connection.execute(
+        COUNTS_FOR_VOTER_QUERY, {"user_id": user_id, "case_id": case.id}
+    )
+    counts_by_option_id = dict(rows.all())
+    if not counts_by_option_id:
+        raise ApiError(ErrorCode.VOTE_REQUIRED, "Results are shown only after voting.")
+    return _build_results(case, counts_by_option_id)
+
+
+async def load_results(
+    connection: AsyncConnection, *, cases: Collection[CatalogCase]
+) -> dict[UUID, VoteResults]:
+    """Return the results by case id. The caller must send them only to readers who voted."""
+    query = select(VoteCount).where(VoteCount.case_id.in_([case.id for case in cases]))
+    counts_by_case_id: dict[UUID, dict[UUID, int]] = defaultdict(dict)
+    for row in await connection.execute(query):
+        counts_by_case_id[row.case_id][row.option_id] = row.vote_count
+    return {case.id: _build_results(case, counts_by_case_id[case.id]) for case in cases}
+
+
+def _build_results(case: CatalogCase, counts_by_option_id: Mapping[UUID, int]) -> VoteResults:
+    options = [
+        OptionResult(option_id=option_id, vote_count=counts_by_option_id.get(option_id, 0))
+        for option_id in case.option_ids
+    ]
+    total_count = sum(option.vote_count for option in options)
+    return VoteResults(case_id=case.id, total_count=total_count, options=options)
