@@ -1,4 +1,9 @@
-import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
+import {
+  millisecondsInMinute,
+  millisecondsInWeek,
+  minutesInDay,
+  minutesInHour,
+} from 'date-fns/constants';
 
 export type Countdown = { days: number; hours: number; minutes: number };
 
@@ -15,4 +20,8 @@ export function getCountdown(targetTime: number, now: number): Countdown {
 /** Releases fall on whole minutes, so a countdown changes exactly when the minute does. */
 export function getDelayToNextMinute(now: number): number {
   return millisecondsInMinute - (now % millisecondsInMinute);
+}
+
+export function isInReleaseWeek(releaseTime: number, now: number): boolean {
+  return now < releaseTime + millisecondsInWeek;
 }

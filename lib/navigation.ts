@@ -8,3 +8,7 @@ export function navigateBack(): void {
     router.replace('/');
   }
 }
+
+export function openCase(caseId: string): void {
+  router.push({ pathname: '/case/[caseId]', params: { caseId } });
+}

@@ -1,6 +1,6 @@
 import { TabList, Tabs, TabSlot, TabTrigger } from 'expo-router/ui';
 import House from 'lucide-react-native/icons/house';
-import Library from 'lucide-react-native/icons/library';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import { colors } from '@/lib/colors';
 
 const TABS = [
   { name: 'home', href: '/', icon: House },
-  { name: 'library', href: '/library', icon: Library },
+  { name: 'library', href: '/library', icon: LibraryBig },
   { name: 'settings', href: '/settings', icon: Settings },
 ] as const;
 

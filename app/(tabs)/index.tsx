@@ -1,12 +1,53 @@
 import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
+import NoCasesState from '@/components/case/noCasesState';
+import ContinueReadingCard from '@/components/home/continueReadingCard';
+import FeaturedCase from '@/components/home/featuredCase';
+import HomeSkeleton from '@/components/home/homeSkeleton';
+import NextCaseCard from '@/components/home/nextCaseCard';
+import RecentCases from '@/components/home/recentCases';
 import Screen from '@/components/screen';
 import TabHeader from '@/components/tabs/tabHeader';
+import { useCases } from '@/hooks/useCases';
+import { useHeaderTint } from '@/hooks/useHeaderTint';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useSchedule } from '@/hooks/useSchedule';
+
+const RECENT_CASE_COUNT = 8;
+const MAX_FEATURED_HEIGHT = 460;
 
 export default function HomeScreen() {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const casesQuery = useCases();
+  const { refetch: refetchSchedule } = useSchedule();
+  const { isScrolled, scrollProps } = useHeaderTint();
+  const refresh = () => Promise.all([casesQuery.refetch(), refetchSchedule()]);
+  const refreshProps = usePullToRefresh(refresh);
+
+  const cases = casesQuery.data?.items ?? [];
+  const [featuredCase, ...olderCases] = cases;
+  const featuredHeight = Math.min(width * 0.92, MAX_FEATURED_HEIGHT);
+
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.home')} />
+      <TabHeader title={t('common.appName')} variant="heading" isScrolled={isScrolled} />
+      {casesQuery.isPending && <HomeSkeleton featuredHeight={featuredHeight} />}
+      {!casesQuery.isPending && !featuredCase && <NoCasesState onRetry={refresh} />}
+      {featuredCase && (
+        <ScrollView
+          {...scrollProps}
+          refreshControl={<RefreshControl {...refreshProps} />}
+          showsVerticalScrollIndicator={false}
+          contentContainerClassName="gap-4 pb-6">
+          <View className="gap-3 px-gutter">
+            <FeaturedCase caseSummary={featuredCase} minHeight={featuredHeight} />
+            <NextCaseCard />
+            <ContinueReadingCard cases={cases} />
+          </View>
+          <RecentCases cases={olderCases.slice(0, RECENT_CASE_COUNT)} />
+        </ScrollView>
+      )}
     </Screen>
   );
 }

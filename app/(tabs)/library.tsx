@@ -1,12 +1,68 @@
+import { useIsFocused } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import NoCasesState from '@/components/case/noCasesState';
+import EmptyState from '@/components/emptyState';
+import IconButton from '@/components/iconButton';
+import CaseGrid from '@/components/library/caseGrid';
+import CaseGridSkeleton from '@/components/library/caseGridSkeleton';
+import SearchHeader from '@/components/library/searchHeader';
 import Screen from '@/components/screen';
 import TabHeader from '@/components/tabs/tabHeader';
+import { useCases } from '@/hooks/useCases';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useHeaderTint } from '@/hooks/useHeaderTint';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { filterByTitle } from '@/lib/search';
 
 export default function LibraryScreen() {
   const { t } = useTranslation();
+  const { data, isPending, refetch } = useCases();
+  const { isScrolled, scrollProps } = useHeaderTint();
+  const refreshProps = usePullToRefresh(refetch);
+  // Null while the search field is closed.
+  const [query, setQuery] = useState<string | null>(null);
+  const closeSearch = () => setQuery(null);
+  useHardwareBack(useIsFocused() && query !== null, closeSearch);
+
+  const cases = data?.items ?? [];
+
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.library')} />
+      {query === null ? (
+        <TabHeader
+          title={t('common.tabs.library')}
+          isScrolled={isScrolled}
+          actions={
+            <IconButton icon={Search} label={t('library.search')} onPress={() => setQuery('')} />
+          }
+        />
+      ) : (
+        <SearchHeader
+          query={query}
+          onChangeQuery={setQuery}
+          onClose={closeSearch}
+          isScrolled={isScrolled}
+        />
+      )}
+      {isPending && <CaseGridSkeleton />}
+      {!isPending && cases.length === 0 && <NoCasesState onRetry={refetch} />}
+      {cases.length > 0 && (
+        <CaseGrid
+          {...scrollProps}
+          cases={filterByTitle(cases, query ?? '')}
+          refreshControl={<RefreshControl {...refreshProps} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon={Search}
+              title={t('library.noMatches.title')}
+              message={t('library.noMatches.message', { query })}
+            />
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import BackdropFade from '@/components/backdropFade';
+import AccessBadge from '@/components/case/accessBadge';
+import CoverImage from '@/components/case/coverImage';
+import ProgressBar from '@/components/progressBar';
+import Text from '@/components/text';
+import { useProgress } from '@/hooks/useProgress';
+import { COVER_ASPECT_RATIO } from '@/lib/layout';
+import { openCase } from '@/lib/navigation';
+import { getCaseFraction } from '@/lib/readingProgress';
+import type { CaseSummary } from '@/types/api';
+
+export default function CaseCard({ caseSummary }: { caseSummary: CaseSummary }) {
+  const { t } = useTranslation();
+  const { id, title, language, location, year, cover, access, chapterCount } = caseSummary;
+  const progress = useProgress(id);
+  const fraction = progress ? getCaseFraction(progress, chapterCount) : null;
+  const setting = t('case.setting', { location, year });
+  const labelParts = [title, setting, t(`case.badges.${access.badge}`)];
+  if (fraction !== null) {
+    labelParts.push(t('case.percentRead', { value: Math.round(fraction * 100) }));
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={labelParts.join('. ')}
+      onPress={() => openCase(id)}
+      className="overflow-hidden rounded-cover border border-border bg-background active:opacity-70">
+      <View className="justify-between" style={{ aspectRatio: COVER_ASPECT_RATIO }}>
+        <CoverImage url={cover.thumbnailUrl} />
+        <BackdropFade start={0.45} end={0.9} />
+        <View className="p-2.5">
+          <AccessBadge access={access} />
+        </View>
+        <View className="gap-0.5 p-3">
+          <Text
+            variant="cardTitle"
+            language={language}
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            {setting}
+          </Text>
+          {fraction !== null && <ProgressBar fraction={fraction} className="mt-1.5" />}
+        </View>
+      </View>
+    </Pressable>
+  );
+}

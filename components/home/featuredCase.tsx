@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import BackdropFade from '@/components/backdropFade';
+import Badge from '@/components/badge';
+import CaseOverline from '@/components/case/caseOverline';
+import CoverImage from '@/components/case/coverImage';
+import Text from '@/components/text';
+import { useServerMinute } from '@/hooks/useServerMinute';
+import { isInReleaseWeek } from '@/lib/countdown';
+import { openCase } from '@/lib/navigation';
+import type { CaseSummary } from '@/types/api';
+
+/** The newest case: this week's, or the latest in a week without a release. */
+export default function FeaturedCase({
+  caseSummary,
+  minHeight,
+}: {
+  caseSummary: CaseSummary;
+  minHeight: number;
+}) {
+  const { t } = useTranslation();
+  const { id, title, language, cover, access, chapterCount, readingMinutes } = caseSummary;
+  const isThisWeek = isInReleaseWeek(Date.parse(caseSummary.releaseAt), useServerMinute());
+  const badgeLabel = t(isThisWeek ? 'home.thisWeek' : 'home.latestCase');
+  const details = [
+    t('case.chapterCount', { count: chapterCount }),
+    t('case.readingMinutes', { minutes: readingMinutes }),
+    access.badge === 'open' && isThisWeek && t('home.freeUntilFriday'),
+    access.badge === 'free_preview' && t('home.startFree'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={[badgeLabel, title, details].join('. ')}
+      onPress={() => openCase(id)}
+      className="justify-between overflow-hidden rounded-card active:opacity-80"
+      style={{ minHeight }}>
+      <CoverImage url={cover.imageUrl} />
+      <BackdropFade start={0.5} end={0.92} />
+      <View className="p-3">
+        <Badge label={badgeLabel} variant="accent" />
+      </View>
+      <View className="gap-0.5 px-4 pb-2 pt-32">
+        <CaseOverline caseSummary={caseSummary} />
+        <Text variant="title" language={language}>
+          {title}
+        </Text>
+        <Text variant="caption">{details}</Text>
+      </View>
+    </Pressable>
+  );
+}

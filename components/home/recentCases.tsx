@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import Button from '@/components/button';
+import CaseCard from '@/components/case/caseCard';
+import Text from '@/components/text';
+import type { CaseSummary } from '@/types/api';
+
+export default function RecentCases({ cases }: { cases: CaseSummary[] }) {
+  const { t } = useTranslation();
+  if (cases.length === 0) return null;
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-center justify-between pe-2 ps-gutter">
+        <Text role="heading" variant="heading" className="shrink">
+          {t('home.recentCases')}
+        </Text>
+        <Button
+          label={t('home.seeAll')}
+          variant="link"
+          onPress={() => router.navigate('/library')}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-3 px-gutter">
+        {cases.map((caseSummary) => (
+          <View key={caseSummary.id} className="w-[150px]">
+            <CaseCard caseSummary={caseSummary} />
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

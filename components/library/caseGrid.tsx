@@ -1,0 +1,36 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useWindowDimensions, View } from 'react-native';
+import CaseCard from '@/components/case/caseCard';
+import { getColumnCount, GRID_GAP, GRID_PADDING } from '@/lib/caseGrid';
+import { GUTTER } from '@/lib/layout';
+import type { CaseSummary } from '@/types/api';
+
+function renderCell({ item }: { item: CaseSummary }) {
+  return (
+    <View style={{ padding: GRID_GAP / 2 }}>
+      <CaseCard caseSummary={item} />
+    </View>
+  );
+}
+
+export default function CaseGrid({
+  cases,
+  ...listProps
+}: { cases: CaseSummary[] } & Omit<FlashListProps<CaseSummary>, 'data' | 'renderItem'>) {
+  const { width } = useWindowDimensions();
+  return (
+    <FlashList
+      data={cases}
+      renderItem={renderCell}
+      keyExtractor={({ id }) => id}
+      numColumns={getColumnCount(width)}
+      // Search results and a new release must appear at the top, not above the first visible card.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{ paddingHorizontal: GRID_PADDING, paddingBottom: GUTTER }}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { expect, test } from '@/e2e/support/fixtures';
+import { saveScreenshot } from '@/e2e/support/screenshots';
+
+test('Library for a guest', async ({ page, t }) => {
+  await page.goto('/library');
+  await expect(page.getByText(t('case.badges.free_preview')).first()).toBeVisible();
+  await saveScreenshot(page, 'library-guest');
+});
+
+test('Library search without a match', async ({ page, t }) => {
+  await page.goto('/library');
+  await page.getByRole('button', { name: t('library.search') }).click();
+  await page.getByRole('searchbox').fill('Zodiac');
+  await expect(page.getByText(t('library.noMatches.title'))).toBeVisible();
+  await saveScreenshot(page, 'library-no-matches');
+});
+
+test('Library offline with nothing cached', async ({ page, apiUrl, t }) => {
+  await page.route(`${apiUrl}/**`, (route) => route.abort());
+  await page.goto('/library');
+  await expect(page.getByText(t('case.noCases'))).toBeVisible();
+  await saveScreenshot(page, 'library-offline-empty');
+});

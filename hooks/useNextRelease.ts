@@ -1,0 +1,23 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useSchedule } from '@/hooks/useSchedule';
+import { useServerMinute } from '@/hooks/useServerMinute';
+import { findNextRelease, type Release } from '@/lib/schedule';
+
+/**
+ * Returns undefined until the schedule has loaded, and null when no case is scheduled. When a
+ * release time passes, it refetches what is on screen, since the case list and access change.
+ */
+export function useNextRelease(): Release | null | undefined {
+  const queryClient = useQueryClient();
+  const { data: schedule } = useSchedule();
+  const now = useServerMinute();
+  const nextReleaseAt = schedule?.nextReleaseAt;
+  const hasReleasePassed = !!nextReleaseAt && Date.parse(nextReleaseAt) <= now;
+
+  useEffect(() => {
+    if (hasReleasePassed) void queryClient.invalidateQueries();
+  }, [hasReleasePassed, queryClient]);
+
+  return schedule && findNextRelease(schedule, now);
+}

@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
+import {
+  GUEST_CASES,
+  NEXT_RELEASE_AT,
+  OLDER_CASE,
+  SCHEDULE,
+  SERVER_TIME,
+  WEEKLY_CASE,
+} from '@/dev/standIns/api/caseData';
+import { advanceTime } from '@/tests/support/device';
+import { renderApp } from '@/tests/support/renderApp';
+
+test('features the weekly case', async () => {
+  await renderApp();
+
+  expect(screen.getByRole('button', { name: /^This week\. The Dark Light/ })).toBeOnTheScreen();
+});
+
+test('features the latest case in a week without a release', async () => {
+  const api = new ApiStandIn();
+  api.setHandler('GET /cases', () => ({ items: [OLDER_CASE] }));
+
+  await renderApp({ api });
+
+  expect(screen.getByRole('button', { name: /^Latest case\. The Mary Celeste/ })).toBeOnTheScreen();
+});
+
+test('counts down by the server clock when the device clock is a day ahead', async () => {
+  await renderApp({ deviceTime: '2027-01-12T12:00:00.000Z' });
+
+  expect(screen.getByRole('timer', { name: '3 days, 12 hours, 0 min' })).toBeOnTheScreen();
+});
+
+test('updates the countdown each minute', async () => {
+  await renderApp();
+
+  await advanceTime(60_000);
+
+  expect(screen.getByRole('timer', { name: '3 days, 11 hours, 59 min' })).toBeOnTheScreen();
+});
+
+test('hides the countdown until the schedule loads', async () => {
+  const api = new ApiStandIn();
+  api.setHandler('GET /schedule', () => new Promise(() => {}));
+
+  await renderApp({ api });
+
+  expect(screen.getByText(WEEKLY_CASE.title)).toBeOnTheScreen();
+  expect(screen.queryByRole('timer')).not.toBeOnTheScreen();
+});
+
+test('says when no case is scheduled', async () => {
+  const api = new ApiStandIn();
+  api.setHandler('GET /schedule', () => ({
+    ...SCHEDULE,
+    nextReleaseAt: null,
+    upcomingReleaseTimes: [],
+    nextCaseNumber: null,
+  }));
+
+  await renderApp({ api });
+
+  expect(screen.getByText(/The next case has no date yet/)).toBeOnTheScreen();
+});
+
+test('shows the new case when the countdown ends', async () => {
+  const api = new ApiStandIn();
+  api.setHandler('GET /schedule', () => ({ ...SCHEDULE, serverTime: '2027-01-14T23:59:30.000Z' }));
+  await renderApp({ api });
+  const newCase = { ...WEEKLY_CASE, id: 'new', title: 'Flight 305', releaseAt: NEXT_RELEASE_AT };
+  api.setHandler('GET /cases', () => ({ items: [newCase, ...GUEST_CASES] }));
+
+  await advanceTime(30_000);
+
+  expect(await screen.findByRole('button', { name: /^This week\. Flight 305/ })).toBeOnTheScreen();
+});
+
+test('offers to continue with the chapter and percentage last read', async () => {
+  const api = new ApiStandIn();
+  const progress = {
+    caseId: OLDER_CASE.id,
+    chapterIndex: 1,
+    offset: 0.5,
+    furthestChapterIndex: 1,
+    furthestOffset: 0.5,
+    updatedAt: SERVER_TIME,
+  };
+  api.setHandler('GET /progress', () => ({ items: [progress] }));
+
+  await renderApp({ api, isSignedIn: true });
+
+  const name = 'Continue reading. The Mary Celeste. Chapter 2. 50% read';
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('shows the cached cases at a start without a connection', async () => {
+  const { api, restartApp } = await renderApp();
+  api.isReachable = false;
+
+  await restartApp();
+
+  expect(screen.getByText(WEEKLY_CASE.title)).toBeOnTheScreen();
+});
