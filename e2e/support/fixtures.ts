@@ -1,10 +1,14 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import { ApiDriver } from '@/e2e/support/apiDriver';
 import { startApiServer, startPreviewServer } from '@/e2e/support/servers';
+import { i18n } from '@/lib/i18n';
 
 type WorkerFixtures = { apiUrl: string; previewUrl: string };
 type TestFixtures = {
   api: ApiDriver;
+  /** The app's strings in the project's language. */
+  t: TFunction;
   /** The app on another device, with storage of its own. */
   secondPage: Page;
 };
@@ -34,6 +38,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
   baseURL: ({ previewUrl }, provide) => provide(previewUrl),
+  t: ({ locale }, provide) => provide(i18n.getFixedT(locale ?? 'en')),
   context: async ({ context, apiUrl }, provide) => {
     const uncaughtErrors: string[] = [];
     context.on('weberror', (webError) => uncaughtErrors.push(webError.error().message));
