@@ -2,7 +2,7 @@ title: Flug 305
 summary: Der Mann, den man D. B. Cooper nennt, stieg mit einem Aktenkoffer ein und in der Luft mit 200.000 Dollar wieder aus.
 location: USA
 cover_alt: Ein Verkehrsflugzeug mit gesenkter Hecktreppe fliegt durch den Regen, und ein roter Fallschirm sinkt an den Wolken vorbei auf Wald und Fluss zu.
-credits: Text, Übersetzungen und Illustrationen stammen von einem KI-Modell und sind noch nicht redaktionell geprüft.
+credits: Text, Übersetzungen und Illustrationen wurden von einem KI-Modell erstellt und sind noch nicht redaktionell geprüft.
 evidence:
   - key: ticket
     title: Ein einfacher Flugschein

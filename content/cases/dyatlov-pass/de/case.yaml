@@ -3,7 +3,7 @@ summary: Neun Skiwanderer schnitten ihr Zelt auf und stiegen ohne Stiefel einen 
 location: Sowjetunion
 content_note: Diese Geschichte schildert Tod durch Kälte und Verletzungen sowie kurz den Zustand der Leichen.
 cover_alt: Ein Zelt mit drei roten Schlitzen, nachts allein an einem verschneiten Berg. Fußspuren führen bergab.
-credits: Geschichte, Übersetzungen und Illustrationen wurden von einem KI-Modell erstellt; die redaktionelle Prüfung steht noch aus.
+credits: Text, Übersetzungen und Illustrationen wurden von einem KI-Modell erstellt und sind noch nicht redaktionell geprüft.
 evidence:
 - key: cuts
   title: Drei Schnitte

@@ -2,7 +2,7 @@ title: Das erloschene Licht
 summary: Drei Wärter, eine Lampe, bereit für die Nacht, und eine Insel, auf der niemand ist.
 location: Schottland
 cover_alt: Ein Leuchtturm auf einer Klippe über einer brechenden Welle.
-credits: Text, Übersetzungen und Illustrationen stammen von einem KI-Modell und sind noch nicht redaktionell geprüft.
+credits: Text, Übersetzungen und Illustrationen wurden von einem KI-Modell erstellt und sind noch nicht redaktionell geprüft.
 evidence:
   - key: doors
     title: Das geschlossene Tor

@@ -3,7 +3,7 @@ summary: Der Bauer erzählte von Fußspuren, die nur nach Hinterkaifeck hinführ
 location: Bayern
 content_note: Dieser Fall handelt vom Mord an sechs Menschen, darunter zwei kleine Kinder, und erwähnt sexuellen Missbrauch in der Familie. Verletzungen werden nicht im Einzelnen beschrieben.
 cover_alt: Rote Fußspuren führen unter einer Mondsichel über ein verschneites Feld zu einem einsamen Hof.
-credits: Text, Übersetzungen und Illustrationen stammen von einem KI-Modell und sind noch nicht redaktionell geprüft.
+credits: Text, Übersetzungen und Illustrationen wurden von einem KI-Modell erstellt und sind noch nicht redaktionell geprüft.
 evidence:
   - key: tracks
     title: Spuren im Schnee

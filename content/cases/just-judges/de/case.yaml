@@ -2,7 +2,7 @@ title: Die Gerechten Richter
 summary: Ein gestohlener van Eyck, dreizehn Erpresserbriefe und ein Sterbender, der seinen Satz nicht beendete.
 location: Belgien
 cover_alt: Ein Altar unter einem gotischen Bogen. Aus der Lücke einer fehlenden Tafel strömt rotes Licht.
-credits: Text, Übersetzungen und Illustrationen stammen von einem KI-Modell und sind noch nicht redaktionell geprüft.
+credits: Text, Übersetzungen und Illustrationen wurden von einem KI-Modell erstellt und sind noch nicht redaktionell geprüft.
 evidence:
   - key: frame
     title: Der leere Rahmen

@@ -3,7 +3,7 @@ summary: 'Ein Polizist, eine Warnung und etwas Rauch: Nach drei Minuten waren fa
 location: Japan
 content_note: Diese Geschichte erwähnt die Verhaftung eines Unschuldigen und einen Suizid.
 cover_alt: Ein Fahrer mit Helm auf einem weißen Motorrad, im Regen vor einer hohen Gefängnismauer; von einem schwarzen Auto steigt roter Rauch auf.
-credits: Geschichte, Übersetzungen und Illustrationen wurden von einem KI-Modell erstellt; die redaktionelle Prüfung steht noch aus.
+credits: Text, Übersetzungen und Illustrationen wurden von einem KI-Modell erstellt und sind noch nicht redaktionell geprüft.
 evidence:
 - key: motorcycle
   title: Das falsche Polizeimotorrad
