@@ -26,8 +26,12 @@ sources:
   - title: Flannan Isles Keeper
     publisher: Breasclete community website
     url: http://www.breasclete.com/our-area/flannan-isles-keeper/
-  - title: The Lighthouse
-    publisher: Keith McCloskey
+  - title: The Vanishing Lighthousemen of Eilean Mór (summary)
+    publisher: Mike Dash
+    url: http://www.mikedash.com/extras/forteana/eilean
+  - title: "Back in the Day: Flannan Isles mystery"
+    publisher: The National
+    url: https://www.thenational.scot/news/15216102.back-in-the-day-flannan-isles-mystery-gothic-horror-at-its-best/
   - title: Flannan Isles lighthouse
     publisher: Bob Schrage, Lighthouses of the Outer Hebrides
     url: https://www.enschrage.nl/lh/hebrides/hebrides_outer/flannan_isles.html

@@ -1,6 +1,7 @@
 title: Das erloschene Licht
 summary: Drei Wärter, eine Lampe, bereit für die Nacht, und eine Insel, auf der niemand ist.
 location: Schottland
+content_note: Diese Geschichte handelt vom mutmaßlichen Tod dreier Männer.
 cover_alt: Ein Leuchtturm auf einer Klippe über einer brechenden Welle.
 credits: Text, Übersetzungen und Illustrationen wurden von einem KI-Modell erstellt und sind noch nicht redaktionell geprüft.
 evidence:
@@ -31,8 +32,6 @@ evidence:
 timeline:
   - date: 1899-12-07
     event: Das Leuchtfeuer auf Eilean Mòr brennt zum ersten Mal.
-  - date: 1900-04-05
-    event: Nach einem Unfall mit dem Kran erinnert die Behörde Ducat daran, dass er für das Gerät einsteht.
   - date: 1900-12-07
     event: Inspektor Muirhead besucht die Station und gibt den drei Wärtern die Hand.
   - date: 1900-12-15

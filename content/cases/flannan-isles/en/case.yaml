@@ -1,6 +1,7 @@
 title: The Dark Light
 summary: Three keepers, a lamp made ready for the night, and an island with nobody on it.
 location: Scotland
+content_note: This story concerns the presumed deaths of three men.
 cover_alt: A lighthouse on a cliff above a breaking wave.
 evidence:
   - key: doors
@@ -30,8 +31,6 @@ evidence:
 timeline:
   - date: 1899-12-07
     event: The light on Eilean Mòr is lit for the first time.
-  - date: 1900-04-05
-    event: After an accident with the crane, the Board reminds Ducat that he answers for the gear.
   - date: 1900-12-07
     event: Superintendent Muirhead visits and shakes hands with the three keepers.
   - date: 1900-12-15
