@@ -39,10 +39,7 @@ sources:
     url: https://dyatlovpass.com/ivanov-resolution
   - title: Has an Old Soviet Mystery at Last Been Solved?
     publisher: Douglas Preston, The New Yorker
-  - title: Mystery of the Dyatlov Group Death
-    publisher: Evgeny Buyanov and Boris Slobtsov
-  - title: "Dead Mountain: The Untold True Story of the Dyatlov Pass Incident"
-    publisher: Donnie Eichar
-  - title: Mountain of the Dead
-    publisher: Keith McCloskey
+  - title: The radiological report, from the 1959 case file
+    publisher: DyatlovPass.com
+    url: https://forum.dyatlovpass.com/index.php?topic=48.0
 credits: The story, translations and illustrations are model-made and await an editor's check.

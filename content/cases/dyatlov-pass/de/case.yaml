@@ -69,7 +69,7 @@ places:
 theories:
 - key: avalanche
   title: Ein Schneebrett
-  summary: Ein kleiner Schneeblock rutschte auf das Zelt, und die Wanderer zogen sich aus Angst vor mehr zurück. So lautet der Befund der Staatsanwaltschaft.
+  summary: Ein kleiner Schneeblock rutschte auf das Zelt, und die Wanderer zogen sich aus Angst vor einem weiteren Abgang zurück. So lautet der Befund der Staatsanwaltschaft.
   for:
   - Sie hatten den Hang für das Zelt angeschnitten.
   - Ein veröffentlichtes Modell erklärt die Verzögerung und die Brüche.
