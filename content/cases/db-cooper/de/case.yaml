@@ -5,7 +5,7 @@ cover_alt: Ein Verkehrsflugzeug mit gesenkter Hecktreppe fliegt durch den Regen,
 credits: Text, Übersetzungen und Illustrationen wurden von einem KI-Modell erstellt und sind noch nicht redaktionell geprüft.
 evidence:
   - key: ticket
-    title: Ein einfacher Flugschein
+    title: Ein Ticket ohne Rückflug
     description: In Portland bar bezahlt, auf den Namen Dan Cooper. Die Initialen D. B. waren der Irrtum eines Reporters.
   - key: tie
     title: Die Krawatte auf Sitz 18E
@@ -24,7 +24,7 @@ evidence:
     description: Rund 5.800 Dollar des Lösegelds, 1980 am Ufer des Columbia River ausgegraben, noch mit den Gummibändern.
   - key: diatoms
     title: Algen auf einem Geldschein
-    description: Eine Studie von 2020 fand Arten, die im Frühjahr und Sommer blühen. Der Schein wurde erst Monate nach dem Sprung nass.
+    description: Eine Studie von 2020 fand Arten, die im Frühjahr und Sommer blühen. Der Schein wurde demnach wohl erst Monate nach dem Sprung nass.
 timeline:
   - date: 1971-11-24
     event: Flug 305 startet um 14:50 Uhr in Portland. Ein Passagier erklärt, er habe eine Bombe.
@@ -43,11 +43,11 @@ timeline:
   - date: 2016-07-08
     event: Das FBI stellt die aktiven Ermittlungen ein.
   - date: 2020-08
-    event: Eine Algenstudie zeigt, dass ein Schein erst Monate nach dem Sprung nass wurde.
+    event: Eine Algenstudie legt nahe, dass ein Schein erst Monate nach dem Sprung nass wurde.
 places:
   portland:
     name: Portland, Oregon
-    description: Hier kaufte er den Flugschein und ging an Bord.
+    description: Hier kaufte er das Ticket und ging an Bord.
   seattle:
     name: Seattle, Washington
     description: Das Lösegeld kam an Bord, die Passagiere stiegen aus.
@@ -84,7 +84,7 @@ theories:
     summary: Er landete sicher mit dem Lösegeld und vergrub oder verlor später einen Teil davon am Fluss.
     for:
       - Er kannte das Flugzeug und wusste, wie es für einen Sprung zu fliegen war.
-      - Der untersuchte Schein wurde erst Monate nach der Entführung nass.
+      - Der untersuchte Schein wurde offenbar erst Monate nach der Entführung nass.
     against:
       - Trotz veröffentlichter Nummern und Belohnungen tauchte kein weiterer Schein auf.
       - Ein Hydrologe kam zu dem Schluss, der Fluss habe die Bündel angeschwemmt.

@@ -23,7 +23,7 @@ evidence:
     description: About $5,800 of the ransom, dug out of a bank of the Columbia River in 1980 with the rubber bands still on.
   - key: diatoms
     title: Algae on a banknote
-    description: A study of 2020 found species that bloom in spring and summer. The note got wet months after the jump.
+    description: A study of 2020 found species that bloom in spring and summer, which suggests that the note got wet months after the jump.
 timeline:
   - date: 1971-11-24
     event: Flight 305 leaves Portland at 2:50 p.m. A passenger says that he has a bomb.
@@ -42,7 +42,7 @@ timeline:
   - date: 2016-07-08
     event: The FBI suspends its investigation.
   - date: 2020-08
-    event: A study of algae shows that one note got wet months after the jump.
+    event: A study of algae suggests that one note got wet months after the jump.
 places:
   portland:
     name: Portland, Oregon
@@ -83,7 +83,7 @@ theories:
     summary: He landed safely with the ransom, and later buried or dropped part of it by the river.
     for:
       - He knew the aircraft and how it had to be flown for a jump.
-      - The note that was tested got wet months after the hijacking.
+      - The note that was tested seems to have got wet months after the hijacking.
     against:
       - No other note has surfaced, despite published numbers and rewards.
       - A hydrologist judged that the river had left the packets there.
