@@ -30,7 +30,7 @@ timeline:
   - date: 1914-12
     event: Viktorias Mann Karl Gabriel fällt an der Front in Frankreich.
   - date: 1922-03-30
-    event: Andreas Gruber entdeckt ein aufgebrochenes Schloss und Fußspuren im Neuschnee.
+    event: Andreas Gruber entdeckt nach eigenen Worten ein aufgebrochenes Schloss und Fußspuren im Neuschnee.
   - date: 1922-03-31
     event: Die neue Magd trifft ein. In der Nacht werden alle sechs Menschen auf dem Hof getötet.
   - date: 1922-04-04
@@ -93,7 +93,7 @@ theories:
     title: Der Ehemann kehrte zurück
     summary: Einem Gerücht zufolge überlebte Karl Gabriel den Krieg und kam wieder, um sich zu rächen.
     for:
-      - Er hatte die Ehe unglücklich verlassen und kannte den Hof.
+      - Seine Ehe war unglücklich gewesen, und er kannte den Hof.
     against:
       - Er ist als im Dezember 1914 gefallen verzeichnet und hat ein Kriegsgrab in Frankreich.
       - Es gibt keinen Beweis, dass er danach noch lebte.

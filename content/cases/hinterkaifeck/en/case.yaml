@@ -29,7 +29,7 @@ timeline:
   - date: 1914-12
     event: Viktoria's husband, Karl Gabriel, is killed at the front in France.
   - date: 1922-03-30
-    event: Andreas Gruber finds a broken lock and footprints in fresh snow.
+    event: By his own account, Andreas Gruber finds a broken lock and footprints in fresh snow.
   - date: 1922-03-31
     event: The new maid arrives. That night all six people on the farm are killed.
   - date: 1922-04-04
@@ -92,7 +92,7 @@ theories:
     title: The husband came back
     summary: A local rumour has Karl Gabriel surviving the war and returning for revenge.
     for:
-      - He had left the marriage unhappy, and he knew the farm.
+      - His marriage had been unhappy, and he knew the farm.
     against:
       - He is recorded as killed in December 1914 and has a war grave in France.
       - There is no proof that he was alive after that.
