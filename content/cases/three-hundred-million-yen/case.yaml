@@ -3,8 +3,9 @@ year: 1968
 free_chapter_count: 2
 places:
   - key: prison-wall
-    latitude: 35.6861
-    longitude: 139.4731
+    latitude: 35.686
+    longitude: 139.473
+    is_approximate: true
   - key: bank
     latitude: 35.701
     longitude: 139.480
@@ -38,6 +39,9 @@ sources:
   - title: 三億円事件で残された120点に及ぶ「遺留品」
     publisher: Middle Edge
     url: https://middle-edge.jp/articles/5PG9Q
+  - title: 3億円事件モンタージュ写真 1人の男性の顔写真をほぼ流用
+    publisher: News Post Seven
+    url: https://www.news-postseven.com/archives/20140419_251063.html
   - title: 三億円別件逮捕事件
     publisher: Wikipedia
     url: https://ja.wikipedia.org/wiki/%E4%B8%89%E5%84%84%E5%86%86%E5%88%A5%E4%BB%B6%E9%80%AE%E6%8D%95%E4%BA%8B%E4%BB%B6

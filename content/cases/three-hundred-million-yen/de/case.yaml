@@ -19,7 +19,7 @@ evidence:
   description: Sie fand sich in der Plane des Motorrads. Ermittler probierten sie auf, bevor der Schweiß darin untersucht werden konnte.
 - key: newspaper
   title: Ein Fetzen Zeitung
-  description: Vier Millimeter Papier im Lack des Megafons führten nach zwei Jahren zu einer Vertriebsstelle, die ihre Liste weggeworfen hatte.
+  description: Vier Millimeter Papier im Lack des Megafons führten nach zwei Jahren zu einer Vertriebsstelle, die ihre Liste weggeworfen haben soll.
 - key: raincoat
   title: Der Regenmantel
   description: Er lag auf links gedreht auf einem Grundstück, am Kragen der Faden eines Reinigungsetiketts. Drei Jahre blieb er unbeachtet.
@@ -89,7 +89,7 @@ theories:
   summary: Jemand, der wusste, wie der Bonus angeliefert wurde, gab die Einzelheiten weiter.
   for:
   - Der Dieb kannte die Bank, den Tag und den Wagen.
-  - Die früheren Drohungen fielen auf Toshibas Zahltage.
+  - Mehrere frühere Drohungen fielen auf Toshibas Zahltage.
   against:
   - Tausende kannten die Zahltage, und der Rest ließ sich beobachten.
   - Ein Informant wurde nie ermittelt.

@@ -18,7 +18,7 @@ evidence:
   description: It was found in the motorcycle's cover. Detectives tried it on before the sweat in it could be tested.
 - key: newspaper
   title: A scrap of newspaper
-  description: Four millimetres of newsprint in the megaphone's paint led, after two years, to a delivery agency that had discarded its list.
+  description: Four millimetres of newsprint in the megaphone's paint led, after two years, to a delivery agency that is said to have discarded its list.
 - key: raincoat
   title: The raincoat
   description: Left inside out on a vacant lot, with a thread from a cleaner's tag in the collar. It was neglected for three years.
@@ -88,7 +88,7 @@ theories:
   summary: Someone who knew how the bonuses were delivered passed the details on.
   for:
   - The thief knew the bank, the day and the car.
-  - The earlier threats fell on Toshiba's paydays.
+  - Several earlier threats fell on Toshiba's paydays.
   against:
   - Thousands knew the paydays, and the rest could be observed.
   - No informant was ever identified.
