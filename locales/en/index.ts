@@ -3,6 +3,7 @@ import common from './common.json';
 import gate from './gate.json';
 import home from './home.json';
 import library from './library.json';
+import reader from './reader.json';
 import sync from './sync.json';
 
 export const en = {
@@ -11,5 +12,6 @@ export const en = {
   gate,
   home,
   library,
+  reader,
   sync,
 };

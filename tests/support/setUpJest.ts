@@ -1,5 +1,19 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- A mock factory cannot use imports. */
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+// expo-router's testing library installs this mock as it is, so it is completed at its source.
+jest.mock('react-native-reanimated/mock', () => {
+  const { useState } = require('react');
+  const { useSharedValue: createSharedValue, ...mock } = jest.requireActual(
+    'react-native-reanimated/mock'
+  );
+  return {
+    __esModule: true,
+    ...mock,
+    useReducedMotion: () => false,
+    // A real shared value keeps its identity across renders.
+    useSharedValue: (value: unknown) => useState(() => createSharedValue(value))[0],
+  };
+});
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -18,3 +32,9 @@ jest.mock(
 );
 
 beforeEach(() => require('@react-native-async-storage/async-storage').clear());
+
+// @native-html/render warns of renders within 60 ms of each other, as all are under fake timers.
+const printWarning = console.warn;
+console.warn = (...messages) => {
+  if (!String(messages[0]).includes('causing costly tree rerenders')) printWarning(...messages);
+};

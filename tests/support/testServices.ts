@@ -1,5 +1,6 @@
 import { SIGN_IN_RESULT } from '@/dev/standIns/api/accountData';
 import type { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
+import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
 import { createMemoryTokenStorage } from '@/dev/standIns/memoryTokenStorage';
 import { createStateSaver, loadState } from '@/store/persistence';
 import { signedIn } from '@/store/sessionSlice';
@@ -11,6 +12,7 @@ export function createTestServices(api: ApiStandIn): Services {
   return {
     apiUrl: 'https://api.test',
     httpAdapter: api.adapter,
+    screenReader: createFixedScreenReader(false),
     tokenStorage: createMemoryTokenStorage(),
   };
 }

@@ -1,0 +1,38 @@
+import { hasErrorCode } from '@/api/errors';
+import ErrorState from '@/components/errorState';
+import Header from '@/components/header';
+import CaseNotFound from '@/components/reader/caseNotFound';
+import ChapterSkeleton from '@/components/reader/chapterSkeleton';
+import LoadedCaseReader from '@/components/reader/loadedCaseReader';
+import Screen from '@/components/screen';
+import { useReadingPosition } from '@/hooks/reader/useReadingPosition';
+import { useCase } from '@/hooks/useCases';
+import { useIsOffline } from '@/hooks/useIsOffline';
+
+/** Loads the case. It holds the position, which must outlive a reload of the case. */
+export default function CaseReader({
+  caseId,
+  requestedChapterIndex,
+}: {
+  caseId: string;
+  requestedChapterIndex: number | null;
+}) {
+  const { data: caseDetail, error, refetch } = useCase(caseId);
+  const isOffline = useIsOffline();
+  const position = useReadingPosition(caseId, caseDetail?.chapters, requestedChapterIndex);
+
+  if (caseDetail) return <LoadedCaseReader caseDetail={caseDetail} position={position} />;
+
+  function renderState() {
+    if (hasErrorCode(error, 'case_not_found')) return <CaseNotFound />;
+    if (error) return <ErrorState isOffline={isOffline} onRetry={refetch} />;
+    return <ChapterSkeleton />;
+  }
+
+  return (
+    <Screen>
+      <Header />
+      {renderState()}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { ScrollView } from 'react-native';
+import ErrorState from '@/components/errorState';
+import AccountGate from '@/components/gate/accountGate';
+import ChapterSkeleton from '@/components/reader/chapterSkeleton';
+import { useIsOffline } from '@/hooks/useIsOffline';
+
+/** What the page shows instead of a chapter that is locked, failed to load or is loading. */
+export default function ChapterPlaceholder({
+  isLocked,
+  hasFailed,
+  onRetry,
+}: {
+  isLocked: boolean;
+  hasFailed: boolean;
+  onRetry: () => void;
+}) {
+  const isOffline = useIsOffline();
+  if (isLocked) {
+    return (
+      <ScrollView contentContainerClassName="grow justify-center px-8 py-6">
+        <AccountGate />
+      </ScrollView>
+    );
+  }
+  if (hasFailed) return <ErrorState isOffline={isOffline} onRetry={onRetry} />;
+  return <ChapterSkeleton />;
+}

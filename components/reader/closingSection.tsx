@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Button from '@/components/button';
+import Ornament from '@/components/reader/ornament';
+import SourceList from '@/components/reader/sourceList';
+import Text from '@/components/text';
+import type { CaseDetail } from '@/types/api';
+
+/** What follows the last chapter. */
+export default function ClosingSection({ caseDetail }: { caseDetail: CaseDetail }) {
+  const { t } = useTranslation();
+  const { verdictQuestion, sources, credits, language } = caseDetail;
+  return (
+    <View className="gap-6">
+      <Ornament />
+      <View className="gap-1.5 rounded-card bg-white/5 p-5">
+        <Text variant="overline" className="text-center">
+          {t('reader.closing.overline')}
+        </Text>
+        <Text role="heading" variant="heading" language={language} className="text-center">
+          {verdictQuestion}
+        </Text>
+        <Button
+          label={t('reader.closing.browseCases')}
+          className="mt-3"
+          onPress={() => router.dismissTo('/library')}
+        />
+      </View>
+      {sources.length > 0 && <SourceList sources={sources} />}
+      <Text variant="caption" className="text-center">
+        {credits}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { MixedStyleRecord } from '@native-html/render';
+import { colors } from '@/lib/colors';
+import type { PageStyle } from '@/lib/pageStyle';
+import { getFontStyle, type Typeface } from '@/lib/typography';
+import type { Block } from '@/types/api';
+
+const EMPHASIS_TAG_PATTERN = /<(\/?)(?:em|strong)>/g;
+
+/** Returns the block as an HTML element whose class is its kind. */
+export function getBlockHtml({ kind, html }: Pick<Block, 'kind' | 'html'>): string {
+  // The typeface of file notes has no italic or bold, so their emphasis is an underline.
+  const content = kind === 'file_note' ? html.replace(EMPHASIS_TAG_PATTERN, '<$1u>') : html;
+  return `<div class="${kind}">${content}</div>`;
+}
+
+/** Returns the render engine's styles for the HTML of `getBlockHtml`. */
+export function getBlockStyles({ language, colors: pageColors, fontSize, lineHeight }: PageStyle) {
+  function getTypeStyle(typeface: Typeface) {
+    const { fontFamily, fontWeight } = getFontStyle(typeface, language);
+    return fontFamily ? { fontFamily } : { fontWeight };
+  }
+
+  function getSizeStyle(scale: number) {
+    return { fontSize: Math.round(fontSize * scale), lineHeight: Math.round(lineHeight * scale) };
+  }
+
+  const tagsStyles: MixedStyleRecord = {
+    em: getTypeStyle('serifItalic'),
+    strong: getTypeStyle('serifBold'),
+    u: { textDecorationLine: 'underline' },
+  };
+  const classesStyles: MixedStyleRecord = {
+    heading: { ...getTypeStyle('serifBold'), ...getSizeStyle(1.1), color: colors.text },
+    file_note: { ...getTypeStyle('mono'), ...getSizeStyle(0.83) },
+  };
+  const baseStyle = { ...getTypeStyle('serif'), ...getSizeStyle(1), color: pageColors.text };
+  return { baseStyle, tagsStyles, classesStyles };
+}

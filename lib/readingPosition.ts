@@ -1,0 +1,21 @@
+/** `offset` is a fraction, 0 to 1, of the chapter's text. */
+export type ChapterPosition = { chapterIndex: number; offset: number };
+
+/** Returns the index in a `chapter` route parameter, or null if it is absent or malformed. */
+export function parseChapterIndex(parameter: string | undefined): number | null {
+  return parameter !== undefined && /^\d+$/.test(parameter) ? Number(parameter) : null;
+}
+
+/** A requested chapter opens at its start, unless the stored position is inside it. */
+export function getOpeningPosition(
+  storedPosition: ChapterPosition | null | undefined,
+  requestedChapterIndex: number | null
+): ChapterPosition {
+  const chapterIndex = requestedChapterIndex ?? storedPosition?.chapterIndex ?? 0;
+  const offset = storedPosition?.chapterIndex === chapterIndex ? storedPosition.offset : 0;
+  return { chapterIndex, offset };
+}
+
+export function isChapterRead(chapterIndex: number, furthestPosition: ChapterPosition): boolean {
+  return furthestPosition.chapterIndex + furthestPosition.offset >= chapterIndex + 1;
+}

@@ -1,0 +1,264 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
+import { WEEKLY_CASE } from '@/dev/standIns/api/caseData';
+import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
+import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
+import { advanceTime } from '@/tests/support/device';
+import { emitScroll, layOutChapter, renderReader } from '@/tests/support/reader';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
+const RETRY_DURATION_MS = 5000;
+
+function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
+describe('content', () => {
+  it('opens an unread case at its title section', async () => {
+    await renderReader();
+
+    expect(screen.getByRole('heading', { name: 'The Dark Light' })).toBeOnTheScreen();
+    expect(screen.getByText('This case describes deaths at sea.')).toBeOnTheScreen();
+  });
+
+  it('shows the text, file notes and illustrations of a chapter', async () => {
+    await renderReader({ chapter: 1 });
+
+    expect(screen.getByText('The first paragraph of chapter 2.')).toBeOnTheScreen();
+    expect(screen.getByText('A file note in chapter 2.')).toHaveStyle({
+      fontFamily: 'PTMono_400Regular',
+    });
+    expect(screen.getByRole('img', { name: 'A lighthouse on a cliff' })).toBeOnTheScreen();
+  });
+
+  it('follows the last chapter with the sources', async () => {
+    await renderReader({ chapter: 3, isSignedIn: true });
+
+    expect(screen.getByText('Official report')).toBeOnTheScreen();
+    expect(getButton('Next chapter')).toBeDisabled();
+  });
+
+  it('opens the last chapter for an index past the end', async () => {
+    await renderReader({ chapter: 40, isSignedIn: true });
+
+    expect(screen.getByText('The first paragraph of chapter 4.')).toBeOnTheScreen();
+  });
+
+  it('says that a case is shown in English when its translation is missing', async () => {
+    const api = new ApiStandIn();
+    api.setHandler('GET /cases/{case_id}', () => ({ ...WEEKLY_CASE, isFallback: true }));
+
+    await renderReader({ api });
+
+    expect(screen.getByText(/shown in English/)).toBeOnTheScreen();
+  });
+});
+
+describe('chapter navigation', () => {
+  it('opens the next chapter from the footer, without the network', async () => {
+    const { user, api } = await renderReader();
+    api.isReachable = false;
+
+    await user.press(getButton('Read chapter 2'));
+
+    expect(screen.getByText('The first paragraph of chapter 2.')).toBeOnTheScreen();
+  });
+
+  it('opens a chapter from the chapter list', async () => {
+    const { user } = await renderReader();
+    await user.press(getButton('Chapters'));
+
+    await user.press(getButton(/^Chapter 2: The West Landing/));
+
+    expect(screen.getByText('The first paragraph of chapter 2.')).toBeOnTheScreen();
+  });
+
+  it('lists chapters as read, current or locked', async () => {
+    const { user } = await renderReader();
+    await user.press(getButton('Read chapter 2'));
+    await advanceTime(1000);
+
+    await user.press(getButton('Chapters'));
+
+    expect(getButton('Chapter 1: No Answer. 3 min · Read')).toBeOnTheScreen();
+    expect(getButton('Chapter 2: The West Landing. 3 min · Reading now')).toBeOnTheScreen();
+    expect(getButton('Chapter 3: The Report. 3 min · Free with an account')).toBeOnTheScreen();
+  });
+});
+
+describe('locked chapter', () => {
+  it('shows a guest the gate at chapter 3 of a case with two free chapters', async () => {
+    await renderReader({ chapter: 2 });
+
+    expect(getButton('Create free account')).toBeOnTheScreen();
+  });
+
+  it('is not requested for a guest', async () => {
+    const { api, user } = await renderReader({ chapter: 1 });
+
+    await user.press(getButton('Next chapter'));
+
+    const requests = api.getRequests('GET /chapters/{chapter_id}');
+    expect(requests.map(({ path }) => path.chapter_id)).toEqual(['weekly-case-chapter-2']);
+  });
+
+  it('shows the gate when the server refuses a chapter that was listed as open', async () => {
+    const api = new ApiStandIn();
+    api.setHandler('GET /cases/{case_id}', () => WEEKLY_CASE);
+
+    await renderReader({ api, chapter: 2 });
+
+    expect(getButton('Create free account')).toBeOnTheScreen();
+  });
+});
+
+describe('load states', () => {
+  it('shows a skeleton while the case loads', async () => {
+    const api = new ApiStandIn();
+    api.setHandler('GET /cases/{case_id}', () => new Promise(() => {}));
+
+    await renderReader({ api });
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('leads from an unknown case to the Library', async () => {
+    const { user, getPathname } = await renderReader({ url: '/case/unknown' });
+    expect(screen.getByText('Case not found')).toBeOnTheScreen();
+
+    await user.press(getButton('Go to the Library'));
+
+    expect(getPathname()).toBe('/library');
+  });
+
+  it('loads a failed chapter on retry', async () => {
+    const api = new ApiStandIn();
+    api.setHandler('GET /chapters/{chapter_id}', () => throwApiError(404, 'case_not_found'));
+    const { user } = await renderReader({ api });
+    api.resetHandler('GET /chapters/{chapter_id}');
+
+    await user.press(getButton('Try again'));
+
+    expect(await screen.findByText('The first paragraph of chapter 1.')).toBeOnTheScreen();
+  });
+
+  it('says that the device is offline when nothing is cached', async () => {
+    const api = new ApiStandIn();
+    api.isReachable = false;
+
+    await renderReader({ api });
+    await advanceTime(RETRY_DURATION_MS);
+
+    expect(screen.getByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
+  });
+
+  it('shows a cached chapter after an offline restart', async () => {
+    const { api, restartApp } = await renderReader();
+    api.isReachable = false;
+
+    await restartApp('/case/weekly-case');
+    await advanceTime(RETRY_DURATION_MS);
+
+    expect(screen.getByText('The first paragraph of chapter 1.')).toBeOnTheScreen();
+  });
+});
+
+describe('bars', () => {
+  async function renderScrolledChapter(options?: Parameters<typeof renderReader>[0]) {
+    await renderReader({ chapter: 1, ...options });
+    await layOutChapter();
+    await emitScroll(900);
+  }
+
+  it('hide when the reader scrolls on', async () => {
+    await renderScrolledChapter();
+
+    expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Next chapter' })).toBeNull();
+  });
+
+  it('return on a tap', async () => {
+    await renderScrolledChapter();
+
+    fireEvent.press(screen.getByText('The first paragraph of chapter 2.'));
+
+    expect(getButton('Next chapter')).toBeOnTheScreen();
+  });
+
+  it('return at the end of the chapter', async () => {
+    await renderScrolledChapter();
+
+    await emitScroll(4200);
+
+    expect(getButton('Next chapter')).toBeOnTheScreen();
+  });
+
+  it('stay while a screen reader is on', async () => {
+    await renderScrolledChapter({ services: { screenReader: createFixedScreenReader(true) } });
+
+    expect(getButton('Next chapter')).toBeOnTheScreen();
+  });
+});
+
+describe('reading settings', () => {
+  async function openSettings() {
+    const app = await renderReader();
+    await app.user.press(getButton('Reading settings'));
+    return app;
+  }
+
+  function getParagraph() {
+    return screen.getByText('The first paragraph of chapter 1.');
+  }
+
+  it('change the text size with a screen reader action', async () => {
+    await openSettings();
+
+    fireEvent(screen.getByRole('slider', { name: 'Text size' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(getParagraph()).toHaveStyle({ fontSize: 19 });
+  });
+
+  it('stop the text size at 14', async () => {
+    const { user } = await openSettings();
+
+    for (let pressCount = 0; pressCount < 5; pressCount++) {
+      await user.press(getButton('Smaller text'));
+    }
+
+    expect(getParagraph()).toHaveStyle({ fontSize: 14 });
+  });
+
+  it('change the line spacing', async () => {
+    const { user } = await openSettings();
+
+    await user.press(screen.getByRole('radio', { name: 'Relaxed' }));
+
+    expect(getParagraph()).toHaveStyle({ lineHeight: 34 });
+  });
+
+  it('change the page theme', async () => {
+    const { user } = await openSettings();
+
+    await user.press(screen.getByRole('radio', { name: 'Sepia' }));
+
+    expect(getParagraph()).toHaveStyle({ color: '#E6D2AE' });
+  });
+});
+
+it('keeps the screen awake until the reader leaves', async () => {
+  const { user } = await renderReader();
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  jest.mocked(deactivateKeepAwake).mockClear();
+
+  await user.press(getButton('Back'));
+
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,77 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { SAVE_DELAY_MS } from '@/hooks/reader/useDeferredSave';
+import { advanceTime } from '@/tests/support/device';
+import { renderApp } from '@/tests/support/renderApp';
+import type { ReadingProgress } from '@/types/api';
+
+export const HEADER_HEIGHT = 600;
+export const BLOCK_HEIGHT = 1000;
+const VIEWPORT_HEIGHT = 800;
+const FOOTER_HEIGHT = 400;
+const FRAME_DURATION_MS = 50;
+
+let contentHeight = 0;
+
+function emitLayout(element: ReturnType<typeof screen.getByTestId>, height: number) {
+  fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
+}
+
+/** Reports the heights that a device would measure, since Jest lays nothing out. */
+export async function layOutChapter(blockHeight = BLOCK_HEIGHT): Promise<void> {
+  const scrollView = screen.getByTestId('chapter-scroll');
+  const blocks = screen.getAllByTestId('chapter-block');
+  contentHeight = HEADER_HEIGHT + blocks.length * blockHeight + FOOTER_HEIGHT;
+  emitLayout(scrollView, VIEWPORT_HEIGHT);
+  emitLayout(screen.getByTestId('chapter-header'), HEADER_HEIGHT);
+  blocks.forEach((block) => emitLayout(block, blockHeight));
+  fireEvent(scrollView, 'contentSizeChange', 390, contentHeight);
+  await advanceTime(FRAME_DURATION_MS);
+}
+
+export async function emitScroll(scrollY: number): Promise<void> {
+  fireEvent.scroll(screen.getByTestId('chapter-scroll'), {
+    nativeEvent: {
+      contentOffset: { y: scrollY },
+      contentSize: { height: contentHeight },
+      layoutMeasurement: { height: VIEWPORT_HEIGHT },
+    },
+  });
+  await advanceTime(FRAME_DURATION_MS);
+}
+
+/** Returns the position to which the app last scrolled the chapter. */
+export function getRequestedScrollY(): number | undefined {
+  const scrollTo = ScrollView.prototype.scrollTo as jest.Mock;
+  return scrollTo.mock.lastCall?.[0].y;
+}
+
+/** Waits until a movement is saved and the write queue has sent it. */
+export async function waitForProgressWrite(): Promise<void> {
+  await advanceTime(SAVE_DELAY_MS);
+  await advanceTime(10_000);
+}
+
+/** Opens the stand-in's weekly case, with `chapter` as the route parameter if it is given. */
+export async function renderReader({
+  chapter,
+  ...options
+}: Parameters<typeof renderApp>[0] & { chapter?: number } = {}) {
+  const query = chapter === undefined ? '' : `?chapter=${chapter}`;
+  const app = await renderApp({ url: `/case/weekly-case${query}`, ...options });
+  await advanceTime(FRAME_DURATION_MS);
+  return app;
+}
+
+export function createProgress(fields: Partial<ReadingProgress>): ReadingProgress {
+  const { chapterIndex = 0, offset = 0 } = fields;
+  return {
+    caseId: 'weekly-case',
+    chapterIndex,
+    offset,
+    furthestChapterIndex: chapterIndex,
+    furthestOffset: offset,
+    updatedAt: '2027-01-10T12:00:00.000Z',
+    ...fields,
+  };
+}
