@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Annotated
@@ -13,7 +14,7 @@ import uvicorn
 from dev import databases
 from dev.app import create_dev_app
 from dev.identity_verifier import DevLogin
-from dev.seed import seed_database
+from dev.seed import SeedError, seed_database
 from dev.settings import SERVER_DIRECTORY, DevSettings
 from true_crime_story.clock import SystemClock
 from true_crime_story.migrations.runner import upgrade_database
@@ -46,7 +47,10 @@ def prepare_database() -> None:
     with report_database_errors():
         databases.create_database(settings.database_url)
     upgrade_database(settings.database_url)
-    asyncio.run(seed_database(settings, now=SystemClock().get_current_time()))
+    try:
+        asyncio.run(seed_database(settings, now=SystemClock().get_current_time()))
+    except SeedError as error:
+        sys.exit(str(error))
 
 
 @cli.command("drop")
@@ -88,4 +92,5 @@ def write_openapi() -> None:
     (SERVER_DIRECTORY / "openapi.json").write_text(f"{document}\n", encoding="utf-8")
 
 
-cli()
+if __name__ == "__main__":
+    cli()

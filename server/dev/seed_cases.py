@@ -1,7 +1,8 @@
-"""Imports the starter cases, with release dates around the current week."""
+"""Which starter cases to import, and their release dates around the current week."""
 
 from datetime import datetime
 from pathlib import Path
+from typing import NamedTuple
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,7 +11,7 @@ from true_crime_story.cases.models import Case
 from true_crime_story.clock import WEEK, get_week_start
 from true_crime_story.media.storage import MediaStorage, hash_file
 from true_crime_story.publishing.case_rows import get_case_id
-from true_crime_story.publishing.importer import import_case, load_source_files
+from true_crime_story.publishing.importer import load_source_files
 from true_crime_story.publishing.source_files import SourceFiles, open_source_files
 
 WEEKLY_CASE_SLUG = "flannan-isles"
@@ -26,30 +27,33 @@ WEEK_OFFSETS_BY_SLUG = {
 }
 
 
+class PendingImport(NamedTuple):
+    directory: Path
+    # None for a stored case: it keeps its date, which an editor can have changed.
+    release_at: datetime | None
+
+
 async def get_seed_week_start(session: AsyncSession, *, now: datetime) -> datetime:
     """Return the week of the first seeding, because a released case cannot move."""
     release_at = await session.scalar(select(Case.release_at).where(Case.slug == WEEKLY_CASE_SLUG))
     return release_at or get_week_start(now)
 
 
-async def seed_case(
-    session: AsyncSession,
-    *,
-    storage: MediaStorage,
-    case_directory: Path,
-    week_start: datetime,
-    now: datetime,
-) -> bool:
-    """Import the case unless its files are those of its last import. Return whether it did."""
-    slug = case_directory.name
-    stored_files = await load_source_files(session, storage=storage, case_id=get_case_id(slug))
-    with open_source_files(case_directory) as files:
-        if _hash_files(files) == _hash_files(stored_files):
-            return False
-        # A stored case keeps its date, which an editor can have changed.
-        release_at = None if stored_files else week_start + WEEK_OFFSETS_BY_SLUG[slug] * WEEK
-        await import_case(session, storage=storage, files=files, release_at=release_at, now=now)
-    return True
+async def list_pending_imports(
+    session: AsyncSession, *, storage: MediaStorage, cases_directory: Path, week_start: datetime
+) -> list[PendingImport]:
+    """Return the cases whose files differ from those of their last import."""
+    pending_imports = []
+    for slug, week_offset in WEEK_OFFSETS_BY_SLUG.items():
+        directory = cases_directory / slug
+        if not directory.is_dir():
+            continue
+        stored_files = await load_source_files(session, storage=storage, case_id=get_case_id(slug))
+        with open_source_files(directory) as files:
+            if _hash_files(files) != _hash_files(stored_files):
+                release_at = None if stored_files else week_start + week_offset * WEEK
+                pending_imports.append(PendingImport(directory, release_at))
+    return pending_imports
 
 
 def _hash_files(files: SourceFiles) -> dict[str, str]:

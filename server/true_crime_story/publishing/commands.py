@@ -50,7 +50,7 @@ def run_import_case(path: CasePath, release_at: ReleaseDate = None) -> None:
     settings = StorageSettings()
     release_time = release_at.replace(tzinfo=UTC) if release_at else None
     with _exit_on_refusal(), open_source_files(path) as files:
-        result = asyncio.run(_import_files(settings, files, release_time))
+        result = asyncio.run(import_files(settings, files, release_time, SystemClock().get_current_time()))
     case = result.case
     outcome = "imported" if result.is_changed else "unchanged"
     release_date = f" for {case.release_at:%Y-%m-%d}" if case.release_at else ""
@@ -60,8 +60,8 @@ def run_import_case(path: CasePath, release_at: ReleaseDate = None) -> None:
     )
 
 
-async def _import_files(
-    settings: StorageSettings, files: SourceFiles, release_at: datetime | None
+async def import_files(
+    settings: StorageSettings, files: SourceFiles, release_at: datetime | None, now: datetime
 ) -> ImportResult:
     async with (
         open_database(settings.database_url) as database,
@@ -72,7 +72,7 @@ async def _import_files(
             storage=MediaStorage(settings.media_directory),
             files=files,
             release_at=release_at,
-            now=SystemClock().get_current_time(),
+            now=now,
         )
 
 
