@@ -16,9 +16,9 @@ from true_crime_story.clock import get_week_start
 from true_crime_story.database import open_database
 from true_crime_story.media.storage import MediaStorage
 from true_crime_story.publishing.commands import import_files
-from true_crime_story.publishing.source_files import open_source_files
 from true_crime_story.publishing.problems import InvalidCaseError
 from true_crime_story.publishing.scheduling import InvalidScheduleError
+from true_crime_story.publishing.source_files import open_source_files
 from true_crime_story.settings import StorageSettings
 
 CASES_DIRECTORY = SERVER_DIRECTORY.parent / "content" / "cases"

@@ -50,7 +50,9 @@ def run_import_case(path: CasePath, release_at: ReleaseDate = None) -> None:
     settings = StorageSettings()
     release_time = release_at.replace(tzinfo=UTC) if release_at else None
     with _exit_on_refusal(), open_source_files(path) as files:
-        result = asyncio.run(import_files(settings, files, release_time, SystemClock().get_current_time()))
+        result = asyncio.run(
+            import_files(settings, files, release_time, SystemClock().get_current_time())
+        )
     case = result.case
     outcome = "imported" if result.is_changed else "unchanged"
     release_date = f" for {case.release_at:%Y-%m-%d}" if case.release_at else ""
