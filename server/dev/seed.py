@@ -40,8 +40,8 @@ async def seed_database(
             )
         await _run_imports(settings, pending_imports, now)
         async with database.begin_transaction() as session:
-            await seed_accounts(session, now=now)
             await seed_votes(session, now=now)
+            await seed_accounts(session, now=now)
 
     if week_start != get_week_start(now):
         typer.echo("The release dates are from an earlier week. `npm run dev:reset` renews them.")

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.identity_verifier import DevLogin
 from true_crime_story.accounts.models import User
 from true_crime_story.accounts.service import get_or_create_account
-from true_crime_story.cases.models import Case
+from true_crime_story.cases.models import Case, VerdictOption
 from true_crime_story.clock import WEEK, get_week_start
 from true_crime_story.progress.models import Progress
 from true_crime_story.subscriptions.models import (
@@ -19,10 +19,13 @@ from true_crime_story.subscriptions.models import (
     SubscriptionStatus,
 )
 from true_crime_story.unlocks.models import Unlock
+from true_crime_story.votes.schemas import VoteUpdate
+from true_crime_story.votes.service import save_vote
 
 # Chapter index and offset, from the latest position to the oldest.
 POSITIONS_BY_SLUG = {"flannan-isles": (2, 0.4), "mary-celeste": (1, 0.7), "dyatlov-pass": (3, 0.2)}
 UNLOCKED_SLUG = "dyatlov-pass"
+VOTED_SLUG = "dyatlov-pass"
 
 
 async def seed_accounts(session: AsyncSession, *, now: datetime) -> None:
@@ -60,6 +63,16 @@ async def _add_history(session: AsyncSession, *, user_id: UUID, now: datetime) -
                 created_at=now - WEEK,
             )
         )
+    if VOTED_SLUG in case_ids:
+        await _add_vote(session, user_id=user_id, case_id=case_ids[VOTED_SLUG], now=now)
+
+
+async def _add_vote(session: AsyncSession, *, user_id: UUID, case_id: UUID, now: datetime) -> None:
+    first_option = await session.execute(
+        select(VerdictOption.id).where(VerdictOption.case_id == case_id, VerdictOption.index == 0)
+    )
+    vote = VoteUpdate(option_id=first_option.scalar_one(), updated_at=now)
+    await save_vote(session, user_id=user_id, case_id=case_id, vote=vote, now=now)
 
 
 async def _add_subscription(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:

@@ -8,7 +8,7 @@ from tests.support.errors import get_error
 
 @pytest.fixture(autouse=True)
 async def seeded_accounts(publish_case, database, clock):
-    await publish_case("flannan-isles")
+    await publish_case("dyatlov-pass")
     async with database.begin_transaction() as session:
         await seed_accounts(session, now=clock.now)
 
@@ -30,10 +30,11 @@ async def test_new_reader_login_creates_its_account(client):
     assert response.json()["isNewAccount"] is True
 
 
-async def test_reader_login_has_progress(client):
-    progress = await get_with_login(client, DevLogin.READER_WITH_HISTORY, "/progress")
+@pytest.mark.parametrize("path", ["/progress", "/votes"])
+async def test_reader_login_has_history(client, path):
+    records = await get_with_login(client, DevLogin.READER_WITH_HISTORY, path)
 
-    assert len(progress["items"]) == 1
+    assert len(records["items"]) == 1
 
 
 async def test_subscriber_login_has_premium(client):
