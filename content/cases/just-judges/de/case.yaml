@@ -9,7 +9,7 @@ evidence:
     description: Die Tafel wurde sorgfältig herausgenommen, ihre Nachbarn blieben unbeschädigt. Fingerabdrücke wurden nicht gesichert.
   - key: note
     title: Der Versailles-Zettel
-    description: Ein Zettel auf Französisch deutete auf deutsche Rache. Die Erpresserbriefe entlarvten ihn als falsche Spur.
+    description: Ein Zettel auf Französisch, der am Tatort gelegen haben soll, deutete auf deutsche Rache. In den Erpresserbriefen ging es nur um Geld.
   - key: letters
     title: Dreizehn Briefe
     description: Auf Französisch getippt und mit D.U.A. gezeichnet, forderten sie eine Million Franken. Der Schreiber erklärte, die Tafel lasse sich nicht holen, ohne öffentliches Aufsehen zu erregen.

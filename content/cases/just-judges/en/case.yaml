@@ -8,7 +8,7 @@ evidence:
     description: The panel was taken out with care, and its neighbours were undamaged. No fingerprints were secured.
   - key: note
     title: The Versailles note
-    description: A note in French pointed to German revenge. The ransom letters showed it to be a diversion.
+    description: A note in French, said to have been left at the scene, pointed to German revenge. The ransom letters asked only for money.
   - key: letters
     title: Thirteen letters
     description: Typed in French and signed D.U.A., they demanded a million francs. The writer said that the panel could not be fetched without drawing public attention.
