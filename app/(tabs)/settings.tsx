@@ -1,12 +1,40 @@
+import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 import Screen from '@/components/screen';
+import AccountCard from '@/components/settings/accountCard';
+import SignOutRow from '@/components/settings/signOutRow';
+import TextSizeRow from '@/components/settings/textSizeRow';
 import TabHeader from '@/components/tabs/tabHeader';
+import Text from '@/components/text';
+import { useHeaderTint } from '@/hooks/useHeaderTint';
+import { MAX_CONTENT_WIDTH } from '@/lib/layout';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
+  const { isScrolled, scrollProps } = useHeaderTint();
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.settings')} />
+      <TabHeader title={t('common.tabs.settings')} isScrolled={isScrolled} />
+      <ScrollView {...scrollProps} contentContainerClassName="grow">
+        <View className="w-full grow self-center" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
+          <AccountCard />
+          <View className="border-b border-border py-2.5">
+            <TextSizeRow />
+          </View>
+          <View className="py-2.5">
+            <SignOutRow />
+          </View>
+          <View className="grow items-center justify-end gap-0.5 px-gutter py-6">
+            <Text variant="cardTitle" color="textMuted" language="en">
+              {t('common.appName')}
+            </Text>
+            <Text variant="caption">
+              {t('settings.version', { version: Constants.expoConfig?.version })}
+            </Text>
+          </View>
+        </View>
+      </ScrollView>
     </Screen>
   );
 }

@@ -1,0 +1,59 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import BackdropFade from '@/components/backdropFade';
+import CoverImage from '@/components/case/coverImage';
+import Screen from '@/components/screen';
+import { useCases } from '@/hooks/useCases';
+import { GUTTER } from '@/lib/layout';
+
+/** The newest cover above the form. The cover takes the height that the form and keyboard leave. */
+export default function SignInLayout({
+  navigationButton,
+  children,
+}: {
+  navigationButton: ReactNode;
+  children: ReactNode;
+}) {
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const scrollRef = useRef<ScrollView>(null);
+  const [screenHeight, setScreenHeight] = useState(frame.height);
+  const coverUrl = useCases().data?.items[0]?.cover.imageUrl;
+
+  // The field and its button are last, so this keeps both above the keyboard.
+  function revealFocusedField() {
+    if (Keyboard.isVisible()) scrollRef.current?.scrollToEnd();
+  }
+
+  return (
+    <Screen>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The offline strip moves the screen down, which the view cannot measure by itself.
+        keyboardVerticalOffset={frame.height - screenHeight}
+        onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
+        style={{ flex: 1 }}>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={revealFocusedField}
+          onContentSizeChange={revealFocusedField}
+          contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + GUTTER }}>
+          <View className="w-full max-w-lg grow justify-center self-center">
+            <View className={coverUrl && 'grow'} style={{ minHeight: insets.top + 96 }}>
+              {!!coverUrl && <CoverImage url={coverUrl} />}
+              <BackdropFade start={0.45} />
+            </View>
+            <View className="-mt-6 px-gutter">{children}</View>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+      <View
+        className="absolute start-2.5 rounded-full bg-background/80"
+        style={{ top: insets.top + 8 }}>
+        {navigationButton}
+      </View>
+    </Screen>
+  );
+}
