@@ -48,7 +48,8 @@ export function createQueryCache() {
     /** Sets a query's data, and resolves when it is in storage. */
     async saveQueryData<Data>(queryKey: DataTag<QueryKey, Data, Error>, data: Data) {
       queryClient.setQueryData<Data>(queryKey as QueryKey, data);
-      await persister.persistQueryByKey(queryKey, queryClient);
+      // The server holds the same data, so a full disk must not block the write queue.
+      await persister.persistQueryByKey(queryKey, queryClient).catch(() => undefined);
     },
 
     /** Fetches everything again under the current session. Cached data shows in the meantime. */

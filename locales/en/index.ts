@@ -4,6 +4,8 @@ import gate from './gate.json';
 import home from './home.json';
 import library from './library.json';
 import reader from './reader.json';
+import settings from './settings.json';
+import signIn from './signIn.json';
 import sync from './sync.json';
 
 export const en = {
@@ -13,5 +15,7 @@ export const en = {
   home,
   library,
   reader,
+  settings,
+  signIn,
   sync,
 };

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { testRouter } from 'expo-router/testing-library';
 import Button from '@/components/button';
 import { useRequireAccount } from '@/hooks/useRequireAccount';
 import { renderApp } from '@/tests/support/renderApp';
+import { signInWithEmail } from '@/tests/support/signInSteps';
 
 const saveCase = jest.fn();
 
@@ -35,5 +37,28 @@ test('a guest gets the gate instead of the action', async () => {
   await user.press(screen.getByRole('button', { name: 'Save case' }));
 
   expect(screen.getByRole('button', { name: 'Create free account' })).toBeOnTheScreen();
+  expect(saveCase).not.toHaveBeenCalled();
+});
+
+test('the action completes after sign-in, on the screen that it started from', async () => {
+  const { user, getPathname } = await renderGatedScreen();
+  await user.press(screen.getByRole('button', { name: 'Save case' }));
+  await user.press(screen.getByRole('button', { name: 'Create free account' }));
+
+  await signInWithEmail();
+
+  expect(saveCase).toHaveBeenCalledTimes(1);
+  expect(getPathname()).toBe('/gated');
+});
+
+test('an abandoned action does not run at a later sign-in', async () => {
+  const { user } = await renderGatedScreen();
+  await user.press(screen.getByRole('button', { name: 'Save case' }));
+  await user.press(screen.getByRole('button', { name: 'Create free account' }));
+  await user.press(screen.getByRole('button', { name: 'Close' }));
+
+  testRouter.push('/sign-in');
+  await signInWithEmail();
+
   expect(saveCase).not.toHaveBeenCalled();
 });

@@ -1,0 +1,97 @@
+import { render, screen, within } from '@testing-library/react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import SettingsRow from '@/components/settings/settingsRow';
+import { PROFILE } from '@/dev/standIns/api/accountData';
+import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
+import { NEXT_RELEASE_AT } from '@/dev/standIns/api/caseData';
+import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
+import { advanceTime } from '@/tests/support/device';
+import { renderApp } from '@/tests/support/renderApp';
+
+function renderSettings(api = new ApiStandIn()) {
+  return renderApp({ url: '/settings', isSignedIn: true, api });
+}
+
+test('a guest opens the sign-in screen from the account card', async () => {
+  const { user, getPathname } = await renderApp({ url: '/settings' });
+
+  await user.press(screen.getByRole('button', { name: 'Sign in or create an account' }));
+
+  expect(getPathname()).toBe('/sign-in');
+});
+
+test('a guest has no sign-out row', async () => {
+  await renderApp({ url: '/settings' });
+
+  expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
+});
+
+test.each([
+  [null, 'Free account'],
+  [NEXT_RELEASE_AT, 'Premium'],
+])('with premiumUntil %s the account card shows "%s"', async (premiumUntil, expectedPlan) => {
+  const api = new ApiStandIn();
+  api.setHandler('GET /me', () => ({ ...PROFILE, premiumUntil }));
+
+  await renderSettings(api);
+
+  expect(screen.getByText('reader@example.com')).toBeOnTheScreen();
+  expect(screen.getByText(expectedPlan)).toBeOnTheScreen();
+});
+
+test('after the session expires, the account card asks to sign in again', async () => {
+  const api = new ApiStandIn();
+  api.setHandler('GET /me', () => throwApiError(401, 'session_expired'));
+
+  await renderSettings(api);
+
+  expect(screen.getByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
+});
+
+test('the text size row shows the size chosen in its sheet', async () => {
+  const { user } = await renderSettings();
+  await user.press(screen.getByRole('button', { name: 'Text size, 18' }));
+
+  await user.press(screen.getByRole('button', { name: 'Larger text' }));
+
+  expect(screen.getByLabelText('Text size, 19', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('a confirmed sign-out leaves a guest', async () => {
+  const { user } = await renderSettings();
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  await user.press(
+    within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' })
+  );
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: 'Sign in or create an account' })).toBeOnTheScreen();
+});
+
+test('staying signed in keeps the session', async () => {
+  const { user } = await renderSettings();
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  await user.press(screen.getByRole('button', { name: 'Stay signed in' }));
+
+  expect(screen.getByText('reader@example.com')).toBeOnTheScreen();
+});
+
+test('signing out with an unsent change says that it will be lost', async () => {
+  const { user, api, restartApp } = await renderSettings();
+  api.isReachable = false;
+  await user.press(screen.getByRole('button', { name: 'Text size, 18' }));
+  await user.press(screen.getByRole('button', { name: 'Larger text' }));
+  await restartApp('/settings');
+
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  expect(screen.getByText(/1 change hasn’t reached your account yet/)).toBeOnTheScreen();
+});
+
+test('a row with a switch is one control that reports its state', () => {
+  render(<SettingsRow icon={Bell} label="Alerts" isOn onPress={jest.fn()} />);
+
+  expect(screen.getByRole('switch', { name: 'Alerts' })).toBeChecked();
+});
