@@ -9,7 +9,8 @@ import { useIsSignedIn } from '@/hooks/useIsSignedIn';
 import { useProfile } from '@/hooks/useProfile';
 import { useIsSessionExpired } from '@/hooks/useSession';
 
-const CARD_CLASS_NAME = 'mx-gutter min-h-20 flex-row items-center gap-3.5 rounded-card bg-surface p-4';
+const CARD_CLASS_NAME =
+  'mx-gutter min-h-20 flex-row items-center gap-3.5 rounded-card bg-surface p-4';
 
 function AccountSummary({ title, description }: { title: string; description?: string }) {
   return (

@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+import { createEmailAddress } from '@/e2e/support/apiDriver';
+import { expect, test } from '@/e2e/support/fixtures';
+import {
+  getCodeField,
+  signInByApi,
+  signInThroughScreen,
+  submitEmail,
+  submitMailedCode,
+} from '@/e2e/support/signIn';
+import { translate } from '@/e2e/support/translate';
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name });
+}
+
+test('a reader signs in from Settings and is still signed in after a restart', async ({
+  page,
+  api,
+}) => {
+  const email = createEmailAddress();
+  await page.goto('/settings');
+  await getButton(page, translate('settings.account.guestTitle')).click();
+
+  await signInThroughScreen(page, api, email);
+  await page.reload();
+
+  await expect(page.getByText(email)).toBeVisible();
+});
+
+test('the mailed code still works after a wrong one', async ({ page, api }) => {
+  const email = createEmailAddress();
+  await page.goto('/sign-in');
+  await submitEmail(page, email);
+  await expect(getCodeField(page)).toBeAttached();
+  await expect(() => api.getLastCode(email)).toPass();
+  const wrongCode = (await api.getLastCode(email)) === '000000' ? '111111' : '000000';
+  await getCodeField(page).fill(wrongCode);
+  await expect(page.getByText(translate('signIn.errors.invalidCode'))).toBeVisible();
+
+  await submitMailedCode(page, api, email);
+
+  await page.goto('/settings');
+  await expect(page.getByText(email)).toBeVisible();
+});
+
+test('a text size chosen offline reaches another device', async ({ page, secondPage, api }) => {
+  const { email } = await signInByApi(page, api);
+  await page.goto('/settings');
+  await expect(page.getByText(email)).toBeVisible();
+  await page.context().setOffline(true);
+  await getButton(page, translate('settings.textSize')).click();
+  await getButton(page, translate('reader.settings.largerText')).click();
+
+  const patchResponse = page.waitForResponse((response) => response.request().method() === 'PATCH');
+  await page.context().setOffline(false);
+  await patchResponse;
+  await signInByApi(secondPage, api, email);
+  await secondPage.goto('/settings');
+
+  await expect(getButton(secondPage, translate('settings.textSize'))).toContainText('19');
+});
+
+test('signing out revokes the token', async ({ page, api }) => {
+  const { token } = await signInByApi(page, api);
+  const label = translate('settings.signOut.label');
+  await page.goto('/settings');
+
+  await getButton(page, label).click();
+  await page.getByRole('dialog').getByRole('button', { name: label }).click();
+
+  const options = { headers: { Authorization: `Bearer ${token}` }, failOnStatusCode: false };
+  await expect.poll(async () => (await api.request.get('/me', options)).status()).toBe(401);
+});

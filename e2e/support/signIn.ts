@@ -1,0 +1,57 @@
+import { expect, type Page } from '@playwright/test';
+import { createEmailAddress, type ApiDriver } from '@/e2e/support/apiDriver';
+import { translate } from '@/e2e/support/translate';
+import type { SignInResult } from '@/types/api';
+
+export type TestAccount = SignInResult & { email: string };
+
+/** The server mails a code after it has answered the request. */
+async function waitForCode(api: ApiDriver, email: string): Promise<string> {
+  await expect(() => api.getLastCode(email)).toPass();
+  return api.getLastCode(email);
+}
+
+export function getCodeField(page: Page) {
+  return page.getByRole('textbox', { name: translate('signIn.codeLabel') });
+}
+
+export async function submitEmail(page: Page, email: string): Promise<void> {
+  await page.getByRole('textbox', { name: translate('signIn.emailLabel') }).fill(email);
+  await page.getByRole('button', { name: translate('signIn.sendCode') }).click();
+}
+
+export async function submitMailedCode(page: Page, api: ApiDriver, email: string): Promise<void> {
+  await expect(getCodeField(page)).toBeAttached();
+  await getCodeField(page).fill(await waitForCode(api, email));
+  await expect(getCodeField(page)).not.toBeAttached();
+}
+
+/** Completes the sign-in screen, which must be open. */
+export async function signInThroughScreen(
+  page: Page,
+  api: ApiDriver,
+  email = createEmailAddress()
+): Promise<void> {
+  await submitEmail(page, email);
+  await submitMailedCode(page, api, email);
+}
+
+/** Stores a session in the preview. Call it before the page's first navigation. */
+export async function signInByApi(
+  page: Page,
+  api: ApiDriver,
+  email = createEmailAddress()
+): Promise<TestAccount> {
+  await api.request.post('/auth/email/request', { data: { email } });
+  const code = await waitForCode(api, email);
+  const response = await api.request.post('/auth/email/verify', { data: { email, code } });
+  const session: SignInResult = await response.json();
+
+  await page.addInitScript(({ token, userId }) => {
+    // The script runs at every page load, and must not undo a later sign-out.
+    if (location.protocol !== 'http:' || localStorage.getItem('store.userId')) return;
+    localStorage.setItem('store.userId', JSON.stringify({ version: 1, value: userId }));
+    localStorage.setItem('preview.sessionToken', token);
+  }, session);
+  return { ...session, email };
+}
