@@ -8,7 +8,6 @@ import {
   submitEmail,
   submitMailedCode,
 } from '@/e2e/support/signIn';
-import { translate } from '@/e2e/support/translate';
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name });
@@ -17,10 +16,11 @@ function getButton(page: Page, name: string) {
 test('a reader signs in from Settings and is still signed in after a restart', async ({
   page,
   api,
+  t,
 }) => {
   const email = createEmailAddress();
   await page.goto('/settings');
-  await getButton(page, translate('settings.account.guestTitle')).click();
+  await getButton(page, t('settings.account.guestTitle')).click();
 
   await signInThroughScreen(page, api, email);
   await page.reload();
@@ -28,7 +28,7 @@ test('a reader signs in from Settings and is still signed in after a restart', a
   await expect(page.getByText(email)).toBeVisible();
 });
 
-test('the mailed code still works after a wrong one', async ({ page, api }) => {
+test('the mailed code still works after a wrong one', async ({ page, api, t }) => {
   const email = createEmailAddress();
   await page.goto('/sign-in');
   await submitEmail(page, email);
@@ -36,7 +36,7 @@ test('the mailed code still works after a wrong one', async ({ page, api }) => {
   await expect(() => api.getLastCode(email)).toPass();
   const wrongCode = (await api.getLastCode(email)) === '000000' ? '111111' : '000000';
   await getCodeField(page).fill(wrongCode);
-  await expect(page.getByText(translate('signIn.errors.invalidCode'))).toBeVisible();
+  await expect(page.getByText(t('signIn.errors.invalidCode'))).toBeVisible();
 
   await submitMailedCode(page, api, email);
 
@@ -44,13 +44,13 @@ test('the mailed code still works after a wrong one', async ({ page, api }) => {
   await expect(page.getByText(email)).toBeVisible();
 });
 
-test('a text size chosen offline reaches another device', async ({ page, secondPage, api }) => {
+test('a text size chosen offline reaches another device', async ({ page, secondPage, api, t }) => {
   const { email } = await signInByApi(page, api);
   await page.goto('/settings');
   await expect(page.getByText(email)).toBeVisible();
   await page.context().setOffline(true);
-  await getButton(page, translate('settings.textSize')).click();
-  await getButton(page, translate('reader.settings.largerText')).click();
+  await getButton(page, t('settings.textSize')).click();
+  await getButton(page, t('reader.settings.largerText')).click();
 
   const patchResponse = page.waitForResponse((response) => response.request().method() === 'PATCH');
   await page.context().setOffline(false);
@@ -58,12 +58,12 @@ test('a text size chosen offline reaches another device', async ({ page, secondP
   await signInByApi(secondPage, api, email);
   await secondPage.goto('/settings');
 
-  await expect(getButton(secondPage, translate('settings.textSize'))).toContainText('19');
+  await expect(getButton(secondPage, t('settings.textSize'))).toContainText('19');
 });
 
-test('signing out revokes the token', async ({ page, api }) => {
+test('signing out revokes the token', async ({ page, api, t }) => {
   const { token } = await signInByApi(page, api);
-  const label = translate('settings.signOut.label');
+  const label = t('settings.signOut.label');
   await page.goto('/settings');
 
   await getButton(page, label).click();

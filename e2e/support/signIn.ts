@@ -1,9 +1,14 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
+import type { ParseKeys } from 'i18next';
 import { createEmailAddress, type ApiDriver } from '@/e2e/support/apiDriver';
-import { translate } from '@/e2e/support/translate';
+import { i18n } from '@/lib/i18n';
 import type { SignInResult } from '@/types/api';
 
 export type TestAccount = SignInResult & { email: string };
+
+function getString(key: ParseKeys): string {
+  return i18n.t(key, { lng: test.info().project.use.locale });
+}
 
 /** The server mails a code after it has answered the request. */
 async function waitForCode(api: ApiDriver, email: string): Promise<string> {
@@ -12,12 +17,12 @@ async function waitForCode(api: ApiDriver, email: string): Promise<string> {
 }
 
 export function getCodeField(page: Page) {
-  return page.getByRole('textbox', { name: translate('signIn.codeLabel') });
+  return page.getByRole('textbox', { name: getString('signIn.codeLabel') });
 }
 
 export async function submitEmail(page: Page, email: string): Promise<void> {
-  await page.getByRole('textbox', { name: translate('signIn.emailLabel') }).fill(email);
-  await page.getByRole('button', { name: translate('signIn.sendCode') }).click();
+  await page.getByRole('textbox', { name: getString('signIn.emailLabel') }).fill(email);
+  await page.getByRole('button', { name: getString('signIn.sendCode') }).click();
 }
 
 export async function submitMailedCode(page: Page, api: ApiDriver, email: string): Promise<void> {
