@@ -7,7 +7,7 @@ credits: Text, Übersetzungen und Illustrationen wurden von einem KI-Modell erst
 evidence:
   - key: labels
     title: Die fehlenden Etiketten
-    description: Aus ihrer Kleidung waren die Etiketten herausgeschnitten, von ihren Sachen die Kennzeichen abgekratzt, im Tal wie im Gepäck.
+    description: Aus ihrer Kleidung waren die Etiketten herausgeschnitten, von ihren Sachen die Aufschriften abgekratzt, im Tal wie im Gepäck.
   - key: scene
     title: Gegenstände im Geröll
     description: Bei ihr lagen Gummistiefel, ein zerbrochener Schirm, Flaschen, eine Uhr und Schmuck. Die Wertsachen hatte niemand mitgenommen.
