@@ -31,6 +31,9 @@ sources:
   - title: Analysis by Dr. J. Patron of Supposed Blood-stains
     publisher: MaryCeleste.net
     url: http://maryceleste.net/doctor.htm
+  - title: A letter from the Meteorological Service of the Azores (1940)
+    publisher: MaryCeleste.net
+    url: http://maryceleste.net/met.htm
   - title: Short Cuts, by Thomas Jones
     publisher: London Review of Books
     url: https://www.lrb.co.uk/v27/n04/thomas-jones/short-cuts

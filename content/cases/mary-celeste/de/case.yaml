@@ -1,7 +1,7 @@
 title: Die Mary Celeste
 summary: Ein seetüchtiges Schiff unter Segeln, Proviant für sechs Monate und keine Spur von den zehn Menschen an Bord.
 location: Atlantik
-content_note: Unter den Vermissten ist ein kleines Kind.
+content_note: Diese Geschichte handelt vom mutmaßlichen Tod von zehn Menschen, darunter ein kleines Kind.
 cover_alt: Ein Zweimaster mit zerrissenen Segeln in schwerer See vor einer tief stehenden roten Sonne.
 credits: Text, Übersetzungen und Illustrationen wurden von einem KI-Modell erstellt und sind noch nicht redaktionell geprüft.
 evidence:

@@ -1,7 +1,7 @@
 title: The Mary Celeste
 summary: A sound ship under sail, food for six months, and no trace of the ten people aboard.
 location: Atlantic Ocean
-content_note: A young child is among the missing.
+content_note: This story concerns the presumed deaths of ten people, one of them a young child.
 cover_alt: A two-masted ship with torn sails on a heavy sea, before a low red sun.
 evidence:
   - key: boat
