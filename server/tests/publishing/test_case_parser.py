@@ -34,6 +34,7 @@ def test_problems_of_all_files_are_reported_at_once(list_problems):
         ("case.yaml", "year: 1900", "year: 1900\nyear: 1901", "3: The key year appears twice"),
         ("case.yaml", "year: 1900", "year: 1900\nyaer: 1901", "3: yaer: This key is unknown"),
         ("case.yaml", "year: 1900", "year: &a [*a]", "2: An alias of a list"),
+        ("en/case.yaml", "Scotland", "Pier #5", "3: A # starts a comment"),
         ("en/case.yaml", "Scotland", "", "3: location: A value is required"),
         ("en/case.yaml", "Scotland", "Scotland: Lewis", "3: Invalid YAML"),
         ("en/case.yaml", "Scotland", '"\\0"', "3: Replace the escape sequence"),
@@ -97,6 +98,15 @@ def test_missing_file_is_reported(list_problems, path, expected_problem):
     files = {name: content for name, content in BILINGUAL_FILES.items() if name != path}
 
     assert list_problems(files) == [expected_problem]
+
+
+@pytest.mark.parametrize(
+    ("path", "content"),
+    [("case.yaml", "[" * 2000), ("en/03-theories.md", f"# A\n\n{'*' * 2000}a{'*' * 2000}")],
+    ids=["yaml", "markdown"],
+)
+def test_deeply_nested_content_is_refused(list_problems, path, content):
+    assert list_problems(FILES | {path: content}) == [f"{path}: The content is nested too deeply."]
 
 
 def test_file_without_a_role_is_reported(list_problems):

@@ -97,11 +97,13 @@ def parse_case(files: SourceFiles) -> ParsedCase:
 
 
 @contextmanager
-def _collect_problems(problems: list[Problem]) -> Iterator[None]:
+def _collect_problems(path: str, problems: list[Problem]) -> Iterator[None]:
     try:
         yield
     except InvalidCaseError as error:
         problems.extend(error.problems)
+    except RecursionError:
+        problems.append(Problem(path, None, "The content is nested too deeply."))
 
 
 def _parse_manifest(
@@ -110,7 +112,7 @@ def _parse_manifest(
     if path not in files:
         problems.append(Problem(path, None, "The file is missing."))
         return None
-    with _collect_problems(problems):
+    with _collect_problems(path, problems):
         return parse_yaml_document(path, read_text(files, path), model)
     return None
 
@@ -121,13 +123,13 @@ def _parse_chapters(
     audio_by_number: dict[int, list[ParsedAudio]] = {}
     for voice_id, audio_files in layout.audio_by_voice_id.items():
         for file in audio_files:
-            with _collect_problems(problems):
+            with _collect_problems(file.path, problems):
                 audio = _parse_audio(files, file.path, voice_id)
                 audio_by_number.setdefault(file.number, []).append(audio)
 
     chapters = []
     for file in layout.chapters:
-        with _collect_problems(problems):
+        with _collect_problems(file.path, problems):
             text = parse_chapter(file.path, read_text(files, file.path), language)
             problems.extend(
                 Problem(file.path, reference.line, f"The file {reference.path} is missing.")
@@ -160,6 +162,6 @@ def _parse_illustrations(
         problems.append(Problem(COVER_PATH, None, "The file is missing."))
     strokes_by_path = {}
     for path in layout.illustration_paths:
-        with _collect_problems(problems):
+        with _collect_problems(path, problems):
             strokes_by_path[path] = extract_stroke_data(path, files[path].read_bytes())
     return strokes_by_path

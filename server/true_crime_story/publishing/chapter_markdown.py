@@ -15,11 +15,20 @@ from true_crime_story.language import Language
 from true_crime_story.publishing.problems import Problem, raise_for_problems
 from true_crime_story.publishing.source_files import normalize_path
 
-# Without the `code` rule, an indented paragraph is a paragraph. Tables are parsed to be refused.
-MARKDOWN = MarkdownIt("commonmark").disable("code").enable("table")
+# The disabled rules would misread prose: an indented paragraph as code, the line above `---` as a
+# heading, and `[1]: text` as an invisible link definition. Tables are parsed to be refused.
+MARKDOWN = MarkdownIt("commonmark").disable(["code", "lheading", "reference"]).enable("table")
 NOTE_MARKER_PATTERN = re.compile(r"\A\[!NOTE\]\s*(?:<br>)?", re.IGNORECASE)
 ALERT_MARKER_PATTERN = re.compile(r"\[!\w+\]")
-UNPARSED_STRONG_PATTERN = re.compile(r"\*\*[^*\s][^*]*\*\*")
+MESSAGES_BY_UNPARSED_PATTERN = {
+    re.compile(r"\*\*[^*\s][^*]*\*\*"): (
+        "The ** marks would show as text. Move spaces and punctuation outside them."
+    ),
+    re.compile(r"!\[[^\[\]]*\] ?\("): (
+        'Write an illustration as ![Description](../illustrations/name.svg "Caption"), with no '
+        "space in the name and no straight quotation mark inside the caption."
+    ),
+}
 TAG_PATTERN = re.compile(r"</?(?:em|strong)>")
 UNSUPPORTED_SYNTAX_NAMES = {
     "html_block": "HTML",
@@ -124,11 +133,9 @@ class _ChapterParser:
     def render_inline(self, block_node: SyntaxTreeNode) -> str:
         self._line = _get_line(block_node)
         inline_html = self._render_nodes(block_node.children[0].children)
-        if UNPARSED_STRONG_PATTERN.search(inline_html):
-            self.add_problem(
-                _get_line(block_node),
-                "The ** marks would show as text. Move spaces and punctuation outside them.",
-            )
+        for pattern, message in MESSAGES_BY_UNPARSED_PATTERN.items():
+            if pattern.search(inline_html):
+                self.add_problem(_get_line(block_node), message)
         return inline_html.strip(" ")
 
     def _render_nodes(self, nodes: list[SyntaxTreeNode]) -> str:

@@ -1,5 +1,6 @@
 """Lists the files of an uploaded directory or ZIP archive under their canonical paths."""
 
+import re
 import shutil
 import unicodedata
 import zipfile
@@ -19,6 +20,7 @@ SourceFiles = Mapping[str, Path]
 CASE_DIRECTORY_NAMES = {*Language, "illustrations", "audio"}
 SYSTEM_FILE_NAMES = {"__macosx", "thumbs.db", "desktop.ini"}
 ZIP_UTF8_FLAG = 0x800
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b-\x1f\x7f-\x9f\ufffe\uffff]")
 
 
 @contextmanager
@@ -43,9 +45,12 @@ def read_text(files: SourceFiles, path: str) -> str:
         line = error.object.count(b"\n", 0, error.start) + 1
         message = "The file is not UTF-8 text. Save it with the UTF-8 encoding."
         raise InvalidCaseError(Problem(path, line, message)) from error
-    if "\0" in text:
-        line = text.count("\n", 0, text.index("\0")) + 1
-        message = "The file contains a NUL character. Save it as text with the UTF-8 encoding."
+    if match := CONTROL_CHARACTER_PATTERN.search(text):
+        line = text.count("\n", 0, match.start()) + 1
+        message = (
+            f"Remove the control character U+{ord(match[0]):04X}, "
+            "and save the file as plain text with the UTF-8 encoding."
+        )
         raise InvalidCaseError(Problem(path, line, message))
     return unicodedata.normalize("NFC", text)
 

@@ -7,7 +7,6 @@ from dataclasses import dataclass, replace
 import svgelements
 
 from true_crime_story.media.schemas import StrokeData, StrokePath
-from true_crime_story.publishing import limits
 from true_crime_story.publishing.problems import InvalidCaseError, Problem
 from true_crime_story.publishing.svg_documents import (
     InvalidSvgError,
@@ -18,6 +17,7 @@ from true_crime_story.publishing.svg_documents import (
 
 # Every page is scaled to one width, so that the coordinate precision suits any source unit.
 PAGE_WIDTH = 1600
+MAX_COORDINATE = 100 * PAGE_WIDTH
 # The app animates each path separately, so the path count bounds its work per frame.
 MAX_PATH_COUNT = 48
 MIN_VISIBLE_LUMINANCE = 0.2
@@ -51,14 +51,7 @@ def extract_stroke_data(path: str, content: bytes) -> StrokeData:
     except InvalidSvgError as error:
         raise InvalidCaseError(Problem(path, error.line, str(error))) from error
     # svgelements has no error type of its own: a malformed value surfaces as any of these.
-    except (
-        ValueError,
-        TypeError,
-        LookupError,
-        AttributeError,
-        ArithmeticError,
-        RecursionError,
-    ) as error:
+    except (ValueError, TypeError, LookupError, AttributeError, ArithmeticError) as error:
         message = "A path, length, color or transform is malformed. Export the file again."
         raise InvalidCaseError(Problem(path, None, message)) from error
 
@@ -84,13 +77,8 @@ def _convert_document(document: SvgDocument) -> StrokeData:
 
 
 def _check_strokes(groups: list[StyledStrokes]) -> None:
-    stroke_count = sum(len(strokes) for _, strokes in groups)
-    if stroke_count == 0:
+    if not groups:
         raise InvalidSvgError("The illustration has no strokes.")
-    if stroke_count > limits.MAX_STROKE_COUNT:
-        raise InvalidSvgError(
-            f"The illustration has {stroke_count} strokes; the limit is {limits.MAX_STROKE_COUNT}."
-        )
     if all(svgelements.Color(style.color).luminance < MIN_VISIBLE_LUMINANCE for style, _ in groups):
         raise InvalidSvgError("The strokes are too dark for the dark page. Use #E8E0D0.")
 
@@ -106,6 +94,8 @@ def _convert_shape(stroked_shape: StrokedShape, scale: float) -> StyledStrokes:
 
     def transform_point(point: svgelements.Point) -> Point:
         x, y = matrix.point_in_matrix_space(point)
+        if max(abs(x), abs(y)) > MAX_COORDINATE:
+            raise InvalidSvgError("A stroke lies far outside the page.")
         return round(x, 1), round(y, 1)
 
     strokes: list[Stroke] = []

@@ -13,6 +13,7 @@ from true_crime_story.publishing import limits
 SVG_NAMESPACE = "{http://www.w3.org/2000/svg}"
 XLINK_HREF = "{http://www.w3.org/1999/xlink}href"
 DEFINITION_TAGS = {"defs", "style", "clipPath", "symbol", "marker", "mask"}
+BASIC_SHAPE_TAGS = {"line", "polyline", "polygon", "rect", "circle", "ellipse"}
 UNSUPPORTED_PROPERTIES = {
     "mask": "A mask is not supported.",
     "filter": "A filter is not supported.",
@@ -45,7 +46,7 @@ class SvgDocument:
 
 def parse_svg_document(content: bytes) -> SvgDocument:
     root = _parse_xml(content)
-    _check_element_count(root)
+    _check_limits(root)
     _move_definitions_first(root)
     svg = svgelements.SVG.parse(
         io.BytesIO(ElementTree.tostring(root)), reify=False, on_error="raise"
@@ -68,6 +69,8 @@ def _parse_xml(content: bytes) -> ElementTree.Element:
         root = ElementTree.fromstring(content)
     except ElementTree.ParseError as error:
         raise InvalidSvgError(f"Invalid XML: {error}.", error.position[0]) from error
+    except (ValueError, LookupError) as error:
+        raise InvalidSvgError("The encoding is not supported. Save the file as UTF-8.") from error
     if _get_tag(root) != "svg":
         raise InvalidSvgError("The file is not an SVG image.")
     if "viewBox" not in root.attrib and not {"width", "height"} <= root.attrib.keys():
@@ -75,19 +78,33 @@ def _parse_xml(content: bytes) -> ElementTree.Element:
     return root
 
 
-def _check_element_count(root: ElementTree.Element) -> None:
-    """Count `use` targets at each reference, as nested references expand exponentially."""
+def _walk_elements(root: ElementTree.Element) -> Iterator[ElementTree.Element]:
+    """Yield the target of a `use` at each reference. Circular references never end."""
     elements_by_reference = {f"#{element.get('id')}": element for element in root.iter()}
     pending_elements = [root]
-    for _ in range(limits.MAX_SVG_ELEMENT_COUNT):
+    while pending_elements:
         element = pending_elements.pop()
+        yield element
         pending_elements.extend(element)
         reference = element.get("href", element.get(XLINK_HREF, ""))
         if _get_tag(element) == "use" and reference in elements_by_reference:
             pending_elements.append(elements_by_reference[reference])
-        if not pending_elements:
-            return
-    raise InvalidSvgError(f"The file exceeds the limit of {limits.MAX_SVG_ELEMENT_COUNT} elements.")
+
+
+def _check_limits(root: ElementTree.Element) -> None:
+    """Measure the XML, since parsing the geometry of an oversized drawing takes minutes."""
+    stroke_count = geometry_size = 0
+    for element_count, element in enumerate(_walk_elements(root), 1):
+        geometry = element.get("d", element.get("points", ""))
+        stroke_count += geometry.lower().count("m") + (_get_tag(element) in BASIC_SHAPE_TAGS)
+        geometry_size += len(geometry)
+        for count, limit, unit in (
+            (stroke_count, limits.MAX_STROKE_COUNT, "strokes"),
+            (element_count, limits.MAX_SVG_ELEMENT_COUNT, "elements"),
+            (geometry_size, limits.MAX_SVG_FILE_SIZE, "bytes of path data"),
+        ):
+            if count > limit:
+                raise InvalidSvgError(f"The illustration exceeds the limit of {limit} {unit}.")
 
 
 def _move_definitions_first(root: ElementTree.Element) -> None:

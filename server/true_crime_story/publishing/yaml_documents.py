@@ -1,5 +1,6 @@
 """Reads a YAML file into a pydantic model and keeps the line of every value."""
 
+import re
 import unicodedata
 from dataclasses import dataclass
 from typing import Generic, TypeVar
@@ -14,6 +15,8 @@ ModelT = TypeVar("ModelT", bound=BaseModel)
 Location = tuple[str | int, ...]
 
 NULL_SCALARS = {"", "~", "null"}
+NUMBER_SIGN_PATTERN = re.compile(r" #\S")
+SPACING_HINT = "Use ordinary spaces, not tabs or no-break spaces, to indent and after a colon."
 QUOTING_HINT = 'Put a value in quotation marks if it contains ": " or starts with a symbol.'
 MESSAGES_BY_ERROR_TYPE = {
     "missing": "A value is required.",
@@ -35,21 +38,15 @@ class YamlDocument(Generic[ModelT]):
 
 
 def parse_yaml_document(path: str, text: str, model: type[ModelT]) -> YamlDocument[ModelT]:
-    converter = _NodeConverter(path)
+    converter = _NodeConverter(path, text)
     try:
         # Every scalar stays a string, so that `1900`, `1900-12-26` and `No` are read as typed.
         root = yaml.compose(text, Loader=yaml.BaseLoader)
         values = converter.convert_node(root, ()) if root else {}
     except yaml.MarkedYAMLError as error:
         line = error.problem_mark.line + 1 if error.problem_mark else None
-        message = f"Invalid YAML: {error.problem}. Indent with spaces. {QUOTING_HINT}"
+        message = f"Invalid YAML: {error.problem}. {SPACING_HINT} {QUOTING_HINT}"
         raise InvalidCaseError(Problem(path, line, message)) from error
-    except yaml.reader.ReaderError as error:
-        line = text.count("\n", 0, error.position) + 1
-        message = f"Remove the control character U+{error.character:04X}."
-        raise InvalidCaseError(Problem(path, line, message)) from error
-    except RecursionError as error:
-        raise InvalidCaseError(Problem(path, None, "The values are nested too deeply.")) from error
 
     try:
         content = model.model_validate(values)
@@ -79,8 +76,9 @@ def _create_problem(
 
 
 class _NodeConverter:
-    def __init__(self, path: str) -> None:
+    def __init__(self, path: str, text: str) -> None:
         self.path = path
+        self._text = text
         self.lines: dict[Location, int] = {}
         self.problems: list[Problem] = []
         self._visited_nodes: set[yaml.Node] = set()
@@ -104,6 +102,10 @@ class _NodeConverter:
         text: str = node.value
         if node.style is None and text in NULL_SCALARS:
             return None
+        # YAML would silently cut `Witness #5` to `Witness`.
+        if node.style is None and NUMBER_SIGN_PATTERN.match(self._text, node.end_mark.index):
+            message = "A # starts a comment. Put the value in quotation marks to keep it whole."
+            self.problems.append(Problem(self.path, line, message))
         # An escape sequence in a quoted value can produce characters that PostgreSQL refuses.
         if any(char == "\0" or unicodedata.category(char) == "Cs" for char in text):
             message = "Replace the escape sequence with the character itself."
