@@ -7,7 +7,6 @@ from typing import Generic, TypeVar
 
 import yaml
 from pydantic import BaseModel, ValidationError
-from pydantic_core import ErrorDetails
 
 from true_crime_story.publishing.problems import InvalidCaseError, Problem, raise_for_problems
 
@@ -52,7 +51,12 @@ def parse_yaml_document(path: str, text: str, model: type[ModelT]) -> YamlDocume
         content = model.model_validate(values)
     except ValidationError as error:
         problems = [
-            _create_problem(path, converter.lines, details["loc"], _describe_error(details))
+            _create_problem(
+                path,
+                converter.lines,
+                details["loc"],
+                _describe_error(details["type"], details["msg"]),
+            )
             for details in error.errors()
         ]
         raise InvalidCaseError(*converter.problems, *problems) from error
@@ -60,9 +64,8 @@ def parse_yaml_document(path: str, text: str, model: type[ModelT]) -> YamlDocume
     return YamlDocument(path, content, converter.lines)
 
 
-def _describe_error(details: ErrorDetails) -> str:
-    message = details["msg"].removeprefix("Value error, ") + "."
-    return MESSAGES_BY_ERROR_TYPE.get(details["type"], message)
+def _describe_error(error_type: str, message: str) -> str:
+    return MESSAGES_BY_ERROR_TYPE.get(error_type, message.removeprefix("Value error, ") + ".")
 
 
 def _create_problem(

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection, Mapping
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import ARRAY, Integer, Uuid, bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
@@ -15,9 +15,21 @@ from true_crime_story.votes.models import Vote, VoteCount
 from true_crime_story.votes.schemas import OptionResult, VoteResults
 
 # FOR NO KEY UPDATE, which does not block the writes that only reference the case.
-CASE_LOCK = select(Case.id).where(Case.id == bindparam("case_id")).with_for_update(key_share=True)
-
-_count_insert = insert(VoteCount)
+_locked_case = (
+    select(Case.id)
+    .where(Case.id == bindparam("locked_case_id"))
+    .with_for_update(key_share=True)
+    .subquery()
+)
+# Locks and writes in one statement, because every other vote on the case waits for each round trip.
+_count_insert = insert(VoteCount).from_select(
+    [VoteCount.case_id, VoteCount.option_id, VoteCount.vote_count],
+    select(
+        _locked_case.c.id,
+        func.unnest(bindparam("option_ids", type_=ARRAY(Uuid))),
+        func.unnest(bindparam("deltas", type_=ARRAY(Integer))),
+    ),
+)
 COUNT_UPSERT = _count_insert.on_conflict_do_update(
     index_elements=[VoteCount.case_id, VoteCount.option_id],
     set_={"vote_count": VoteCount.vote_count + _count_insert.excluded.vote_count},
@@ -38,13 +50,13 @@ async def change_vote_counts(
     deadlock on each other's counts.
     """
     connection = await session.connection()
-    await connection.execute(CASE_LOCK, {"case_id": case_id})
     await connection.execute(
         COUNT_UPSERT,
-        [
-            {"case_id": case_id, "option_id": option_id, "vote_count": delta}
-            for option_id, delta in deltas_by_option_id.items()
-        ],
+        {
+            "locked_case_id": case_id,
+            "option_ids": list(deltas_by_option_id),
+            "deltas": list(deltas_by_option_id.values()),
+        },
     )
 
 
