@@ -38,7 +38,7 @@ async def voter_events(client, account, case, open_events, run_poll):
     return events
 
 
-async def test_guest_is_told_of_a_release_when_the_clock_reaches_it(
+async def test_guest_receives_the_release_event_when_the_clock_reaches_it(
     publish_case, open_events, run_poll, clock
 ):
     next_case = await publish_case("next", release_at=WEEK_START + WEEK)
