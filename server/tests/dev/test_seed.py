@@ -2,13 +2,16 @@ import shutil
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import func, select
 
 from dev.seed import SeedError, seed_database
 from dev.seed_cases import PendingImport, get_seed_week_start, list_pending_imports
 from tests.support.case_files import build_case_files, write_directory
 from tests.support.clock import WEEK_START
+from tests.support.rows import count_rows
 from true_crime_story.clock import WEEK
 from true_crime_story.media.storage import MediaStorage
+from true_crime_story.votes.models import Vote, VoteCount
 
 SLUG = "flannan-isles"
 
@@ -84,3 +87,15 @@ async def test_case_is_imported_again_after_its_media_was_deleted(list_imports, 
     shutil.rmtree(settings.media_directory)
 
     assert len(await list_imports()) == 1
+
+
+@pytest.mark.usefixtures("imported_case")
+async def test_repeated_seeding_counts_each_sample_vote_once(
+    settings, clock, cases_directory, database
+):
+    for _ in range(2):
+        await seed_database(settings, now=clock.now, cases_directory=cases_directory)
+
+    async with database.connect_autocommit() as connection:
+        total_count = await connection.scalar(select(func.sum(VoteCount.vote_count)))
+    assert total_count == await count_rows(database, Vote) > 0
