@@ -6,6 +6,7 @@ import {
   PreferencesSchema,
   ReadingProgressSchema,
   TimestampSchema,
+  VoteSchema,
   WRITE_PAYLOAD_SCHEMAS,
 } from '@/store/schemas';
 import type { AppStore, RootState } from '@/store/store';
@@ -22,6 +23,7 @@ function selectPersistedValues(state: RootState) {
     'store.clockOffset': state.clock.deviceOffsetMs,
     'store.preferences': state.preferences,
     'store.progress': state.progress,
+    'store.votes': state.votes,
     'store.writeQueue': state.writeQueue,
   };
 }
@@ -59,21 +61,24 @@ async function readValue<Value>(
 }
 
 export async function loadState(tokenStorage: TokenStorage): Promise<Partial<RootState>> {
-  const [token, userId, clockOffsetMs, preferences, progress, queueEntries] = await Promise.all([
-    // Android cannot decrypt a token restored from a backup; the reader signs in again.
-    tokenStorage.getToken().catch(() => null),
-    readValue('store.userId', v.string()),
-    readValue('store.clockOffset', v.number()),
-    readValue('store.preferences', PreferencesSchema),
-    readValue('store.progress', ProgressStateSchema),
-    readValue('store.writeQueue', v.array(v.unknown())),
-  ]);
+  const [token, userId, clockOffsetMs, preferences, progress, votes, queueEntries] =
+    await Promise.all([
+      // Android cannot decrypt a token restored from a backup; the reader signs in again.
+      tokenStorage.getToken().catch(() => null),
+      readValue('store.userId', v.string()),
+      readValue('store.clockOffset', v.number()),
+      readValue('store.preferences', PreferencesSchema),
+      readValue('store.progress', ProgressStateSchema),
+      readValue('store.votes', v.record(v.string(), VoteSchema)),
+      readValue('store.writeQueue', v.array(v.unknown())),
+    ]);
   return {
     // The iOS keychain outlives an uninstall, so a token without a `userId` is not a session.
     session: userId ? { userId, token } : { userId: null, token: null },
     clock: createClockState(Date.now() + (clockOffsetMs ?? 0)),
     preferences: preferences ?? DEFAULT_PREFERENCES,
     progress: progress ?? { stored: {}, guest: {} },
+    votes: votes ?? {},
     // Entries are validated one by one, so that a corrupt entry does not drop the others.
     writeQueue: (queueEntries ?? []).filter((entry): entry is QueuedWrite =>
       v.is(QueuedWriteSchema, entry)

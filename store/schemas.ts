@@ -25,8 +25,13 @@ export const ReadingProgressSchema = v.object({
   furthestOffset: v.number(),
 });
 
+const VoteChoiceSchema = v.object({ caseId: v.string(), optionId: v.string() });
+
+export const VoteSchema = v.object({ ...VoteChoiceSchema.entries, updatedAt: TimestampSchema });
+
 /** The payload of each kind of queued write. A kind added here needs a `WRITE_HANDLERS` entry. */
 export const WRITE_PAYLOAD_SCHEMAS = {
   progress: ReadingPositionSchema,
   preferences: v.partial(PreferencesSchema),
+  vote: VoteChoiceSchema,
 };

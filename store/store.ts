@@ -4,6 +4,7 @@ import { connectivitySlice } from '@/store/connectivitySlice';
 import { preferencesSlice } from '@/store/preferencesSlice';
 import { progressSlice } from '@/store/progressSlice';
 import { sessionSlice } from '@/store/sessionSlice';
+import { votesSlice } from '@/store/votesSlice';
 import { writeQueueSlice } from '@/store/writeQueueSlice';
 
 const rootReducer = combineSlices(
@@ -12,6 +13,7 @@ const rootReducer = combineSlices(
   preferencesSlice,
   progressSlice,
   sessionSlice,
+  votesSlice,
   writeQueueSlice
 );
 

@@ -3,6 +3,7 @@ import type { DataContext } from '@/store/dataContext';
 import { pullProfile } from '@/store/preferences';
 import { pullProgress } from '@/store/progress';
 import { selectIsSignedIn, selectSignedInUserId } from '@/store/sessionSlice';
+import { pullVotes } from '@/store/votes';
 import { selectQueuedWrites } from '@/store/writeQueueSlice';
 import { sendQueuedWrites } from '@/store/writes/sendQueuedWrites';
 
@@ -21,6 +22,7 @@ async function pullServerState(context: DataContext): Promise<void> {
   if (userId === null) return;
   await pullProfile(context, userId);
   await pullProgress(context, userId);
+  await pullVotes(context, userId);
 }
 
 export type Synchronizer = ReturnType<typeof createSynchronizer>;

@@ -18,6 +18,7 @@ export type ReadingProgress = Schemas['ReadingProgress'];
 export type Schedule = Schemas['Schedule'];
 export type SignInResult = Schemas['SignInResult'];
 export type StrokeData = Schemas['StrokeData'];
+export type Vote = Schemas['Vote'];
 
 export type Preferences = Pick<
   Profile,
@@ -25,3 +26,4 @@ export type Preferences = Pick<
 >;
 /** `offset` is a fraction, from 0 to 1, of the chapter's text. */
 export type ReadingPosition = Pick<ReadingProgress, 'caseId' | 'chapterIndex' | 'offset'>;
+export type VoteChoice = Pick<Vote, 'caseId' | 'optionId'>;

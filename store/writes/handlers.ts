@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 import { createProfileQuery, updateProfile } from '@/api/profile';
 import { putProgress } from '@/api/progress';
+import { createVoteResultsQuery, putVote } from '@/api/votes';
 import { progressStored } from '@/store/progressSlice';
-import { PreferencesSchema, ReadingProgressSchema } from '@/store/schemas';
+import { PreferencesSchema, ReadingProgressSchema, VoteSchema } from '@/store/schemas';
+import { voteStored } from '@/store/votesSlice';
 import type { WriteKind } from '@/store/writeQueueSlice';
 import type { WriteHandler } from '@/store/writes/writeHandler';
 
@@ -17,6 +19,20 @@ export const WRITE_HANDLERS: { [Kind in WriteKind]: WriteHandler<Kind> } = {
       const record = v.parse(ReadingProgressSchema, await putProgress(api, payload, updatedAt));
       return async () => {
         store.dispatch(progressStored(record));
+        await saveState();
+      };
+    },
+  },
+
+  vote: {
+    getRecordId: ({ caseId }) => caseId,
+    getStoredUpdatedAt: ({ store }, caseId) => store.getState().votes[caseId]?.updatedAt,
+    sendWrite: async ({ api, store, queryCache, saveState }, { payload, updatedAt }) => {
+      const vote = v.parse(VoteSchema, await putVote(api, payload, updatedAt));
+      return async () => {
+        store.dispatch(voteStored(vote));
+        // Results that were requested before this write do not count it.
+        await queryCache.queryClient.cancelQueries(createVoteResultsQuery(api, vote.caseId));
         await saveState();
       };
     },

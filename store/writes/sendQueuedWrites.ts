@@ -19,6 +19,7 @@ import type { ErrorCode } from '@/types/api';
 const PERMANENT_ERROR_MESSAGES = {
   case_not_found: 'sync.refused.unavailable',
   chapter_not_found: 'sync.refused.unavailable',
+  option_not_found: 'sync.refused.optionRemoved',
   invalid_request: 'sync.refused.invalid',
   request_too_large: 'sync.refused.invalid',
 } as const satisfies Partial<Record<ErrorCode, string>>;

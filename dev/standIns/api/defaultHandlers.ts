@@ -31,6 +31,9 @@ export const DEFAULT_HANDLERS: RouteHandlers = {
   'GET /me': () => PROFILE,
   'PATCH /me': ({ body }) => Object.assign({ ...PROFILE }, body),
 
+  'GET /votes': () => ({ items: [] }),
+  'PUT /votes/{case_id}': ({ path, body }) => ({ ...body, caseId: String(path.case_id) }),
+
   'GET /progress': () => ({ items: [] }),
   'PUT /progress': ({ body }) => ({
     ...body,
