@@ -15,6 +15,7 @@ from true_crime_story.errors import describe_common_errors
 from true_crime_story.events.hub import EventHub
 from true_crime_story.events.openapi import add_event_schemas
 from true_crime_story.events.router import router as events_router
+from true_crime_story.highlights.router import router as highlights_router
 from true_crime_story.jobs import schedule_jobs
 from true_crime_story.logs import RequestLogMiddleware
 from true_crime_story.media.router import router as media_router
@@ -23,6 +24,7 @@ from true_crime_story.profile.router import router as profile_router
 from true_crime_story.progress.router import router as progress_router
 from true_crime_story.services import Services
 from true_crime_story.settings import Settings
+from true_crime_story.shelf.router import router as shelf_router
 from true_crime_story.unlocks.router import router as unlocks_router
 from true_crime_story.votes.router import router as votes_router
 
@@ -37,6 +39,8 @@ ROUTERS = [
     votes_router,
     events_router,
     progress_router,
+    shelf_router,
+    highlights_router,
     unlocks_router,
 ]
 

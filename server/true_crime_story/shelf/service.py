@@ -1,0 +1,43 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+
+from true_crime_story.last_write_wins import build_upsert, execute_upsert
+from true_crime_story.shelf import schemas
+from true_crime_story.shelf.models import ShelfItem
+
+SHELF_ITEM_UPSERT = build_upsert(ShelfItem)
+SHELF_ITEMS_QUERY = (
+    select(ShelfItem)
+    .where(ShelfItem.user_id == bindparam("user_id"), ~ShelfItem.is_deleted)
+    .order_by(ShelfItem.updated_at.desc(), ShelfItem.case_id)
+)
+
+
+async def write_shelf_item(
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    case_id: UUID,
+    is_deleted: bool,
+    updated_at: datetime,
+    now: datetime,
+) -> schemas.ShelfItem:
+    """Store the write if it is later than the stored one, and return whichever is stored."""
+    values = {
+        "user_id": user_id,
+        "case_id": case_id,
+        "is_deleted": is_deleted,
+        "updated_at": updated_at,
+    }
+    stored = await execute_upsert(session, SHELF_ITEM_UPSERT, values=values, now=now)
+    return schemas.ShelfItem.model_validate(stored)
+
+
+async def list_shelf_items(
+    connection: AsyncConnection, *, user_id: UUID
+) -> list[schemas.ShelfItem]:
+    rows = await connection.execute(SHELF_ITEMS_QUERY, {"user_id": user_id})
+    return [schemas.ShelfItem.model_validate(row) for row in rows]
