@@ -1,4 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import OfflineStrip from '@/components/offlineStrip';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { advanceTime, emitNetworkChange } from '@/tests/support/device';
 import { renderApp } from '@/tests/support/renderApp';
@@ -31,4 +34,24 @@ test('the strip disappears when the server answers again', async () => {
   await advanceTime(RETRY_DELAY_MS);
 
   expect(screen.queryByText('Offline')).toBeNull();
+});
+
+test('the strip takes the top inset from the screen beneath it', async () => {
+  function TopInset() {
+    return <Text>Top inset: {useSafeAreaInsets().top}</Text>;
+  }
+  function NotchedScreen() {
+    return (
+      <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
+        <OfflineStrip>
+          <TopInset />
+        </OfflineStrip>
+      </SafeAreaInsetsContext>
+    );
+  }
+  await renderApp({ url: '/notched', extraRoutes: { notched: NotchedScreen } });
+
+  await emitNetworkChange(false);
+
+  expect(screen.getByText('Top inset: 0')).toBeOnTheScreen();
 });

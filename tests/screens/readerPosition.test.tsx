@@ -3,9 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { TOP_BAR_HEIGHT } from '@/lib/readerLayout';
 import { advanceTime, emitAppStateChange } from '@/tests/support/device';
+import { createProgress } from '@/tests/support/progress';
 import {
   BLOCK_HEIGHT,
-  createProgress,
   emitScroll,
   getRequestedScrollY,
   HEADER_HEIGHT,

@@ -3,7 +3,8 @@ import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { saveProgress, selectLatestProgress, selectProgress } from '@/store/progress';
 import { startSession } from '@/store/session';
 import { advanceTime, emitAppStateChange, emitNetworkChange } from '@/tests/support/device';
-import { createProgress, startDataLayer } from '@/tests/support/startDataLayer';
+import { createProgress } from '@/tests/support/progress';
+import { startDataLayer } from '@/tests/support/startDataLayer';
 
 const POSITION = { caseId: 'weekly-case', chapterIndex: 1, offset: 0.5 };
 const EARLIER_TIME = '2027-01-10T12:00:00Z';
@@ -80,7 +81,10 @@ test("a write that lost to another device's shows the server's record", async ()
 describe("a guest's progress at sign-in", () => {
   test.each([
     ['none', []],
-    ['an earlier position', [createProgress({ offset: 0.1, updatedAt: EARLIER_TIME })]],
+    [
+      'an earlier position',
+      [createProgress({ chapterIndex: 1, offset: 0.1, updatedAt: EARLIER_TIME })],
+    ],
   ])('is sent when the account has %s', async (_, items) => {
     const { dataLayer, api } = await startGuestWithProgress();
     api.setHandler('GET /progress', () => ({ items }));

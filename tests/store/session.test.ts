@@ -7,7 +7,8 @@ import { endSession, startSession } from '@/store/session';
 import { selectIsSignedIn } from '@/store/sessionSlice';
 import { createDeferred } from '@/tests/support/deferred';
 import { advanceTime, emitNetworkChange } from '@/tests/support/device';
-import { createProgress, startDataLayer } from '@/tests/support/startDataLayer';
+import { createProgress } from '@/tests/support/progress';
+import { startDataLayer } from '@/tests/support/startDataLayer';
 import type { ReadingProgress } from '@/types/api';
 
 jest.mock('@/lib/toast');

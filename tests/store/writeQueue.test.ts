@@ -6,7 +6,8 @@ import { showToast } from '@/lib/toast';
 import { saveProgress, selectProgress } from '@/store/progress';
 import { createDeferred } from '@/tests/support/deferred';
 import { advanceTime, emitAppStateChange, emitNetworkChange } from '@/tests/support/device';
-import { createProgress, RETRY_DELAY_MS, startDataLayer } from '@/tests/support/startDataLayer';
+import { createProgress } from '@/tests/support/progress';
+import { RETRY_DELAY_MS, startDataLayer } from '@/tests/support/startDataLayer';
 import type { ReadingProgress } from '@/types/api';
 
 jest.mock('@/lib/toast');

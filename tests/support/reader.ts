@@ -3,7 +3,6 @@ import { ScrollView } from 'react-native';
 import { SAVE_DELAY_MS } from '@/hooks/reader/useDeferredSave';
 import { advanceTime } from '@/tests/support/device';
 import { renderApp } from '@/tests/support/renderApp';
-import type { ReadingProgress } from '@/types/api';
 
 export const HEADER_HEIGHT = 600;
 export const BLOCK_HEIGHT = 1000;
@@ -61,17 +60,4 @@ export async function renderReader({
   const app = await renderApp({ url: `/case/weekly-case${query}`, ...options });
   await advanceTime(FRAME_DURATION_MS);
   return app;
-}
-
-export function createProgress(fields: Partial<ReadingProgress>): ReadingProgress {
-  const { chapterIndex = 0, offset = 0 } = fields;
-  return {
-    caseId: 'weekly-case',
-    chapterIndex,
-    offset,
-    furthestChapterIndex: chapterIndex,
-    furthestOffset: offset,
-    updatedAt: '2027-01-10T12:00:00.000Z',
-    ...fields,
-  };
 }

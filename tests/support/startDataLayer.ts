@@ -1,10 +1,9 @@
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
-import { SCHEDULE, SERVER_TIME } from '@/dev/standIns/api/caseData';
+import { SERVER_TIME } from '@/dev/standIns/api/caseData';
 import { startSynchronization } from '@/providers/connectivity';
 import { loadDataLayer } from '@/store/dataLayer';
 import { advanceTime } from '@/tests/support/device';
 import { createTestServices, storeSession } from '@/tests/support/testServices';
-import type { ReadingProgress } from '@/types/api';
 import type { Services } from '@/types/services';
 
 /** Longer than any backoff delay of the synchronizer. */
@@ -41,15 +40,5 @@ export async function startDataLayer({
       stopSynchronization();
       return { isSignedIn: false, api, services, deviceTime: Date.now() };
     },
-  };
-}
-
-export function createProgress(fields: Partial<ReadingProgress> = {}): ReadingProgress {
-  const position = { caseId: 'weekly-case', chapterIndex: 1, offset: 0.5, ...fields };
-  return {
-    updatedAt: SCHEDULE.serverTime,
-    furthestChapterIndex: position.chapterIndex,
-    furthestOffset: position.offset,
-    ...position,
   };
 }
