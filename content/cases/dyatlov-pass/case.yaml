@@ -37,8 +37,6 @@ sources:
   - title: The resolution to close the case, with a commentary by Galina Sazonova
     publisher: DyatlovPass.com
     url: https://dyatlovpass.com/ivanov-resolution
-  - title: Has an Old Soviet Mystery at Last Been Solved?
-    publisher: Douglas Preston, The New Yorker
   - title: The radiological report, from the 1959 case file
     publisher: DyatlovPass.com
     url: https://forum.dyatlovpass.com/index.php?topic=48.0

@@ -12,7 +12,7 @@ evidence:
     description: Ein Zettel auf Französisch, der am Tatort gelegen haben soll, deutete auf deutsche Rache. In den Erpresserbriefen ging es nur um Geld.
   - key: letters
     title: Dreizehn Briefe
-    description: Auf Französisch getippt und mit D.U.A. gezeichnet, forderten sie eine Million Franken. Der Schreiber erklärte, die Tafel lasse sich nicht holen, ohne öffentliches Aufsehen zu erregen.
+    description: Auf Französisch getippt und mit D.U.A. gezeichnet, forderten sie eine Million Franken.
   - key: baptist
     title: Johannes der Täufer
     description: Die Rückseite der Tafel kam über eine Brüsseler Gepäckaufbewahrung zurück. Das bewies die Echtheit der Briefe.

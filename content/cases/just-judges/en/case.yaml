@@ -11,7 +11,7 @@ evidence:
     description: A note in French, said to have been left at the scene, pointed to German revenge. The ransom letters asked only for money.
   - key: letters
     title: Thirteen letters
-    description: Typed in French and signed D.U.A., they demanded a million francs. The writer said that the panel could not be fetched without drawing public attention.
+    description: Typed in French and signed D.U.A., they demanded a million francs.
   - key: baptist
     title: John the Baptist
     description: The back of the panel was returned through a Brussels luggage office, which proved that the letters were genuine.
