@@ -3,8 +3,10 @@ import * as v from 'valibot';
 import { DEFAULT_PREFERENCES } from '@/lib/preferences';
 import { createClockState } from '@/store/clockSlice';
 import {
+  HighlightSchema,
   PreferencesSchema,
   ReadingProgressSchema,
+  ShelfItemSchema,
   TimestampSchema,
   VoteSchema,
   WRITE_PAYLOAD_SCHEMAS,
@@ -24,6 +26,8 @@ function selectPersistedValues(state: RootState) {
     'store.preferences': state.preferences,
     'store.progress': state.progress,
     'store.votes': state.votes,
+    'store.shelf': state.shelf,
+    'store.highlights': state.highlights,
     'store.writeQueue': state.writeQueue,
   };
 }
@@ -32,6 +36,10 @@ type StorageKey = keyof ReturnType<typeof selectPersistedValues>;
 
 const ProgressTableSchema = v.record(v.string(), ReadingProgressSchema);
 const ProgressStateSchema = v.object({ stored: ProgressTableSchema, guest: ProgressTableSchema });
+const ShelfStateSchema = v.object({
+  items: v.record(v.string(), ShelfItemSchema),
+  isFetched: v.boolean(),
+});
 const QueuedWriteSchema = v.union(
   Object.entries(WRITE_PAYLOAD_SCHEMAS).map(([kind, payloadSchema]) =>
     v.object({
@@ -61,17 +69,28 @@ async function readValue<Value>(
 }
 
 export async function loadState(tokenStorage: TokenStorage): Promise<Partial<RootState>> {
-  const [token, userId, clockOffsetMs, preferences, progress, votes, queueEntries] =
-    await Promise.all([
-      // Android cannot decrypt a token restored from a backup; the reader signs in again.
-      tokenStorage.getToken().catch(() => null),
-      readValue('store.userId', v.string()),
-      readValue('store.clockOffset', v.number()),
-      readValue('store.preferences', PreferencesSchema),
-      readValue('store.progress', ProgressStateSchema),
-      readValue('store.votes', v.record(v.string(), VoteSchema)),
-      readValue('store.writeQueue', v.array(v.unknown())),
-    ]);
+  const [
+    token,
+    userId,
+    clockOffsetMs,
+    preferences,
+    progress,
+    votes,
+    shelf,
+    highlights,
+    queueEntries,
+  ] = await Promise.all([
+    // Android cannot decrypt a token restored from a backup; the reader signs in again.
+    tokenStorage.getToken().catch(() => null),
+    readValue('store.userId', v.string()),
+    readValue('store.clockOffset', v.number()),
+    readValue('store.preferences', PreferencesSchema),
+    readValue('store.progress', ProgressStateSchema),
+    readValue('store.votes', v.record(v.string(), VoteSchema)),
+    readValue('store.shelf', ShelfStateSchema),
+    readValue('store.highlights', v.record(v.string(), HighlightSchema)),
+    readValue('store.writeQueue', v.array(v.unknown())),
+  ]);
   return {
     // The iOS keychain outlives an uninstall, so a token without a `userId` is not a session.
     session: userId ? { userId, token } : { userId: null, token: null },
@@ -79,6 +98,8 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     preferences: preferences ?? DEFAULT_PREFERENCES,
     progress: progress ?? { stored: {}, guest: {} },
     votes: votes ?? {},
+    shelf: shelf ?? { items: {}, isFetched: false },
+    highlights: highlights ?? {},
     // Entries are validated one by one, so that a corrupt entry does not drop the others.
     writeQueue: (queueEntries ?? []).filter((entry): entry is QueuedWrite =>
       v.is(QueuedWriteSchema, entry)

@@ -3,6 +3,7 @@ import type { DataContext } from '@/store/dataContext';
 import { guestProgressRemoved, guestProgressSaved, progressFetched } from '@/store/progressSlice';
 import type { RootState } from '@/store/store';
 import { selectQueuedWrite, selectQueuedWritesOfKind } from '@/store/writeQueueSlice';
+import { isLater } from '@/store/writes/applyQueuedWrites';
 import { createTimestamp, enqueueWrite } from '@/store/writes/enqueueWrite';
 import type { ReadingPosition, ReadingProgress } from '@/types/api';
 
@@ -12,10 +13,6 @@ function isFurther(position: ChapterPosition, other: ChapterPosition): boolean {
   return position.chapterIndex === other.chapterIndex
     ? position.offset > other.offset
     : position.chapterIndex > other.chapterIndex;
-}
-
-function isLater(record: { updatedAt: string }, other: { updatedAt: string }): boolean {
-  return Date.parse(record.updatedAt) > Date.parse(other.updatedAt);
 }
 
 function applyPosition(

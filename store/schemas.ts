@@ -29,9 +29,37 @@ const VoteChoiceSchema = v.object({ caseId: v.string(), optionId: v.string() });
 
 export const VoteSchema = v.object({ ...VoteChoiceSchema.entries, updatedAt: TimestampSchema });
 
+const ShelfChangeSchema = v.object({ caseId: v.string(), isDeleted: v.boolean() });
+
+export const ShelfItemSchema = v.object({
+  ...ShelfChangeSchema.entries,
+  updatedAt: TimestampSchema,
+});
+
+/** It includes the fields that the server derives, so that the Shelf can show a queued highlight. */
+const HighlightChangeSchema = v.object({
+  id: v.string(),
+  caseId: v.string(),
+  chapterId: v.string(),
+  chapterIndex: v.number(),
+  language: v.picklist(LANGUAGES),
+  start: v.number(),
+  end: v.number(),
+  quote: v.string(),
+  isDeleted: v.boolean(),
+  createdAt: TimestampSchema,
+});
+
+export const HighlightSchema = v.object({
+  ...HighlightChangeSchema.entries,
+  updatedAt: TimestampSchema,
+});
+
 /** The payload of each kind of queued write. A kind added here needs a `WRITE_HANDLERS` entry. */
 export const WRITE_PAYLOAD_SCHEMAS = {
   progress: ReadingPositionSchema,
   preferences: v.partial(PreferencesSchema),
   vote: VoteChoiceSchema,
+  shelf: ShelfChangeSchema,
+  highlight: HighlightChangeSchema,
 };

@@ -1,18 +1,22 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { clockSlice } from '@/store/clockSlice';
 import { connectivitySlice } from '@/store/connectivitySlice';
+import { highlightsSlice } from '@/store/highlightsSlice';
 import { preferencesSlice } from '@/store/preferencesSlice';
 import { progressSlice } from '@/store/progressSlice';
 import { sessionSlice } from '@/store/sessionSlice';
+import { shelfSlice } from '@/store/shelfSlice';
 import { votesSlice } from '@/store/votesSlice';
 import { writeQueueSlice } from '@/store/writeQueueSlice';
 
 const rootReducer = combineSlices(
   clockSlice,
   connectivitySlice,
+  highlightsSlice,
   preferencesSlice,
   progressSlice,
   sessionSlice,
+  shelfSlice,
   votesSlice,
   writeQueueSlice
 );

@@ -1,8 +1,10 @@
 import { fetchSchedule } from '@/api/schedule';
 import type { DataContext } from '@/store/dataContext';
+import { pullHighlights } from '@/store/highlights';
 import { pullProfile } from '@/store/preferences';
 import { pullProgress } from '@/store/progress';
 import { selectIsSignedIn, selectSignedInUserId } from '@/store/sessionSlice';
+import { pullShelf } from '@/store/shelf';
 import { pullVotes } from '@/store/votes';
 import { selectQueuedWrites } from '@/store/writeQueueSlice';
 import { sendQueuedWrites } from '@/store/writes/sendQueuedWrites';
@@ -23,6 +25,8 @@ async function pullServerState(context: DataContext): Promise<void> {
   await pullProfile(context, userId);
   await pullProgress(context, userId);
   await pullVotes(context, userId);
+  await pullHighlights(context, userId);
+  await pullShelf(context, userId);
 }
 
 export type Synchronizer = ReturnType<typeof createSynchronizer>;
@@ -34,6 +38,7 @@ export type Synchronizer = ReturnType<typeof createSynchronizer>;
 export function createSynchronizer(context: DataContext) {
   let isPullDue = false;
   let isRunning = false;
+  let lastRun = Promise.resolve();
   let isStopped = false;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -53,7 +58,7 @@ export function createSynchronizer(context: DataContext) {
     if (isStopped) return;
     retryTimer ??= setTimeout(() => {
       retryTimer = undefined;
-      void runUntilIdle();
+      startRun();
     }, getRetryDelayMs(failureCount));
   }
 
@@ -69,7 +74,6 @@ export function createSynchronizer(context: DataContext) {
   }
 
   async function runUntilIdle(): Promise<void> {
-    if (isRunning) return;
     isRunning = true;
     try {
       while (hasWork()) {
@@ -85,13 +89,20 @@ export function createSynchronizer(context: DataContext) {
     }
   }
 
+  function startRun(): void {
+    if (!isRunning) lastRun = runUntilIdle();
+  }
+
   return {
     /** Pulls and sends now, without waiting for a pending retry. */
     synchronizeNow(): void {
       isPullDue = true;
       cancelRetry();
-      void runUntilIdle();
+      startRun();
     },
+
+    /** Resolves when the run in progress has succeeded or failed. */
+    waitUntilIdle: (): Promise<void> => lastRun,
 
     /** Pulls after the backoff delay, which also detects that the server is reachable again. */
     synchronizeLater(): void {
@@ -101,7 +112,7 @@ export function createSynchronizer(context: DataContext) {
 
     /** Sends the queue, unless a retry is pending: new writes do not shorten the backoff. */
     flushWrites(): void {
-      if (retryTimer === undefined) void runUntilIdle();
+      if (retryTimer === undefined) startRun();
     },
 
     stop(): void {

@@ -1,4 +1,5 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, lruMemoize, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import type { InferOutput } from 'valibot';
 import type { WRITE_PAYLOAD_SCHEMAS } from '@/store/schemas';
 
@@ -64,6 +65,13 @@ export function selectQueuedWritesOfKind<Kind extends WriteKind>(
   return selectQueuedWrites(state).filter(
     (write): write is QueuedWrite<Kind> => write.kind === kind
   );
+}
+
+/** Returns a selector whose result keeps its identity while only other kinds of write change. */
+export function createQueuedWritesSelector<Kind extends WriteKind>(kind: Kind) {
+  return lruMemoize((state: QueueState) => selectQueuedWritesOfKind(state, kind), {
+    resultEqualityCheck: shallowEqual,
+  });
 }
 
 export function selectQueuedWrite<Kind extends WriteKind>(

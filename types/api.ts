@@ -10,12 +10,14 @@ export type Chapter = Schemas['Chapter'];
 export type ChapterSummary = Schemas['ChapterSummary'];
 export type ErrorCode = Schemas['ErrorCode'];
 export type ErrorResponse = Schemas['ErrorResponse'];
+export type Highlight = Schemas['Highlight'];
 export type Illustration = Schemas['Illustration'];
 export type LineSpacing = Schemas['LineSpacing'];
 export type PageTheme = Schemas['PageTheme'];
 export type Profile = Schemas['Profile'];
 export type ReadingProgress = Schemas['ReadingProgress'];
 export type Schedule = Schemas['Schedule'];
+export type ShelfItem = Schemas['ShelfItem'];
 export type SignInResult = Schemas['SignInResult'];
 export type StrokeData = Schemas['StrokeData'];
 export type Vote = Schemas['Vote'];
@@ -26,4 +28,6 @@ export type Preferences = Pick<
 >;
 /** `offset` is a fraction, from 0 to 1, of the chapter's text. */
 export type ReadingPosition = Pick<ReadingProgress, 'caseId' | 'chapterIndex' | 'offset'>;
+export type HighlightChange = Omit<Highlight, 'updatedAt'>;
+export type ShelfChange = Omit<ShelfItem, 'updatedAt'>;
 export type VoteChoice = Pick<Vote, 'caseId' | 'optionId'>;

@@ -1,9 +1,19 @@
 import * as v from 'valibot';
+import { putHighlight } from '@/api/highlights';
 import { createProfileQuery, updateProfile } from '@/api/profile';
 import { putProgress } from '@/api/progress';
+import { sendShelfChange } from '@/api/shelf';
 import { createVoteResultsQuery, putVote } from '@/api/votes';
+import { highlightStored } from '@/store/highlightsSlice';
 import { progressStored } from '@/store/progressSlice';
-import { PreferencesSchema, ReadingProgressSchema, VoteSchema } from '@/store/schemas';
+import {
+  HighlightSchema,
+  PreferencesSchema,
+  ReadingProgressSchema,
+  ShelfItemSchema,
+  VoteSchema,
+} from '@/store/schemas';
+import { shelfItemStored } from '@/store/shelfSlice';
 import { voteStored } from '@/store/votesSlice';
 import type { WriteKind } from '@/store/writeQueueSlice';
 import type { WriteHandler } from '@/store/writes/writeHandler';
@@ -33,6 +43,30 @@ export const WRITE_HANDLERS: { [Kind in WriteKind]: WriteHandler<Kind> } = {
         store.dispatch(voteStored(vote));
         // Results that were requested before this write do not count it.
         await queryCache.queryClient.cancelQueries(createVoteResultsQuery(api, vote.caseId));
+        await saveState();
+      };
+    },
+  },
+
+  shelf: {
+    getRecordId: ({ caseId }) => caseId,
+    getStoredUpdatedAt: ({ store }, caseId) => store.getState().shelf.items[caseId]?.updatedAt,
+    sendWrite: async ({ api, store, saveState }, { payload, updatedAt }) => {
+      const item = v.parse(ShelfItemSchema, await sendShelfChange(api, payload, updatedAt));
+      return async () => {
+        store.dispatch(shelfItemStored(item));
+        await saveState();
+      };
+    },
+  },
+
+  highlight: {
+    getRecordId: ({ id }) => id,
+    getStoredUpdatedAt: ({ store }, id) => store.getState().highlights[id]?.updatedAt,
+    sendWrite: async ({ api, store, saveState }, { payload, updatedAt }) => {
+      const highlight = v.parse(HighlightSchema, await putHighlight(api, payload, updatedAt));
+      return async () => {
+        store.dispatch(highlightStored(highlight));
         await saveState();
       };
     },

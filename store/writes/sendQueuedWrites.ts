@@ -20,6 +20,7 @@ const PERMANENT_ERROR_MESSAGES = {
   case_not_found: 'sync.refused.unavailable',
   chapter_not_found: 'sync.refused.unavailable',
   option_not_found: 'sync.refused.optionRemoved',
+  highlight_limit_reached: 'sync.refused.highlightLimit',
   invalid_request: 'sync.refused.invalid',
   request_too_large: 'sync.refused.invalid',
 } as const satisfies Partial<Record<ErrorCode, string>>;

@@ -7,6 +7,7 @@ import {
   GUEST_CHAPTERS,
   SCHEDULE,
 } from '@/dev/standIns/api/caseData';
+import { createHighlightRecord } from '@/dev/standIns/api/highlightData';
 import type { RouteHandlers } from '@/dev/standIns/api/routeTypes';
 import type { ErrorCode } from '@/types/api';
 
@@ -33,6 +34,21 @@ export const DEFAULT_HANDLERS: RouteHandlers = {
 
   'GET /votes': () => ({ items: [] }),
   'PUT /votes/{case_id}': ({ path, body }) => ({ ...body, caseId: String(path.case_id) }),
+
+  'GET /shelf': () => ({ items: [] }),
+  'PUT /shelf/{case_id}': ({ path, body }) => ({
+    ...body,
+    caseId: String(path.case_id),
+    isDeleted: false,
+  }),
+  'DELETE /shelf/{case_id}': ({ path, query }) => ({
+    caseId: String(path.case_id),
+    isDeleted: true,
+    updatedAt: String(query.updatedAt),
+  }),
+
+  'GET /highlights': () => ({ items: [] }),
+  'PUT /highlights': ({ body }) => createHighlightRecord(body),
 
   'GET /progress': () => ({ items: [] }),
   'PUT /progress': ({ body }) => ({
