@@ -3,7 +3,7 @@ import { createCaseQuery, createCasesQuery } from '@/api/cases';
 import { useApi } from '@/providers/data';
 import { useAppSelector } from '@/store/hooks';
 
-function useContentLanguage() {
+export function useContentLanguage() {
   return useAppSelector((state) => state.preferences.language);
 }
 

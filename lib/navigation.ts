@@ -12,3 +12,7 @@ export function navigateBack(): void {
 export function openCase(caseId: string): void {
   router.push({ pathname: '/case/[caseId]', params: { caseId } });
 }
+
+export function openCaseFile(caseId: string): void {
+  router.push({ pathname: '/case/[caseId]/file', params: { caseId } });
+}

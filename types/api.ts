@@ -5,6 +5,7 @@ type Schemas = components['schemas'];
 export type Block = Schemas['Block'];
 export type CaseAccess = Schemas['CaseAccess'];
 export type CaseDetail = Schemas['CaseDetail'];
+export type CaseFile = Schemas['CaseFile'];
 export type CaseSummary = Schemas['CaseSummary'];
 export type Chapter = Schemas['Chapter'];
 export type ChapterSummary = Schemas['ChapterSummary'];
@@ -14,13 +15,17 @@ export type Highlight = Schemas['Highlight'];
 export type Illustration = Schemas['Illustration'];
 export type LineSpacing = Schemas['LineSpacing'];
 export type PageTheme = Schemas['PageTheme'];
+export type Place = Schemas['Place'];
 export type Profile = Schemas['Profile'];
 export type ReadingProgress = Schemas['ReadingProgress'];
 export type Schedule = Schemas['Schedule'];
 export type ShelfItem = Schemas['ShelfItem'];
 export type SignInResult = Schemas['SignInResult'];
 export type StrokeData = Schemas['StrokeData'];
+export type Theory = Schemas['Theory'];
+export type TimelineEvent = Schemas['TimelineEvent'];
 export type Vote = Schemas['Vote'];
+export type WeeklyUnlock = Schemas['WeeklyUnlock'];
 
 export type Preferences = Pick<
   Profile,

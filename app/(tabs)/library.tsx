@@ -9,6 +9,7 @@ import IconButton from '@/components/iconButton';
 import CaseGrid from '@/components/library/caseGrid';
 import CaseGridSkeleton from '@/components/library/caseGridSkeleton';
 import SearchHeader from '@/components/library/searchHeader';
+import UnlockStrip from '@/components/library/unlockStrip';
 import Screen from '@/components/screen';
 import TabHeader from '@/components/tabs/tabHeader';
 import { useCases } from '@/hooks/useCases';
@@ -54,6 +55,7 @@ export default function LibraryScreen() {
           {...scrollProps}
           cases={filterByTitle(cases, query ?? '')}
           refreshControl={<RefreshControl {...refreshProps} />}
+          ListHeaderComponent={query === null ? <UnlockStrip /> : null}
           ListEmptyComponent={
             <EmptyState
               icon={Search}

@@ -1,4 +1,5 @@
 import caseStrings from './case.json';
+import caseFile from './caseFile.json';
 import common from './common.json';
 import gate from './gate.json';
 import home from './home.json';
@@ -7,9 +8,11 @@ import reader from './reader.json';
 import settings from './settings.json';
 import signIn from './signIn.json';
 import sync from './sync.json';
+import unlock from './unlock.json';
 
 export const en = {
   case: caseStrings,
+  caseFile,
   common,
   gate,
   home,
@@ -18,4 +21,5 @@ export const en = {
   settings,
   signIn,
   sync,
+  unlock,
 };

@@ -8,6 +8,7 @@ import {
   SCHEDULE,
 } from '@/dev/standIns/api/caseData';
 import { createHighlightRecord } from '@/dev/standIns/api/highlightData';
+import { LOCKED_CASE_FILE, UNLOCK_RESULT, WEEKLY_CASE_FILE } from '@/dev/standIns/api/caseFileData';
 import type { RouteHandlers } from '@/dev/standIns/api/routeTypes';
 import type { ErrorCode } from '@/types/api';
 
@@ -25,6 +26,10 @@ export const DEFAULT_HANDLERS: RouteHandlers = {
   'GET /chapters/{chapter_id}': ({ token, path }) =>
     (token ? CHAPTERS : GUEST_CHAPTERS).find(({ id }) => id === path.chapter_id) ??
     throwApiError(403, 'account_required'),
+  'GET /casefiles/{case_id}': ({ path }) =>
+    [WEEKLY_CASE_FILE, LOCKED_CASE_FILE].find(({ caseId }) => caseId === path.case_id) ??
+    throwApiError(404, 'case_not_found'),
+  'POST /unlocks': () => UNLOCK_RESULT,
 
   'POST /auth/email/request': () => undefined,
   'POST /auth/email/verify': () => SIGN_IN_RESULT,

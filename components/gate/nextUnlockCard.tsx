@@ -1,0 +1,22 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import CountdownDigits from '@/components/countdownDigits';
+import Icon from '@/components/icon';
+import Text from '@/components/text';
+
+export default function NextUnlockCard({ nextAvailableAt }: { nextAvailableAt: string }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 rounded-card border border-dashed border-borderStrong px-4 py-3">
+      <View className="grow basis-24 items-start gap-0.5">
+        <Text variant="bodyStrong">{t('unlock.next')}</Text>
+        <View className="flex-row items-center gap-1.5">
+          <Icon icon={KeyRound} size={14} color="note" />
+          <Text variant="caption" className="shrink">{t('unlock.usedCaption')}</Text>
+        </View>
+      </View>
+      <CountdownDigits targetTime={Date.parse(nextAvailableAt)} />
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime } from '@/tests/support/device';
+import { renderApp } from '@/tests/support/renderApp';
+
+type RenderOptions = Parameters<typeof renderApp>[0];
+
+export async function openTab(name: string): Promise<void> {
+  fireEvent.press(screen.getByRole('tab', { name }));
+  await advanceTime();
+}
+
+/** Renders a case file for an account, on the tab with the label `tabName`. */
+export async function renderCaseFile(caseId: string, tabName: string, options?: RenderOptions) {
+  const app = await renderApp({ url: `/case/${caseId}/file`, isSignedIn: true, ...options });
+  await openTab(tabName);
+  return app;
+}
