@@ -2,12 +2,20 @@ import { queryOptions, skipToken } from '@tanstack/react-query';
 import type { ApiClient } from '@/api/client';
 import type { Language } from '@/lib/languages';
 
-export function createCaseFileQuery(api: ApiClient, caseId: string | undefined, language: Language) {
+export function createCaseFileQuery(
+  api: ApiClient,
+  caseId: string | undefined,
+  language: Language
+) {
   return queryOptions({
     queryKey: ['caseFile', caseId, language],
     queryFn: caseId
       ? ({ signal }) =>
-          api.get('/casefiles/{case_id}', { path: { case_id: caseId }, query: { lang: language }, signal })
+          api.get('/casefiles/{case_id}', {
+            path: { case_id: caseId },
+            query: { lang: language },
+            signal,
+          })
       : skipToken,
   });
 }

@@ -53,7 +53,12 @@ export default function CaseFileBody({ caseId }: { caseId: string }) {
         isFileOutdated && section !== 'evidence' ? (
           errorState
         ) : (
-          <CaseFileSection section={section} caseDetail={caseDetail} caseFile={caseFile} hasFullAccess={hasFullAccess} />
+          <CaseFileSection
+            section={section}
+            caseDetail={caseDetail}
+            caseFile={caseFile}
+            hasFullAccess={hasFullAccess}
+          />
         )
       }
     />

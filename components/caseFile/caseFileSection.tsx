@@ -47,5 +47,11 @@ export default function CaseFileSection({
   if (section === 'theories' && theories?.length) {
     return <TheoriesSection theories={theories} language={language} />;
   }
-  return <EmptyState icon={FolderOpen} title={t('caseFile.empty.title')} message={t('caseFile.empty.message')} />;
+  return (
+    <EmptyState
+      icon={FolderOpen}
+      title={t('caseFile.empty.title')}
+      message={t('caseFile.empty.message')}
+    />
+  );
 }

@@ -18,7 +18,11 @@ function renderLabel({ labelText, focused }: { labelText?: string; focused: bool
   );
 }
 
-export default function CaseFileTabs({ renderSection }: { renderSection: (section: Section) => ReactNode }) {
+export default function CaseFileTabs({
+  renderSection,
+}: {
+  renderSection: (section: Section) => ReactNode;
+}) {
   const { t } = useTranslation();
   const direction = getWritingDirection(useLanguage());
   const [index, setIndex] = useState(0);
@@ -38,7 +42,11 @@ export default function CaseFileTabs({ renderSection }: { renderSection: (sectio
           direction={direction}
           // The tabs share the width, and scroll when long labels or large text exceed it.
           scrollEnabled
-          tabStyle={{ width: 'auto', minWidth: Math.floor(tabBarProps.layout.width / routes.length), paddingHorizontal: 6 }}
+          tabStyle={{
+            width: 'auto',
+            minWidth: Math.floor(tabBarProps.layout.width / routes.length),
+            paddingHorizontal: 6,
+          }}
           pressColor={colors.surfaceRaised}
           pressOpacity={0.6}
           indicatorStyle={{ backgroundColor: colors.accent }}

@@ -10,11 +10,17 @@ import Text from '@/components/text';
 import type { CaseDetail, CaseFile } from '@/types/api';
 
 /** The part of the file that every account can read: the evidence, then the sources. */
-export default function EvidenceSection({ caseFile, sources }: { caseFile: CaseFile; sources: CaseDetail['sources'] }) {
+export default function EvidenceSection({
+  caseFile,
+  sources,
+}: {
+  caseFile: CaseFile;
+  sources: CaseDetail['sources'];
+}) {
   const { t } = useTranslation();
   const { evidence, language, isFallback } = caseFile;
   return (
-    <SectionScrollView>
+    <SectionScrollView language={language}>
       {isFallback && <ReaderNotice icon={Languages} message={t('reader.missingTranslation')} />}
       {evidence.map(({ id, title, description }, index) => (
         <View key={id} className="gap-1.5 rounded-card bg-surface p-4">

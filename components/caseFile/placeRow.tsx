@@ -32,7 +32,10 @@ export default function PlaceRow({
           onPress ? 'bg-accentFill' : 'bg-surfaceRaised',
           isSelected && 'bg-note'
         )}>
-        <Text variant="captionStrong" color={isSelected ? 'background' : 'onAccent'} maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="captionStrong"
+          color={isSelected ? 'background' : 'onAccent'}
+          maxFontSizeMultiplier={1.4}>
           {number}
         </Text>
       </View>
@@ -53,7 +56,12 @@ export default function PlaceRow({
       </View>
     </>
   );
-  if (!onPress) return <View accessible className={ROW_CLASS_NAME}>{content}</View>;
+  if (!onPress)
+    return (
+      <View accessible className={ROW_CLASS_NAME}>
+        {content}
+      </View>
+    );
 
   return (
     <Pressable role="button" onPress={onPress} className={`${ROW_CLASS_NAME} active:opacity-60`}>

@@ -3,9 +3,15 @@ import SectionScrollView from '@/components/caseFile/sectionScrollView';
 import type { Language } from '@/lib/languages';
 import type { Place } from '@/types/api';
 
-export default function PlacesSection({ places, language }: { places: Place[]; language: Language }) {
+export default function PlacesSection({
+  places,
+  language,
+}: {
+  places: Place[];
+  language: Language;
+}) {
   return (
-    <SectionScrollView>
+    <SectionScrollView language={language}>
       {places.map((place, index) => (
         <PlaceRow key={place.id} place={place} number={index + 1} language={language} />
       ))}

@@ -2,14 +2,18 @@ import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import PageColumn from '@/components/reader/pageColumn';
+import { getWritingDirection, type Language } from '@/lib/languages';
 import { GUTTER } from '@/lib/layout';
 
 export default function SectionScrollView({
   ref,
+  language,
   isCentered = false,
   children,
 }: {
   ref?: Ref<ScrollView>;
+  /** The language of the content, which sets the direction of the layout. */
+  language?: Language;
   isCentered?: boolean;
   children: ReactNode;
 }) {
@@ -23,7 +27,11 @@ export default function SectionScrollView({
         paddingTop: GUTTER,
         paddingBottom: insets.bottom + 2 * GUTTER,
       }}>
-      <PageColumn className="gap-3">{children}</PageColumn>
+      <PageColumn
+        className="gap-3"
+        style={language && { direction: getWritingDirection(language) }}>
+        {children}
+      </PageColumn>
     </ScrollView>
   );
 }

@@ -13,7 +13,15 @@ const SIDES = {
   against: { icon: Minus, color: 'accent' },
 } as const;
 
-function ArgumentList({ side, points, language }: { side: keyof typeof SIDES; points: string[]; language: Language }) {
+function ArgumentList({
+  side,
+  points,
+  language,
+}: {
+  side: keyof typeof SIDES;
+  points: string[];
+  language: Language;
+}) {
   const { t } = useTranslation();
   const { icon, color } = SIDES[side];
   if (points.length === 0) return null;
@@ -36,10 +44,16 @@ function ArgumentList({ side, points, language }: { side: keyof typeof SIDES; po
   );
 }
 
-export default function TheoriesSection({ theories, language }: { theories: Theory[]; language: Language }) {
+export default function TheoriesSection({
+  theories,
+  language,
+}: {
+  theories: Theory[];
+  language: Language;
+}) {
   const { t } = useTranslation();
   return (
-    <SectionScrollView>
+    <SectionScrollView language={language}>
       {theories.map(({ id, title, summary, forPoints, againstPoints }, index) => (
         <View key={id} className="gap-1.5 rounded-card bg-surface p-4">
           <Text variant="overline" color="textMuted" className="self-start">

@@ -5,9 +5,15 @@ import type { Language } from '@/lib/languages';
 import { formatPartialDate } from '@/lib/partialDate';
 import type { TimelineEvent } from '@/types/api';
 
-export default function TimelineSection({ timeline, language }: { timeline: TimelineEvent[]; language: Language }) {
+export default function TimelineSection({
+  timeline,
+  language,
+}: {
+  timeline: TimelineEvent[];
+  language: Language;
+}) {
   return (
-    <SectionScrollView>
+    <SectionScrollView language={language}>
       <View className="pt-1">
         {timeline.map(({ date, event }, index) => (
           <View key={index} accessible className="flex-row gap-4">

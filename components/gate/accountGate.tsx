@@ -21,7 +21,9 @@ export default function AccountGate({
   }
 
   return (
-    <GateLayout title={title ?? t('gate.chapter.title')} message={message ?? t('gate.chapter.message')}>
+    <GateLayout
+      title={title ?? t('gate.chapter.title')}
+      message={message ?? t('gate.chapter.message')}>
       <Button label={t('gate.createAccount')} onPress={openSignIn} />
       <Button label={t('gate.signIn')} variant="plain" onPress={openSignIn} />
     </GateLayout>

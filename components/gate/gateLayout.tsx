@@ -5,7 +5,15 @@ import Icon from '@/components/icon';
 import Text from '@/components/text';
 
 /** What the guest's gate and the account's gate share. `children` are the actions. */
-export default function GateLayout({ title, message, children }: { title: string; message: string; children: ReactNode }) {
+export default function GateLayout({
+  title,
+  message,
+  children,
+}: {
+  title: string;
+  message: string;
+  children: ReactNode;
+}) {
   return (
     <View className="w-full max-w-md items-center gap-2 self-center">
       <Icon icon={Lock} size={34} color="note" />

@@ -13,7 +13,9 @@ export default function NextUnlockCard({ nextAvailableAt }: { nextAvailableAt: s
         <Text variant="bodyStrong">{t('unlock.next')}</Text>
         <View className="flex-row items-center gap-1.5">
           <Icon icon={KeyRound} size={14} color="note" />
-          <Text variant="caption" className="shrink">{t('unlock.usedCaption')}</Text>
+          <Text variant="caption" className="shrink">
+            {t('unlock.usedCaption')}
+          </Text>
         </View>
       </View>
       <CountdownDigits targetTime={Date.parse(nextAvailableAt)} />

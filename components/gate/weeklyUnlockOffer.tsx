@@ -31,7 +31,12 @@ export default function WeeklyUnlockOffer({
   return (
     <View className="gap-2">
       {/* Enabled while offline: that state also follows a lost response, which needs a retry. */}
-      <Button label={t('unlock.use')} icon={KeyRound} isBusy={isPending} onPress={() => setIsConfirming(true)} />
+      <Button
+        label={t('unlock.use')}
+        icon={KeyRound}
+        isBusy={isPending}
+        onPress={() => setIsConfirming(true)}
+      />
       <Text variant="caption" color={isOffline ? 'note' : 'textMuted'} className="text-center">
         {t(isOffline ? 'unlock.offline' : 'unlock.available')}
       </Text>

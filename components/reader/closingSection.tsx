@@ -5,12 +5,14 @@ import Button from '@/components/button';
 import Ornament from '@/components/reader/ornament';
 import SourceList from '@/components/reader/sourceList';
 import Text from '@/components/text';
+import { useCaseFileAction } from '@/hooks/caseFile/useCaseFileAction';
 import type { CaseDetail } from '@/types/api';
 
 /** What follows the last chapter. */
 export default function ClosingSection({ caseDetail }: { caseDetail: CaseDetail }) {
   const { t } = useTranslation();
   const { verdictQuestion, sources, credits, language } = caseDetail;
+  const caseFileAction = useCaseFileAction(caseDetail.id);
   return (
     <View className="gap-6">
       <Ornament />
@@ -21,9 +23,10 @@ export default function ClosingSection({ caseDetail }: { caseDetail: CaseDetail 
         <Text role="heading" variant="heading" language={language} className="text-center">
           {verdictQuestion}
         </Text>
+        <Button {...caseFileAction} label={t('caseFile.open')} variant="outline" className="mt-3" />
         <Button
           label={t('reader.closing.browseCases')}
-          className="mt-3"
+          variant="plain"
           onPress={() => router.dismissTo('/library')}
         />
       </View>

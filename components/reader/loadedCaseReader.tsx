@@ -6,6 +6,7 @@ import ChapterListSheet from '@/components/reader/chapterListSheet';
 import ContinuePrompt from '@/components/reader/continuePrompt';
 import ReadingSettingsSheet from '@/components/reader/readingSettingsSheet';
 import ScrollReader from '@/components/reader/scrollReader';
+import { useCaseFileAction } from '@/hooks/caseFile/useCaseFileAction';
 import { useContinueOffer } from '@/hooks/reader/useContinueOffer';
 import { useKeepAwakeWhileFocused } from '@/hooks/reader/useKeepAwakeWhileFocused';
 import { useNextChapterPrefetch } from '@/hooks/reader/useNextChapterPrefetch';
@@ -28,6 +29,7 @@ export default function LoadedCaseReader({
   useNextChapterPrefetch(caseDetail.chapters, chapterIndex);
   useKeepAwakeWhileFocused();
 
+  const caseFileAction = useCaseFileAction(caseDetail.id);
   const chaptersAction: ReaderAction = {
     icon: List,
     label: t('reader.chapters'),
@@ -54,8 +56,8 @@ export default function LoadedCaseReader({
         caseDetail={caseDetail}
         chapterSummary={chapterSummary}
         position={position}
-        titleActions={[chaptersAction, settingsAction]}
-        barActions={[chaptersAction, settingsAction]}
+        titleActions={[caseFileAction, chaptersAction, settingsAction]}
+        barActions={[chaptersAction, caseFileAction, settingsAction]}
         prompt={
           offeredPosition && (
             <ContinuePrompt

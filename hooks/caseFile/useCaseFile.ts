@@ -7,5 +7,7 @@ import { useApi } from '@/providers/data';
 /** For a guest, `data` is undefined and no request is sent. */
 export function useCaseFile(caseId: string) {
   const isSignedIn = useIsSignedIn();
-  return useQuery(createCaseFileQuery(useApi(), isSignedIn ? caseId : undefined, useContentLanguage()));
+  return useQuery(
+    createCaseFileQuery(useApi(), isSignedIn ? caseId : undefined, useContentLanguage())
+  );
 }

@@ -20,12 +20,39 @@ export const WEEKLY_CASE_FILE = {
     { date: '1912', event: 'A poem adds an uneaten meal.' },
   ],
   places: [
-    { id: 'lighthouse', name: 'The lighthouse', description: 'On the largest island.', latitude: 58.288, longitude: -7.588, isApproximate: false },
-    { id: 'breasclete', name: 'Breasclete', description: null, latitude: 58.22, longitude: -6.74, isApproximate: true },
-    { id: 'west-landing', name: 'The west landing', description: null, latitude: null, longitude: null, isApproximate: false },
+    {
+      id: 'lighthouse',
+      name: 'The lighthouse',
+      description: 'On the largest island.',
+      latitude: 58.288,
+      longitude: -7.588,
+      isApproximate: false,
+    },
+    {
+      id: 'breasclete',
+      name: 'Breasclete',
+      description: null,
+      latitude: 58.22,
+      longitude: -6.74,
+      isApproximate: true,
+    },
+    {
+      id: 'west-landing',
+      name: 'The west landing',
+      description: null,
+      latitude: null,
+      longitude: null,
+      isApproximate: false,
+    },
   ],
   theories: [
-    { id: 'wave', title: 'One wave', summary: 'The sea came over the landing.', forPoints: ['The railings were bent.'], againstPoints: ['One keeper should have stayed inside.'] },
+    {
+      id: 'wave',
+      title: 'One wave',
+      summary: 'The sea came over the landing.',
+      forPoints: ['The railings were bent.'],
+      againstPoints: ['One keeper should have stayed inside.'],
+    },
   ],
 } satisfies CaseFile;
 
