@@ -6,7 +6,12 @@ const MAX_CAPTURE_COUNT = 12;
 export async function saveScreenshot(page: Page, name: string): Promise<void> {
   const directory = test.info().project.name.replace('screenshots-', '');
   const path = `screenshots/${directory}/${name}.png`;
-  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+  // Images load lazily, so one below the fold or on a covered screen never completes.
+  await page.waitForFunction(() =>
+    Array.from(document.images)
+      .filter((image) => image.checkVisibility() && image.getBoundingClientRect().top < innerHeight)
+      .every((image) => image.complete)
+  );
 
   let previousCapture = await page.screenshot({ path });
   for (let captureCount = 1; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
