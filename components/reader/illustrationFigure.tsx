@@ -28,7 +28,7 @@ export default function IllustrationFigure({
         <Text
           variant="quote"
           language={language}
-          className="px-4 text-center"
+          className="text-center"
           style={{ fontSize: 14, lineHeight: 22 }}>
           {illustration.caption}
         </Text>

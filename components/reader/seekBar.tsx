@@ -22,7 +22,10 @@ export default function SeekBar({
   if (drag && drag.pagePercent !== pagePercent) setDrag(null);
   const percent = drag?.percent ?? pagePercent;
   const minutesLeft = Math.ceil((readingMinutes * (100 - percent)) / 100);
-  const valueText = t('reader.timeLeft', { percent, count: minutesLeft });
+  const valueText =
+    minutesLeft > 0
+      ? t('reader.timeLeft', { percent, count: minutesLeft })
+      : t('common.percent', { value: percent });
 
   return (
     <View className="flex-row items-center gap-3">

@@ -44,6 +44,10 @@ export default function TitleSection({
       <View>
         <TracedIllustration illustration={coverIllustration} isInView={isInView} />
         <BackdropFade color={backgroundColor} start={0.8} />
+        {/* Darkens the cover behind the top bar's icons. */}
+        <View className="absolute h-20 w-full rotate-180">
+          <BackdropFade color={backgroundColor} start={0} />
+        </View>
       </View>
       <PageColumn className="-mt-5 gap-5">
         <View className="gap-1.5">

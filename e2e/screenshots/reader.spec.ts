@@ -88,7 +88,10 @@ test('a chapter that is loading', async ({ page, api, apiUrl, t }) => {
 });
 
 test('a chapter that is not cached, offline', async ({ page, api, apiUrl, t }) => {
-  await page.route(`${apiUrl}/chapters/*`, (route) => route.abort());
+  await page.route(`${apiUrl}/chapters/*`, async (route) => {
+    await page.context().setOffline(true);
+    await route.abort();
+  });
   await openCaseBySlug(page, api, SLUG);
   await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
   await saveScreenshot(page, 'reader-offline');

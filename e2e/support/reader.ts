@@ -46,4 +46,3 @@ export async function revealBars(page: Page): Promise<void> {
   await page.mouse.click(page.viewportSize()!.width / 2, 200);
   await expect(page.getByRole('slider')).toBeVisible();
 }
-

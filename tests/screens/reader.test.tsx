@@ -6,6 +6,7 @@ import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
 import { advanceTime } from '@/tests/support/device';
 import { emitScroll, layOutChapter, renderReader } from '@/tests/support/reader';
+import { signInWithEmail } from '@/tests/support/signInSteps';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -96,6 +97,16 @@ describe('locked chapter', () => {
     await renderReader({ chapter: 2 });
 
     expect(getButton('Create free account')).toBeOnTheScreen();
+  });
+
+  it('opens after the guest signs in at the gate', async () => {
+    const { user } = await renderReader({ chapter: 1 });
+    await user.press(getButton('Read chapter 3'));
+    await user.press(getButton('Create free account'));
+
+    await signInWithEmail();
+
+    expect(await screen.findByText('The first paragraph of chapter 3.')).toBeOnTheScreen();
   });
 
   it('is not requested for a guest', async () => {
