@@ -48,4 +48,4 @@ sources:
   - title: D. B. Cooper
     publisher: Wikipedia
     url: https://en.wikipedia.org/wiki/D._B._Cooper
-credits: The story, translations and illustrations are model-made and await an editor's check.
+credits: The story, translations and illustrations are model-made and await an editor’s check.

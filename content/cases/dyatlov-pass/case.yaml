@@ -31,7 +31,7 @@ sources:
   - title: Prosecutors plan to complete Dyatlov investigation by fall
     publisher: Interfax
     url: https://interfax.com/newsroom/top-stories/21420/
-  - title: The group's diary, from the 1959 case file
+  - title: The group’s diary, from the 1959 case file
     publisher: DyatlovPass.com
     url: https://dyatlovpass.com/dyatlov-group-diary
   - title: The resolution to close the case, with a commentary by Galina Sazonova
@@ -40,4 +40,4 @@ sources:
   - title: The radiological report, from the 1959 case file
     publisher: DyatlovPass.com
     url: https://forum.dyatlovpass.com/index.php?topic=48.0
-credits: The story, translations and illustrations are model-made and await an editor's check.
+credits: The story, translations and illustrations are model-made and await an editor’s check.

@@ -17,7 +17,7 @@ places:
   - key: east-landing
 verdict_options: [wave, rescue, wind, quarrel]
 sources:
-  - title: Flannan Isles (with Superintendent Muirhead's report)
+  - title: Flannan Isles (with Superintendent Muirhead’s report)
     publisher: Northern Lighthouse Board
     url: https://www.nlb.org.uk/history/flannan-isles/
   - title: Flannan Isles mystery (transcript)
@@ -35,4 +35,4 @@ sources:
   - title: Flannan Isles lighthouse
     publisher: Bob Schrage, Lighthouses of the Outer Hebrides
     url: https://www.enschrage.nl/lh/hebrides/hebrides_outer/flannan_isles.html
-credits: The story, translations and illustrations are model-made and await an editor's check.
+credits: The story, translations and illustrations are model-made and await an editor’s check.

@@ -37,7 +37,7 @@ sources:
   - title: Dieser Mord wurde zum Mythos
     publisher: Mittelbayerische Zeitung
     url: https://www.mittelbayerische.de/archiv/1/dieser-mord-wurde-zum-mythos-11355548
-  - title: Hinterkaifeck (publisher's excerpt on the day of the discovery)
+  - title: Hinterkaifeck (publisher’s excerpt on the day of the discovery)
     publisher: fachzeitungen.de
     url: https://fachzeitungen.de/ebook-hinterkaifeck
   - title: "Basiswissen: Ermittlungen"
@@ -46,4 +46,4 @@ sources:
   - title: Police report on the pocket knife (1923)
     publisher: hinterkaifeck.net
     url: http://wiki.hinterkaifeck.net/wiki/Dokumente:_1923-04-01_Anzeige_Goldhofer_Auffindung_Messer
-credits: The story, translations and illustrations are model-made and await an editor's check.
+credits: The story, translations and illustrations are model-made and await an editor’s check.

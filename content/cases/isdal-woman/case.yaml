@@ -51,4 +51,4 @@ sources:
   - title: Tennene til Isdalskvinnen gir nye spor
     publisher: forskning.no
     url: https://forskning.no/partner-universitetet-i-oslo-kriminalitet/tennene-til-isdalskvinnen-gir-nye-spor/1253079
-credits: The story, translations and illustrations are model-made and await an editor's check.
+credits: The story, translations and illustrations are model-made and await an editor’s check.

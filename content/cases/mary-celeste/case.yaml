@@ -43,4 +43,4 @@ sources:
   - title: Mary Celeste
     publisher: Wikipedia
     url: https://en.wikipedia.org/wiki/Mary_Celeste
-credits: The story, translations and illustrations are model-made and await an editor's check.
+credits: The story, translations and illustrations are model-made and await an editor’s check.

@@ -48,4 +48,4 @@ sources:
   - title: 300 million yen robbery
     publisher: Wikipedia
     url: https://en.wikipedia.org/wiki/300_million_yen_robbery
-credits: The story, translations and illustrations are model-made and await an editor's check.
+credits: The story, translations and illustrations are model-made and await an editor’s check.

@@ -5,7 +5,7 @@ cover_alt: An airliner with its rear stairs lowered flies through rain, and a re
 evidence:
   - key: ticket
     title: A one-way ticket
-    description: Bought for cash in Portland in the name of Dan Cooper. The initials D. B. were a reporter's mistake.
+    description: Bought for cash in Portland in the name of Dan Cooper. The initials D. B. were a reporter’s mistake.
   - key: tie
     title: The tie on seat 18E
     description: A black clip-on with a mother-of-pearl clip. It yielded a partial DNA profile and particles of pure titanium.

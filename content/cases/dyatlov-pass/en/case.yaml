@@ -11,11 +11,11 @@ evidence:
   title: The boots
   description: Eight pairs of ski boots and seven felt boots were left in the tent, with jackets, food and money.
 - key: torch
-  title: Dyatlov's torch
+  title: Dyatlov’s torch
   description: It lay on the roof of the tent, on top of 5 to 10 centimetres of snow, and it still worked.
 - key: footprints
   title: The footprints
-  description: Eight or nine sets, many made in socks, led downhill at a walking pace for about 500 metres. There were no strangers' tracks.
+  description: Eight or nine sets, many made in socks, led downhill at a walking pace for about 500 metres. There were no strangers’ tracks.
 - key: cedar
   title: The cedar
   description: A fire had been lit at its foot, and branches were broken to a height of five metres.
@@ -55,7 +55,7 @@ places:
     description: The last camp, on the open eastern slope.
   pass:
     name: Dyatlov Pass
-    description: The pass beside the mountain, later named after the party's leader.
+    description: The pass beside the mountain, later named after the party’s leader.
   cedar:
     name: The cedar and the ravine
     description: At the edge of the forest, a kilometre and a half below the tent.
@@ -68,7 +68,7 @@ places:
 theories:
 - key: avalanche
   title: A slab avalanche
-  summary: A small block of snow slid on to the tent, and the skiers withdrew for fear of more. This is the prosecutors' finding.
+  summary: A small block of snow slid on to the tent, and the skiers withdrew for fear of more. This is the prosecutors’ finding.
   for:
   - They had cut into the slope to pitch the tent.
   - A published model accounts for both the delay and the fractures.

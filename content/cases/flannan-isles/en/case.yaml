@@ -9,16 +9,16 @@ evidence:
     description: The gate and the outer doors were shut. Inside, the fire had been out for days and the clocks had stopped.
   - key: slate
     title: The slate
-    description: Ducat's last readings are for 9 a.m. on 15 December. They were never copied into the log book, which ended on the 13th.
+    description: Ducat’s last readings are for 9 a.m. on 15 December. They were never copied into the log book, which ended on the 13th.
   - key: lamp
     title: A lamp ready to light
-    description: The lamp was trimmed, the oil topped up and the lens cleaned. The morning's work was complete.
+    description: The lamp was trimmed, the oil topped up and the lens cleaned. The morning’s work was complete.
   - key: kitchen
     title: The clean kitchen
     description: The pots and pans had been washed, which points to a time after the midday meal.
   - key: oilskins
     title: One coat on its peg
-    description: Ducat's and Marshall's sea boots and waterproofs were gone. McArthur's coat was still indoors.
+    description: Ducat’s and Marshall’s sea boots and waterproofs were gone. McArthur’s coat was still indoors.
   - key: rope-box
     title: The rope box
     description: A box kept about 34 metres above the sea had vanished, and its ropes lay strewn on the rocks.
@@ -26,7 +26,7 @@ evidence:
     title: Railings and crane
     description: The iron railings at the west landing were broken or carried away. The crane was unharmed, its jib lowered and secured.
   - key: archtor
-    title: Captain Holman's statement
+    title: Captain Holman’s statement
     description: The Archtor passed at midnight on 15 December. Her captain was sure he should have seen the light, and did not.
 timeline:
   - date: 1899-12-07
@@ -44,7 +44,7 @@ timeline:
   - date: 1901-01-08
     event: His report blames an unexpectedly large wave.
   - date: 1912
-    event: Wilfrid Wilson Gibson's poem adds an uneaten meal and a toppled chair.
+    event: Wilfrid Wilson Gibson’s poem adds an uneaten meal and a toppled chair.
   - date: 1929-08
     event: An American pulp magazine prints log entries that appear in no official record.
   - date: 1971-09-28
@@ -55,7 +55,7 @@ places:
     description: A tower 23 metres high near the top of the largest island.
   breasclete:
     name: Breasclete, Lewis
-    description: The shore station, and McArthur's home village.
+    description: The shore station, and McArthur’s home village.
   gallan-head:
     name: Gallan Head, Lewis
     description: From here a gamekeeper watched for signals.
@@ -68,7 +68,7 @@ places:
 theories:
   - key: wave
     title: One wave took all three
-    summary: Muirhead's finding. The men went down to secure the rope box, and the sea came over them.
+    summary: Muirhead’s finding. The men went down to secure the rope box, and the sea came over them.
     for:
       - The sea had reached a box about 34 metres up.
       - Two men wore clothes that they kept for the landings.
@@ -89,7 +89,7 @@ theories:
     summary: A gust caught the men in the open and carried them over the edge.
     for:
       - A gale was blowing that afternoon.
-      - It was Captain Harvie's first guess.
+      - It was Captain Harvie’s first guess.
     against:
       - The wind was westerly and would have pushed them up the island.
       - It would have had to take three men at once.
@@ -100,7 +100,7 @@ theories:
       - The three lived shut up together, far from help.
       - Later accounts give McArthur a quick temper.
     against:
-      - There was no sign of violence, and the day's work was done.
+      - There was no sign of violence, and the day’s work was done.
       - Two men had dressed for a job at the landing.
 verdict:
   question: What happened to the keepers?

@@ -27,7 +27,7 @@ evidence:
     description: Found under the barn floor during the demolition. It bore neither fingerprints nor blood, and its owner was unknown.
 timeline:
   - date: 1914-12
-    event: Viktoria's husband, Karl Gabriel, is killed at the front in France.
+    event: Viktoria’s husband, Karl Gabriel, is killed at the front in France.
   - date: 1922-03-30
     event: By his own account, Andreas Gruber finds a broken lock and footprints in fresh snow.
   - date: 1922-03-31
@@ -50,7 +50,7 @@ places:
     description: Farmland near Gröbern today, with a memorial close by.
   waidhofen:
     name: Waidhofen
-    description: The family's church and school were here, and so is their grave.
+    description: The family’s church and school were here, and so is their grave.
   schrobenhausen:
     name: Schrobenhausen
     description: The town where Gruber and his daughter went shopping on their last day.

@@ -17,12 +17,12 @@ evidence:
     description: The back of the panel was returned through a Brussels luggage office, which proved that the letters were genuine.
   - key: folder
     title: The folder marked Mutualité
-    description: By his lawyer's account, Goedertier's desk held carbon copies of the letters and the draft of a fourteenth.
+    description: By his lawyer’s account, Goedertier’s desk held carbon copies of the letters and the draft of a fourteenth.
   - key: typewriter
     title: The typewriter
     description: A luggage ticket in his wallet led to a machine left at a Ghent station, probably the one used for the letters.
   - key: parcel
-    title: The maid's statement
+    title: The maid’s statement
     description: Around the end of May she saw him with a long, narrow parcel in black oilcloth.
   - key: keys
     title: Two keys
@@ -45,21 +45,21 @@ timeline:
   - date: 1934-11-25
     event: Arsène Goedertier, dying, says that he alone knows where the panel is.
   - date: 1941-07-09
-    event: A German officer, Henry Koehn, takes down the lawyer's account.
+    event: A German officer, Henry Koehn, takes down the lawyer’s account.
   - date: 1945
     event: A copy by Jef Van der Veken fills the gap.
   - date: 2002-10-04
-    event: An amateur's theory brings the police to the church in Wetteren. The panel stays missing.
+    event: An amateur’s theory brings the police to the church in Wetteren. The panel stays missing.
 places:
   cathedral:
-    name: St Bavo's Cathedral, Ghent
+    name: St Bavo’s Cathedral, Ghent
     description: The panel was taken from the Vijd Chapel.
   brussels:
     name: Brussels
     description: John the Baptist was left at the North station.
   antwerp:
     name: Antwerp
-    description: A taxi called at Father Meulepas's house for the ransom.
+    description: A taxi called at Father Meulepas’s house for the ransom.
   dendermonde:
     name: Dendermonde
     description: Goedertier made his last speech here.
@@ -90,7 +90,7 @@ theories:
     summary: Others took part in the theft, and the panel passed into private hands.
     for:
       - It was a heavy job for a man of 57.
-      - The letters say "we".
+      - The letters say “we”.
     against:
       - Both the first letter and the dying man said that only one person knew the place.
       - No accomplice has been identified.
@@ -99,7 +99,7 @@ theories:
     summary: The hiding place did not protect it, and the panel no longer exists.
     for:
       - Nothing has surfaced since 1934.
-      - A magistrate's notes mention a zinc box in the ground.
+      - A magistrate’s notes mention a zinc box in the ground.
     against:
       - The box was only conjecture.
       - The panel was all that the writer had to bargain with.

@@ -6,10 +6,10 @@ cover_alt: A two-masted ship with torn sails on a heavy sea, before a low red su
 evidence:
   - key: boat
     title: The missing boat
-    description: The ship's only boat had been carried on the main hatch. It was gone, and it was never found.
+    description: The ship’s only boat had been carried on the main hatch. It was gone, and it was never found.
   - key: instruments
     title: Chronometer, sextant and papers
-    description: The captain's instruments, his navigation book and the ship's register were missing. Food, clothes and valuables had been left.
+    description: The captain’s instruments, his navigation book and the ship’s register were missing. Food, clothes and valuables had been left.
   - key: slate
     title: The log slate
     description: The last entry, at 8 a.m. on 25 November, puts the ship six miles off Santa Maria. It mentions no danger.
@@ -101,7 +101,7 @@ theories:
       - The Attorney General of Gibraltar was convinced of a mutiny.
     against:
       - The stains were not blood.
-      - The cargo and valuables were left, along with the seamen's own chests.
+      - The cargo and valuables were left, along with the seamen’s own chests.
   - key: fraud
     title: A plot for the salvage money
     summary: Morehouse ambushed the ship, or arranged her abandonment with Briggs, in order to claim the award.

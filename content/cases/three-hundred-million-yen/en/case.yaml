@@ -12,16 +12,16 @@ evidence:
   description: The supposed dynamite was an ordinary warning flare. Its maker was traced, but it had been sold by the thousand.
 - key: letters
   title: The threatening letters
-  description: The letter to the bank matched the handwriting of threats sent to a farmers' cooperative earlier in 1968.
+  description: The letter to the bank matched the handwriting of threats sent to a farmers’ cooperative earlier in 1968.
 - key: cap
   title: The flat cap
-  description: It was found in the motorcycle's cover. Detectives tried it on before the sweat in it could be tested.
+  description: It was found in the motorcycle’s cover. Detectives tried it on before the sweat in it could be tested.
 - key: newspaper
   title: A scrap of newspaper
-  description: Four millimetres of newsprint in the megaphone's paint led, after two years, to a delivery agency that is said to have discarded its list.
+  description: Four millimetres of newsprint in the megaphone’s paint led, after two years, to a delivery agency that is said to have discarded its list.
 - key: raincoat
   title: The raincoat
-  description: Left inside out on a vacant lot, with a thread from a cleaner's tag in the collar. It was neglected for three years.
+  description: Left inside out on a vacant lot, with a thread from a cleaner’s tag in the collar. It was neglected for three years.
 - key: corolla
   title: The dark blue Corolla
   description: The stolen getaway car stood unnoticed at a housing estate for four months.
@@ -30,13 +30,13 @@ evidence:
   description: Some 780,000 copies were distributed, though no witness was sure of the face. It was later withdrawn.
 timeline:
 - date: 1968-04-25
-  event: A series of threats against a farmers' cooperative in Fuchū begins.
+  event: A series of threats against a farmers’ cooperative in Fuchū begins.
 - date: 1968-12-06
-  event: A letter threatens to blow up the house of the bank's Kokubunji manager.
+  event: A letter threatens to blow up the house of the bank’s Kokubunji manager.
 - date: 1968-12-07
   event: About 50 officers watch the handover point. Nobody comes.
 - date: 1968-12-10
-  event: A false policeman stops the bank's car beside Fuchū Prison and drives off with 294,307,500 yen.
+  event: A false policeman stops the bank’s car beside Fuchū Prison and drives off with 294,307,500 yen.
 - date: 1968-12-21
   event: The police release their picture of the thief.
 - date: 1969-04-09
@@ -50,13 +50,13 @@ timeline:
 places:
   prison-wall:
     name: The north wall of Fuchū Prison
-    description: Where the bank's car was stopped.
+    description: Where the bank’s car was stopped.
   bank:
     name: Nippon Trust Bank, Kokubunji
     description: The car left the branch at 9:15.
   temple:
     name: Musashi Kokubunji temple ruins
-    description: The bank's car was abandoned here, without the cases.
+    description: The bank’s car was abandoned here, without the cases.
   estate:
     name: The housing estate, Koganei
     description: The dark blue Corolla was found in its car park.
@@ -88,7 +88,7 @@ theories:
   summary: Someone who knew how the bonuses were delivered passed the details on.
   for:
   - The thief knew the bank, the day and the car.
-  - Several earlier threats fell on Toshiba's paydays.
+  - Several earlier threats fell on Toshiba’s paydays.
   against:
   - Thousands knew the paydays, and the rest could be observed.
   - No informant was ever identified.
