@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromiumPath } from '@/e2e/support/chromium';
+import { findChromiumPath } from './e2e/support/chromium';
 
 const VIEWPORTS = {
   '320': { width: 320, height: 640 },
