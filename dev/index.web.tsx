@@ -1,11 +1,15 @@
 import { getDevApiUrl } from '@/dev/apiUrl';
+import { browserShareService } from '@/dev/standIns/browserShareService';
 import { browserTokenStorage } from '@/dev/standIns/browserTokenStorage';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
 import { registerApp } from '@/registerApp';
+import { openEventSocket } from '@/services/eventSocket';
 
 registerApp({
   // The end-to-end tests store the address of their own server under this key.
   apiUrl: localStorage.getItem('preview.apiUrl') ?? getDevApiUrl(location.hostname),
+  openEventSocket,
   screenReader: createFixedScreenReader(false),
+  shareService: browserShareService,
   tokenStorage: browserTokenStorage,
 });

@@ -16,3 +16,7 @@ export function openCase(caseId: string): void {
 export function openCaseFile(caseId: string): void {
   router.push({ pathname: '/case/[caseId]/file', params: { caseId } });
 }
+
+export function openVerdict(caseId: string): void {
+  router.push({ pathname: '/case/[caseId]/verdict', params: { caseId } });
+}

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 import { startSynchronization } from '@/providers/connectivity';
+import { startEventConnection } from '@/providers/eventLifecycle';
 import { useServices } from '@/providers/services';
 import { loadDataLayer, type DataLayer } from '@/store/dataLayer';
 
@@ -18,6 +19,7 @@ export function DataProvider({ children }: { children: ReactNode }) {
   }, [services]);
 
   useEffect(() => (dataLayer ? startSynchronization(dataLayer) : undefined), [dataLayer]);
+  useEffect(() => (dataLayer ? startEventConnection(dataLayer) : undefined), [dataLayer]);
 
   // Starting with an empty store instead would overwrite the write queue in storage.
   if (loadError) throw loadError;

@@ -1,8 +1,12 @@
+import { openEventSocket } from '@/services/eventSocket';
 import { screenReader } from '@/services/screenReader';
+import { shareService } from '@/services/shareService';
 import { tokenStorage } from '@/services/tokenStorage';
 
 /** The native implementations that the release and the development build share. */
 export const deviceServices = {
+  openEventSocket,
   screenReader,
+  shareService,
   tokenStorage,
 };

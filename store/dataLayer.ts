@@ -1,4 +1,5 @@
 import { createApiClient } from '@/api/client';
+import { createEventConnection, type EventConnection } from '@/api/eventConnection';
 import { createQueryCache } from '@/api/queryCache';
 import { i18n } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
@@ -6,14 +7,18 @@ import { serverTimeSet } from '@/store/clockSlice';
 import { reachabilityChanged } from '@/store/connectivitySlice';
 import type { DataContext } from '@/store/dataContext';
 import { createStateSaver, loadState } from '@/store/persistence';
+import { createServerEventHandler } from '@/store/serverEvents';
 import { selectSignedInUserId, tokenChanged } from '@/store/sessionSlice';
 import { createAppStore, subscribeToValue, type AppStore } from '@/store/store';
 import { createSynchronizer, type Synchronizer } from '@/store/synchronizer';
 import type { Services } from '@/types/services';
 
-type DataServices = Pick<Services, 'apiUrl' | 'httpAdapter' | 'tokenStorage'>;
+type DataServices = Pick<Services, 'apiUrl' | 'httpAdapter' | 'openEventSocket' | 'tokenStorage'>;
 
-export type DataLayer = DataContext & { synchronizer: Synchronizer };
+export type DataLayer = DataContext & {
+  synchronizer: Synchronizer;
+  eventConnection: EventConnection;
+};
 
 /** Restores the store from the device and connects it to the API. Sends no request itself. */
 export async function loadDataLayer(services: DataServices): Promise<DataLayer> {
@@ -35,10 +40,18 @@ export async function loadDataLayer(services: DataServices): Promise<DataLayer> 
   });
   const context = { store, api, queryCache, saveState };
   const synchronizer = createSynchronizer(context);
+  const eventHandler = createServerEventHandler(context, synchronizer);
+  const eventConnection = createEventConnection({
+    baseUrl: services.apiUrl,
+    openSocket: services.openEventSocket,
+    getToken: () => store.getState().session.token,
+    onEvent: eventHandler.handleEvent,
+    onRecovered: eventHandler.scheduleContentRefresh,
+  });
 
   store.subscribe(() => void saveState());
   subscribeSynchronizer(store, synchronizer);
-  return { ...context, synchronizer };
+  return { ...context, synchronizer, eventConnection };
 }
 
 /** The state stays in memory and is saved with the next change. Each outage shows one message. */

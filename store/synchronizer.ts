@@ -1,4 +1,5 @@
 import { fetchSchedule } from '@/api/schedule';
+import { getRetryDelayMs } from '@/lib/backoff';
 import type { DataContext } from '@/store/dataContext';
 import { pullHighlights } from '@/store/highlights';
 import { pullProfile } from '@/store/preferences';
@@ -8,15 +9,6 @@ import { pullShelf } from '@/store/shelf';
 import { pullVotes } from '@/store/votes';
 import { selectQueuedWrites } from '@/store/writeQueueSlice';
 import { sendQueuedWrites } from '@/store/writes/sendQueuedWrites';
-
-const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 60_000;
-
-/** Doubles with each failure. The jitter spreads the retries of all devices after an outage. */
-function getRetryDelayMs(failureCount: number): number {
-  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-  return delayMs * (0.5 + Math.random() / 2);
-}
 
 async function pullServerState(context: DataContext): Promise<void> {
   await fetchSchedule(context.api);

@@ -19,12 +19,16 @@ export type Place = Schemas['Place'];
 export type Profile = Schemas['Profile'];
 export type ReadingProgress = Schemas['ReadingProgress'];
 export type Schedule = Schemas['Schedule'];
+export type ServerEvent = Schemas['ServerEvent'];
 export type ShelfItem = Schemas['ShelfItem'];
 export type SignInResult = Schemas['SignInResult'];
 export type StrokeData = Schemas['StrokeData'];
+export type SubscribeMessage = Schemas['SubscribeMessage'];
 export type Theory = Schemas['Theory'];
 export type TimelineEvent = Schemas['TimelineEvent'];
+export type VerdictOption = Schemas['VerdictOption'];
 export type Vote = Schemas['Vote'];
+export type VoteResults = Schemas['VoteResults'];
 export type WeeklyUnlock = Schemas['WeeklyUnlock'];
 
 export type Preferences = Pick<

@@ -1,4 +1,6 @@
 import type { AxiosAdapter } from 'axios';
+import type { View } from 'react-native';
+import type { ServerEvent, SubscribeMessage } from '@/types/api';
 
 export type TokenStorage = {
   getToken: () => Promise<string | null>;
@@ -11,12 +13,36 @@ export type ScreenReader = {
   watchEnabled: (listener: (isEnabled: boolean) => void) => () => void;
 };
 
+export type EventSocket = {
+  send: (message: SubscribeMessage) => void;
+  /** No listener is called afterwards. */
+  close: () => void;
+};
+
+export type EventSocketListeners = {
+  onOpen: () => void;
+  onEvent: (event: ServerEvent) => void;
+  /** The attempt failed, or the connection ended without a call of `close`. */
+  onClose: () => void;
+};
+
+export type OpenEventSocket = (url: string, listeners: EventSocketListeners) => EventSocket;
+
+/** Opens the system's share sheet. A dismissed sheet is not an error. */
+export type ShareService = {
+  /** Shares the view as a PNG of `width` by `height` pixels. */
+  shareView: (view: View, image: { width: number; height: number; title: string }) => Promise<void>;
+  shareText: (content: { text: string; url?: string }) => Promise<void>;
+};
+
 /** Everything that differs between the release, the development build, the preview and tests. */
 export type Services = {
   /** The server's origin, with no trailing slash. */
   apiUrl: string;
   /** Answers requests instead of the network. */
   httpAdapter?: AxiosAdapter;
+  openEventSocket: OpenEventSocket;
   screenReader: ScreenReader;
+  shareService: ShareService;
   tokenStorage: TokenStorage;
 };

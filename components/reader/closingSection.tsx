@@ -5,6 +5,7 @@ import Button from '@/components/button';
 import Ornament from '@/components/reader/ornament';
 import SourceList from '@/components/reader/sourceList';
 import Text from '@/components/text';
+import VerdictButton from '@/components/verdict/verdictButton';
 import { useCaseFileAction } from '@/hooks/caseFile/useCaseFileAction';
 import type { CaseDetail } from '@/types/api';
 
@@ -23,7 +24,8 @@ export default function ClosingSection({ caseDetail }: { caseDetail: CaseDetail 
         <Text role="heading" variant="heading" language={language} className="text-center">
           {verdictQuestion}
         </Text>
-        <Button {...caseFileAction} label={t('caseFile.open')} variant="outline" className="mt-3" />
+        <VerdictButton caseId={caseDetail.id} className="mt-3" />
+        <Button {...caseFileAction} label={t('caseFile.open')} variant="outline" className="mt-1" />
         <Button
           label={t('reader.closing.browseCases')}
           variant="plain"

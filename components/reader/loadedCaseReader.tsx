@@ -1,4 +1,5 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Gavel from 'lucide-react-native/icons/gavel';
 import List from 'lucide-react-native/icons/list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { useContinueOffer } from '@/hooks/reader/useContinueOffer';
 import { useKeepAwakeWhileFocused } from '@/hooks/reader/useKeepAwakeWhileFocused';
 import { useNextChapterPrefetch } from '@/hooks/reader/useNextChapterPrefetch';
 import type { PositionController } from '@/hooks/reader/useReadingPosition';
+import { openVerdict } from '@/lib/navigation';
 import type { CaseDetail } from '@/types/api';
 import type { ReaderAction } from '@/types/reader';
 
@@ -40,6 +42,11 @@ export default function LoadedCaseReader({
     label: t('reader.settings.title'),
     onPress: () => setOpenSheet('settings'),
   };
+  const verdictAction: ReaderAction = {
+    icon: Gavel,
+    label: t('verdict.title'),
+    onPress: () => openVerdict(caseDetail.id),
+  };
 
   function selectChapter(selectedIndex: number) {
     setOpenSheet(null);
@@ -57,7 +64,7 @@ export default function LoadedCaseReader({
         chapterSummary={chapterSummary}
         position={position}
         titleActions={[caseFileAction, chaptersAction, settingsAction]}
-        barActions={[chaptersAction, caseFileAction, settingsAction]}
+        barActions={[chaptersAction, caseFileAction, verdictAction, settingsAction]}
         prompt={
           offeredPosition && (
             <ContinuePrompt

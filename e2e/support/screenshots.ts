@@ -2,10 +2,14 @@ import { test, type Page } from '@playwright/test';
 
 const MAX_CAPTURE_COUNT = 12;
 
+export function getScreenshotPath(name: string): string {
+  const directory = test.info().project.name.replace('screenshots-', '');
+  return `screenshots/${directory}/${name}.png`;
+}
+
 /** Saves `screenshots/<size>-<language>/<name>.png`, once two captures in a row are equal. */
 export async function saveScreenshot(page: Page, name: string): Promise<void> {
-  const directory = test.info().project.name.replace('screenshots-', '');
-  const path = `screenshots/${directory}/${name}.png`;
+  const path = getScreenshotPath(name);
   // Images load lazily, so one below the fold or on a covered screen never completes.
   await page.waitForFunction(() =>
     Array.from(document.images)

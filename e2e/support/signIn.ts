@@ -41,9 +41,8 @@ export async function signInThroughScreen(
   await submitMailedCode(page, api, email);
 }
 
-/** Stores a session in the preview. Call it before the page's first navigation. */
-export async function signInByApi(
-  page: Page,
+/** Signs in on no device. An address that has an account gets another session of it. */
+export async function createSession(
   api: ApiDriver,
   email = createEmailAddress()
 ): Promise<TestAccount> {
@@ -51,12 +50,21 @@ export async function signInByApi(
   const code = await waitForCode(api, email);
   const response = await api.request.post('/auth/email/verify', { data: { email, code } });
   const session: SignInResult = await response.json();
+  return { ...session, email };
+}
 
+/** Stores a session in the preview. Call it before the page's first navigation. */
+export async function signInByApi(
+  page: Page,
+  api: ApiDriver,
+  email?: string
+): Promise<TestAccount> {
+  const session = await createSession(api, email);
   await page.addInitScript(({ token, userId }) => {
     // The script runs at every page load, and must not undo a later sign-out.
     if (location.protocol !== 'http:' || localStorage.getItem('store.userId')) return;
     localStorage.setItem('store.userId', JSON.stringify({ version: 1, value: userId }));
     localStorage.setItem('preview.sessionToken', token);
   }, session);
-  return { ...session, email };
+  return session;
 }

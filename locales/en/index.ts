@@ -9,6 +9,7 @@ import settings from './settings.json';
 import signIn from './signIn.json';
 import sync from './sync.json';
 import unlock from './unlock.json';
+import verdict from './verdict.json';
 
 export const en = {
   case: caseStrings,
@@ -22,4 +23,5 @@ export const en = {
   signIn,
   sync,
   unlock,
+  verdict,
 };

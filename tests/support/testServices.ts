@@ -12,7 +12,9 @@ export function createTestServices(api: ApiStandIn): Services {
   return {
     apiUrl: 'https://api.test',
     httpAdapter: api.adapter,
+    openEventSocket: api.events.openSocket,
     screenReader: createFixedScreenReader(false),
+    shareService: { shareView: jest.fn(), shareText: jest.fn() },
     tokenStorage: createMemoryTokenStorage(),
   };
 }

@@ -2,6 +2,7 @@ import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from '
 import { ApiError } from '@/api/errors';
 import { STROKE_DATA } from '@/dev/standIns/api/caseData';
 import { DEFAULT_HANDLERS } from '@/dev/standIns/api/defaultHandlers';
+import { EventsStandIn } from '@/dev/standIns/api/eventsStandIn';
 import type {
   RouteHandler,
   RouteHandlers,
@@ -20,6 +21,7 @@ function matchRoute(name: string, requestLine: string): Record<string, string> |
 export class ApiStandIn {
   /** While false, every request fails as it does without a network. */
   isReachable = true;
+  readonly events = new EventsStandIn();
   private readonly handlers: RouteHandlers = { ...DEFAULT_HANDLERS };
   private readonly requestLog: { name: string; request: unknown }[] = [];
 

@@ -1,0 +1,50 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Button from '@/components/button';
+import Icon from '@/components/icon';
+import Text from '@/components/text';
+
+/** The line under the question: the total, or the reason why there is none. */
+export default function ResultsStatus({
+  totalCount,
+  isSyncDelayed,
+  hasFailed,
+  onRetry,
+}: {
+  totalCount: number | undefined;
+  isSyncDelayed: boolean;
+  hasFailed: boolean;
+  onRetry: () => void;
+}) {
+  const { t, i18n } = useTranslation();
+
+  if (isSyncDelayed) {
+    return (
+      <View className="items-start gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <Icon icon={CloudUpload} size={18} color="note" />
+          <Text variant="bodyStrong" color="note">
+            {t('verdict.willSync.title')}
+          </Text>
+        </View>
+        <Text color="textMuted">{t('verdict.willSync.message')}</Text>
+      </View>
+    );
+  }
+  if (totalCount !== undefined) {
+    const total = totalCount.toLocaleString(`${i18n.language}-u-nu-latn`);
+    return <Text color="textMuted">{t('verdict.voteCount', { count: totalCount, total })}</Text>;
+  }
+  if (hasFailed) {
+    return (
+      <View className="flex-row items-center justify-between gap-2">
+        <Text color="textMuted" className="shrink">
+          {t('verdict.resultsFailed')}
+        </Text>
+        <Button label={t('common.retry')} variant="link" onPress={onRetry} />
+      </View>
+    );
+  }
+  return <Text color="textMuted">{t('verdict.counting')}</Text>;
+}

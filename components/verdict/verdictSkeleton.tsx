@@ -1,0 +1,15 @@
+import { View } from 'react-native';
+import Skeleton from '@/components/skeleton';
+
+export default function VerdictSkeleton() {
+  return (
+    <Skeleton className="w-full max-w-[640px] gap-2.5 self-center px-gutter">
+      <View className="h-36 rounded-card bg-surface" />
+      <View className="mt-3 h-8 w-4/5 rounded-lg bg-surface" />
+      <View className="mb-3 h-5 w-1/2 rounded-lg bg-surface" />
+      {[0, 1, 2, 3].map((index) => (
+        <View key={index} className="h-[64px] rounded-card bg-surface" />
+      ))}
+    </Skeleton>
+  );
+}
