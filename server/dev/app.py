@@ -7,6 +7,7 @@ from dev.clock import AdjustableClock
 from dev.controls import create_controls_router
 from dev.identity_verifier import DevIdentityVerifier
 from dev.mailer import ConsoleMailer
+from dev.receipt_verifier import create_dev_receipt_verifiers
 from true_crime_story.app import create_app
 from true_crime_story.profile.router import RENEWED_TOKEN_HEADER
 from true_crime_story.services import Services
@@ -18,7 +19,12 @@ TEST_RUN_SIGN_IN_LIMIT = 1_000_000
 
 def create_dev_app(settings: Settings, *, with_test_controls: bool = False) -> FastAPI:
     clock, mailer = AdjustableClock(), ConsoleMailer()
-    services = Services(clock=clock, mailer=mailer, identity_verifier=DevIdentityVerifier())
+    services = Services(
+        clock=clock,
+        mailer=mailer,
+        identity_verifier=DevIdentityVerifier(),
+        receipt_verifiers=create_dev_receipt_verifiers(clock),
+    )
     if with_test_controls:
         settings = settings.model_copy(
             update={"sign_in_requests_per_client_per_hour": TEST_RUN_SIGN_IN_LIMIT}

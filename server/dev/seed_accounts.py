@@ -81,10 +81,12 @@ async def _add_subscription(session: AsyncSession, *, user_id: UUID, now: dateti
             store=Store.APP_STORE,
             purchase_id="dev-subscriber",
             user_id=user_id,
+            product_id="premium_yearly",
             plan=SubscriptionPlan.YEARLY,
             status=SubscriptionStatus.ACTIVE,
             current_period_end=now + timedelta(days=365),
             will_renew=True,
+            fetched_at=now,
         )
     )
     await session.execute(update(User).where(User.id == user_id).values(trial_used=True))

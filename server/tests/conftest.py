@@ -15,6 +15,7 @@ from dev.databases import (
 )
 from dev.identity_verifier import DevIdentityVerifier
 from dev.mailer import ConsoleMailer
+from dev.receipt_verifier import create_dev_receipt_verifiers
 from tests.support.accounts import create_account
 from tests.support.cases import import_test_case
 from tests.support.clock import FakeClock
@@ -79,7 +80,12 @@ def mailer():
 
 @pytest.fixture
 def services(clock, mailer):
-    return Services(clock=clock, mailer=mailer, identity_verifier=DevIdentityVerifier())
+    return Services(
+        clock=clock,
+        mailer=mailer,
+        identity_verifier=DevIdentityVerifier(),
+        receipt_verifiers=create_dev_receipt_verifiers(clock),
+    )
 
 
 @pytest.fixture

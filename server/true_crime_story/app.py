@@ -25,6 +25,7 @@ from true_crime_story.progress.router import router as progress_router
 from true_crime_story.services import Services
 from true_crime_story.settings import Settings
 from true_crime_story.shelf.router import router as shelf_router
+from true_crime_story.subscriptions.router import router as subscriptions_router
 from true_crime_story.unlocks.router import router as unlocks_router
 from true_crime_story.votes.router import router as votes_router
 
@@ -42,6 +43,7 @@ ROUTERS = [
     shelf_router,
     highlights_router,
     unlocks_router,
+    subscriptions_router,
 ]
 
 

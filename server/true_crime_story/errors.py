@@ -35,6 +35,8 @@ class ErrorCode(StrEnum):
     WEEKLY_UNLOCK_USED = "weekly_unlock_used", 409
     HIGHLIGHT_LIMIT_REACHED = "highlight_limit_reached", 409
     UPDATED_AT_IN_FUTURE = "updated_at_in_future", 409
+    PURCHASE_PENDING = "purchase_pending", 409
+    PURCHASE_OWNED_BY_ANOTHER_ACCOUNT = "purchase_owned_by_another_account", 409
     REQUEST_TOO_LARGE = "request_too_large", 413
     INVALID_REQUEST = "invalid_request", 422
     RATE_LIMITED = "rate_limited", 429

@@ -15,5 +15,6 @@ services = Services(
     clock=clock,
     mailer=SmtpMailer(settings),
     identity_verifier=create_identity_verifier(settings, clock),
+    receipt_verifiers={},
 )
 app = create_app(settings, services)

@@ -1,8 +1,11 @@
+from collections.abc import Mapping
 from dataclasses import dataclass
 
 from true_crime_story.accounts.identity import IdentityVerifier
 from true_crime_story.clock import Clock
 from true_crime_story.mail import Mailer
+from true_crime_story.subscriptions.models import Store
+from true_crime_story.subscriptions.purchases import ReceiptVerifier
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -12,3 +15,5 @@ class Services:
     clock: Clock
     mailer: Mailer
     identity_verifier: IdentityVerifier
+    # A store without settings has no entry.
+    receipt_verifiers: Mapping[Store, ReceiptVerifier]

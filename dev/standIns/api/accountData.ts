@@ -8,6 +8,7 @@ export const PROFILE: Profile = {
   email: 'reader@example.com',
   premiumUntil: null,
   trialUsed: false,
+  subscription: null,
   weeklyUnlock: { isAvailable: true, nextAvailableAt: NEXT_RELEASE_AT, caseId: null },
 };
 

@@ -2,6 +2,7 @@ import secrets
 from dataclasses import dataclass
 from uuid import UUID
 
+from tests.support.clock import WEEK_START
 from true_crime_story.accounts.service import get_or_create_account, start_session
 from true_crime_story.subscriptions.models import Subscription
 
@@ -39,10 +40,12 @@ async def add_subscription(database, account, *, until, status="active", is_repe
                 store="app_store",
                 purchase_id=secrets.token_hex(6),
                 user_id=account.user_id,
+                product_id="premium_monthly",
                 plan="monthly",
                 status=status,
                 current_period_end=until,
                 will_renew=True,
+                fetched_at=WEEK_START,
                 is_repeat_trial=is_repeat_trial,
             )
         )

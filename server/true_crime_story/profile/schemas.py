@@ -6,6 +6,7 @@ from pydantic import Field
 from true_crime_story.accounts.models import LineSpacing, PageTheme
 from true_crime_story.language import Language
 from true_crime_story.schemas import Schema
+from true_crime_story.subscriptions.schemas import SubscriptionDetails
 from true_crime_story.unlocks.schemas import WeeklyUnlock
 
 
@@ -19,6 +20,7 @@ class Profile(Schema):
     alerts_on: bool
     premium_until: datetime | None = Field(description="Null unless the reader has Premium now.")
     trial_used: bool
+    subscription: SubscriptionDetails | None = Field(description="Null without any purchase.")
     weekly_unlock: WeeklyUnlock
 
 
