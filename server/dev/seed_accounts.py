@@ -1,7 +1,7 @@
 """Gives the test logins their history. An account that exists is left as it is."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -9,9 +9,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.identity_verifier import DevLogin
 from true_crime_story.accounts.models import User
 from true_crime_story.accounts.service import get_or_create_account
-from true_crime_story.cases.models import Case, VerdictOption
+from true_crime_story.cases.models import Case, Chapter, VerdictOption
+from true_crime_story.cases.schemas import Block
 from true_crime_story.clock import WEEK, get_week_start
+from true_crime_story.highlights.schemas import HighlightUpdate
+from true_crime_story.highlights.service import save_highlight
+from true_crime_story.language import Language
 from true_crime_story.progress.models import Progress
+from true_crime_story.shelf.models import ShelfItem
 from true_crime_story.subscriptions.models import (
     Store,
     Subscription,
@@ -26,6 +31,9 @@ from true_crime_story.votes.service import save_vote
 POSITIONS_BY_SLUG = {"flannan-isles": (2, 0.4), "mary-celeste": (1, 0.7), "dyatlov-pass": (3, 0.2)}
 UNLOCKED_SLUG = "dyatlov-pass"
 VOTED_SLUG = "dyatlov-pass"
+SAVED_SLUG = "mary-celeste"
+# In each case, the first sentence of the first chapter is highlighted.
+HIGHLIGHTED_SLUGS = ["dyatlov-pass", "flannan-isles"]
 
 
 async def seed_accounts(session: AsyncSession, *, now: datetime) -> None:
@@ -65,6 +73,34 @@ async def _add_history(session: AsyncSession, *, user_id: UUID, now: datetime) -
         )
     if VOTED_SLUG in case_ids:
         await _add_vote(session, user_id=user_id, case_id=case_ids[VOTED_SLUG], now=now)
+    if SAVED_SLUG in case_ids:
+        session.add(
+            ShelfItem(
+                user_id=user_id, case_id=case_ids[SAVED_SLUG], is_deleted=False, updated_at=now
+            )
+        )
+    for slug in HIGHLIGHTED_SLUGS:
+        if slug in case_ids:
+            await _add_highlight(session, user_id=user_id, case_id=case_ids[slug], now=now)
+
+
+async def _add_highlight(
+    session: AsyncSession, *, user_id: UUID, case_id: UUID, now: datetime
+) -> None:
+    query = select(Chapter).filter_by(case_id=case_id, language=Language.EN, index=0)
+    chapter = (await session.scalars(query)).one()
+    block = Block.model_validate(chapter.body[0])
+    quote = block.text[: block.text.index(".") + 1]
+    highlight = HighlightUpdate(
+        id=uuid4(),
+        chapter_id=chapter.id,
+        start=block.text_start,
+        end=block.text_start + len(quote),
+        quote=quote,
+        is_deleted=False,
+        updated_at=now,
+    )
+    await save_highlight(session, user_id=user_id, highlight=highlight, now=now)
 
 
 async def _add_vote(session: AsyncSession, *, user_id: UUID, case_id: UUID, now: datetime) -> None:
