@@ -7,6 +7,7 @@ from fastapi import FastAPI
 
 from true_crime_story import health
 from true_crime_story.accounts.router import router as accounts_router
+from true_crime_story.audio.router import router as audio_router
 from true_crime_story.cases.catalog import Catalog
 from true_crime_story.cases.router import router as cases_router
 from true_crime_story.database import Database
@@ -37,6 +38,7 @@ ROUTERS = [
     profile_router,
     cases_router,
     media_router,
+    audio_router,
     votes_router,
     events_router,
     progress_router,

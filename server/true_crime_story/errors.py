@@ -26,6 +26,7 @@ class ErrorCode(StrEnum):
     ACCOUNT_REQUIRED = "account_required", 403
     FULL_ACCESS_REQUIRED = "full_access_required", 403
     VOTE_REQUIRED = "vote_required", 403
+    INVALID_AUDIO_URL = "invalid_audio_url", 403
     NOT_FOUND = "not_found", 404
     CASE_NOT_FOUND = "case_not_found", 404
     CHAPTER_NOT_FOUND = "chapter_not_found", 404

@@ -1,5 +1,6 @@
 """A small valid case in the upload format, as a dictionary that a test can edit."""
 
+import json
 import zipfile
 
 CASE_YAML = """\
@@ -89,6 +90,16 @@ def build_case_files(slug="dark-light"):
         "illustrations/cover.svg": build_svg('<path d="M0 0 L300 400"/>'),
         "illustrations/landing.svg": build_svg('<path d="M0 200 H1600"/>'),
         **build_translation_files("en", "The Dark Light"),
+    }
+
+
+def add_audio_files(files, language, names_by_voice_id):
+    """Give the first chapter three seconds of audio in each voice."""
+    manifest_path = f"{language}/case.yaml"
+    return {
+        **files,
+        **{f"audio/{language}/{voice_id}/01.mp3": build_mp3(3) for voice_id in names_by_voice_id},
+        manifest_path: f"{files[manifest_path]}voices: {json.dumps(names_by_voice_id)}\n",
     }
 
 

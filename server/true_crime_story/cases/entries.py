@@ -13,13 +13,24 @@ from true_crime_story.schemas import Schema
 
 
 @dataclass(frozen=True, slots=True)
+class CatalogAudio:
+    voice_id: str
+    voice_name: str
+    content_hash: str
+    media_type: str
+    duration_sec: int
+
+
+@dataclass(frozen=True, slots=True)
 class CatalogChapter:
     id: UUID
     case_id: UUID
+    language: Language
     index: int
     text_length: int
     # Compressed, because the chapters are most of the catalog's memory.
     gzip_json: bytes
+    audio: list[CatalogAudio]
 
 
 @dataclass(frozen=True, slots=True)
@@ -96,9 +107,20 @@ def _build_chapter(chapter: models.Chapter, revision: int) -> CatalogChapter:
     return CatalogChapter(
         id=chapter.id,
         case_id=chapter.case_id,
+        language=chapter.language,
         index=chapter.index,
         text_length=chapter.text_length,
         gzip_json=gzip.compress(_serialize_schema(reply), mtime=0),
+        audio=[
+            CatalogAudio(
+                voice_id=audio.voice_id,
+                voice_name=audio.voice_name,
+                content_hash=audio.content_hash,
+                media_type=audio.media_type,
+                duration_sec=audio.duration_sec,
+            )
+            for audio in chapter.audio
+        ],
     )
 
 
