@@ -5,7 +5,16 @@ from typing import Annotated, Literal
 
 from joserfc.errors import JoseError
 from joserfc.jwk import ECKey
-from pydantic import BaseModel, BeforeValidator, HttpUrl, PositiveInt, SecretStr, field_validator
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    FilePath,
+    HttpUrl,
+    PositiveInt,
+    SecretStr,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -21,6 +30,17 @@ def split_commas(value: object) -> object:
 CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
 
 
+def check_apple_private_key(private_key: SecretStr) -> SecretStr:
+    try:
+        ECKey.import_key(private_key.get_secret_value())
+    except (JoseError, ValueError):
+        raise ValueError("must be the PEM text of Apple's .p8 key file") from None
+    return private_key
+
+
+ApplePrivateKey = Annotated[SecretStr, AfterValidator(check_apple_private_key)]
+
+
 class AppleSignInSettings(BaseModel):
     """Read from APPLE_SIGN_IN__BUNDLE_ID and so on. Setting one field requires all."""
 
@@ -28,16 +48,26 @@ class AppleSignInSettings(BaseModel):
     services_id: str
     team_id: str
     key_id: str
-    private_key: SecretStr
+    private_key: ApplePrivateKey
 
-    @field_validator("private_key")
-    @classmethod
-    def check_private_key(cls, private_key: SecretStr) -> SecretStr:
-        try:
-            ECKey.import_key(private_key.get_secret_value())
-        except (JoseError, ValueError):
-            raise ValueError("must be the PEM text of Apple's .p8 key file") from None
-        return private_key
+
+class AppStoreSettings(BaseModel):
+    """Read from APP_STORE__BUNDLE_ID and so on. Setting one field requires all."""
+
+    bundle_id: str
+    app_id: int
+    issuer_id: str
+    key_id: str
+    private_key: ApplePrivateKey
+    root_certificate_file: FilePath
+
+
+class GooglePlaySettings(BaseModel):
+    """Read from GOOGLE_PLAY__PACKAGE_NAME and so on. Setting one field requires all."""
+
+    package_name: str
+    service_account_file: FilePath
+    notification_sender_email: str
 
 
 class EnvironmentSettings(BaseSettings):
@@ -83,6 +113,11 @@ class Settings(StorageSettings):
     sign_in_requests_per_client_per_hour: PositiveInt = 100
     apple_sign_in: AppleSignInSettings | None = None
     google_client_ids: CommaSeparatedList = []
+
+    app_store: AppStoreSettings | None = None
+    google_play: GooglePlaySettings | None = None
+    monthly_product_id: str = "premium_monthly"
+    yearly_product_id: str = "premium_yearly"
 
     @field_validator("session_secret")
     @classmethod

@@ -26,6 +26,14 @@ class Purchase:
     needs_acknowledgement: bool = False
 
 
+def parse_buyer_id(account_token: str | None) -> UUID | None:
+    """Return the user id in a store's account field, which can hold any text."""
+    try:
+        return UUID(account_token or "")
+    except ValueError:
+        return None
+
+
 class ReceiptVerifier(Protocol):
     """One store. Every method raises ApiError on a refusal or an outage.
 
