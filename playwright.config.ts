@@ -17,6 +17,7 @@ const screenshotProjects = Object.entries(VIEWPORTS).flatMap(([size, viewport]) 
 );
 
 export default defineConfig({
+  globalSetup: './e2e/support/globalSetup.ts',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   workers: 2,
