@@ -20,5 +20,6 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { backgroundColor: BACKGROUND_COLOR }],
     'react-native-edge-to-edge',
+    '@maplibre/maplibre-react-native',
   ],
 };

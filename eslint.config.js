@@ -19,7 +19,16 @@ const PHYSICAL_CLASS_PATTERN =
   '/(^|\\s)-?(m[lr]|p[lr]|left|right|border-[lr]|rounded-[lr])(-|\\s|$)/';
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', 'server', 'ios', 'android', 'api/schema.d.ts']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/.venv',
+    'dev/public',
+    'server',
+    'ios',
+    'android',
+    'api/schema.d.ts',
+  ]),
   expoConfig,
   prettierConfig,
   {

@@ -1,5 +1,6 @@
 import { getDevApiUrl } from '@/dev/apiUrl';
 import { browserShareService } from '@/dev/standIns/browserShareService';
+import BrowserCaseMap from '@/dev/standIns/browserCaseMap';
 import { browserTokenStorage } from '@/dev/standIns/browserTokenStorage';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
 import { registerApp } from '@/registerApp';
@@ -9,6 +10,7 @@ registerApp({
   // The end-to-end tests store the address of their own server under this key.
   apiUrl: localStorage.getItem('preview.apiUrl') ?? getDevApiUrl(location.hostname),
   openEventSocket,
+  CaseMap: BrowserCaseMap,
   screenReader: createFixedScreenReader(false),
   shareService: browserShareService,
   tokenStorage: browserTokenStorage,

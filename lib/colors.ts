@@ -13,6 +13,8 @@ export const colors = {
   accentFill: '#C62839',
   onAccent: '#FFFFFF',
   note: '#EBB85A',
+  mapLand: '#332E2C',
+  mapWater: '#0E1317',
 } as const;
 
 export type ColorName = keyof typeof colors;

@@ -14,6 +14,7 @@ function createDirectoryPattern(directory) {
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [REPOSITORY_ROOT];
+  config.resolver.assetExts.push('pmtiles');
   config.resolver.blockList = [
     config.resolver.blockList,
     EXCLUDED_DIRECTORIES.map(createDirectoryPattern),

@@ -1,4 +1,5 @@
 import { openEventSocket } from '@/services/eventSocket';
+import CaseMap from '@/services/caseMap';
 import { screenReader } from '@/services/screenReader';
 import { shareService } from '@/services/shareService';
 import { tokenStorage } from '@/services/tokenStorage';
@@ -6,6 +7,7 @@ import { tokenStorage } from '@/services/tokenStorage';
 /** The native implementations that the release and the development build share. */
 export const deviceServices = {
   openEventSocket,
+  CaseMap,
   screenReader,
   shareService,
   tokenStorage,

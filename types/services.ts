@@ -1,6 +1,8 @@
 import type { AxiosAdapter } from 'axios';
 import type { View } from 'react-native';
 import type { ServerEvent, SubscribeMessage } from '@/types/api';
+import type { ComponentType } from 'react';
+import type { CaseMapProps } from '@/types/caseMap';
 
 export type TokenStorage = {
   getToken: () => Promise<string | null>;
@@ -39,6 +41,7 @@ export type ShareService = {
 export type Services = {
   /** The server's origin, with no trailing slash. */
   apiUrl: string;
+  CaseMap: ComponentType<CaseMapProps>;
   /** Answers requests instead of the network. */
   httpAdapter?: AxiosAdapter;
   openEventSocket: OpenEventSocket;

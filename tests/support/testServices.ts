@@ -11,6 +11,7 @@ import type { Services } from '@/types/services';
 export function createTestServices(api: ApiStandIn): Services {
   return {
     apiUrl: 'https://api.test',
+    CaseMap: () => null,
     httpAdapter: api.adapter,
     openEventSocket: api.events.openSocket,
     screenReader: createFixedScreenReader(false),

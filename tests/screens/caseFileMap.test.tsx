@@ -1,0 +1,69 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
+import { WEEKLY_CASE_FILE } from '@/dev/standIns/api/caseFileData';
+import { renderCaseFile } from '@/tests/support/caseFile';
+import type { CaseMapProps } from '@/types/caseMap';
+
+const MAP_LABEL = 'Map of the numbered places listed below';
+const CaseMap = jest.fn((_: CaseMapProps) => null);
+
+async function renderMapTab() {
+  const app = await renderCaseFile('weekly-case', 'Map', { services: { CaseMap } });
+  fireEvent(screen.getByLabelText(MAP_LABEL), 'layout', {
+    nativeEvent: { layout: { width: 350, height: 320 } },
+  });
+  return app;
+}
+
+function getMapProps() {
+  return CaseMap.mock.lastCall![0];
+}
+
+test('the map is centered between the places', async () => {
+  await renderMapTab();
+
+  expect(getMapProps().camera.center[0]).toBeCloseTo(-7.164);
+});
+
+test('the map has a scale bar', async () => {
+  await renderMapTab();
+
+  expect(screen.getByText('10 km')).toBeOnTheScreen();
+});
+
+test('a place without coordinates is listed as not on the map', async () => {
+  await renderMapTab();
+
+  expect(screen.getByText('Not on the map')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /The west landing/ })).toBeNull();
+});
+
+test('selecting a place offers the way back to all places', async () => {
+  const { user } = await renderMapTab();
+
+  await user.press(screen.getByRole('button', { name: /Breasclete/ }));
+
+  expect(screen.getByRole('button', { name: 'Show all places' })).toBeOnTheScreen();
+});
+
+test('failed tiles leave the list', async () => {
+  await renderMapTab();
+
+  act(() => getMapProps().onError());
+
+  expect(screen.queryByLabelText(MAP_LABEL)).toBeNull();
+  expect(screen.getByText('The lighthouse')).toBeOnTheScreen();
+});
+
+test('a case without coordinates shows only the list', async () => {
+  const api = new ApiStandIn();
+  api.setHandler('GET /casefiles/{case_id}', () => ({
+    ...WEEKLY_CASE_FILE,
+    places: WEEKLY_CASE_FILE.places.filter(({ latitude }) => latitude === null),
+  }));
+
+  await renderCaseFile('weekly-case', 'Map', { api });
+
+  expect(screen.queryByLabelText(MAP_LABEL)).toBeNull();
+  expect(screen.getByText('The west landing')).toBeOnTheScreen();
+});

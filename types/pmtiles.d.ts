@@ -1,0 +1,4 @@
+declare module '*.pmtiles' {
+  const assetModule: number;
+  export default assetModule;
+}
