@@ -10,8 +10,8 @@ test('a free account opens the timeline of the weekly case', async ({ page, api,
   await page.goto(`/case/${(await api.getCase('flannan-isles')).id}`);
 
   await page
+    .getByTestId('chapter-scroll')
     .getByRole('button', { name: t('caseFile.title') })
-    .first()
     .click();
   await page.getByRole('tab', { name: t('caseFile.tabs.timeline') }).click();
 
