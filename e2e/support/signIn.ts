@@ -11,7 +11,7 @@ function getString(key: ParseKeys): string {
 }
 
 /** The server mails a code after it has answered the request. */
-async function waitForCode(api: ApiDriver, email: string): Promise<string> {
+export async function waitForCode(api: ApiDriver, email: string): Promise<string> {
   await expect(() => api.getLastCode(email)).toPass();
   return api.getLastCode(email);
 }

@@ -15,6 +15,7 @@ from dev import databases
 from dev.app import create_dev_app
 from dev.identity_verifier import DevLogin
 from dev.seed import SeedError, seed_database
+from dev.seed_accounts import EDITOR_EMAIL
 from dev.settings import SERVER_DIRECTORY, DevSettings
 from true_crime_story.clock import SystemClock
 from true_crime_story.migrations.runner import upgrade_database
@@ -78,6 +79,7 @@ def serve_api(
     app = create_dev_app(DevSettings(), with_test_controls=test_controls)
     typer.echo(f"API:         http://localhost:{port}")
     typer.echo(f"Preview:     {PREVIEW_URL}")
+    typer.echo(f"Back office: http://localhost:{port}/editor, as {EDITOR_EMAIL}")
     typer.echo(f"Test logins: {', '.join(DevLogin)}")
     typer.echo("Any address signs in by email: its code is printed here.")
     # A phone on the same network reaches the server by the computer's address.

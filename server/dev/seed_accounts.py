@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.identity_verifier import DevLogin
 from true_crime_story.accounts.models import User
 from true_crime_story.accounts.service import get_or_create_account
+from true_crime_story.back_office.editors import grant_editor_role
 from true_crime_story.cases.models import Case, Chapter, VerdictOption
 from true_crime_story.cases.schemas import Block
 from true_crime_story.clock import WEEK, get_week_start
@@ -27,6 +28,7 @@ from true_crime_story.unlocks.models import Unlock
 from true_crime_story.votes.schemas import VoteUpdate
 from true_crime_story.votes.service import save_vote
 
+EDITOR_EMAIL = "editor@example.com"
 # Chapter index and offset, from the latest position to the oldest.
 POSITIONS_BY_SLUG = {"flannan-isles": (2, 0.4), "mary-celeste": (1, 0.7), "dyatlov-pass": (3, 0.2)}
 UNLOCKED_SLUG = "dyatlov-pass"
@@ -37,6 +39,8 @@ HIGHLIGHTED_SLUGS = ["dyatlov-pass", "flannan-isles"]
 
 
 async def seed_accounts(session: AsyncSession, *, now: datetime) -> None:
+    await grant_editor_role(session, email=EDITOR_EMAIL, now=now)
+
     reader = await get_or_create_account(session, email=DevLogin.READER_WITH_HISTORY, now=now)
     if reader.is_new:
         await _add_history(session, user_id=reader.user_id, now=now)

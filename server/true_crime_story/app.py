@@ -8,6 +8,8 @@ from fastapi import FastAPI
 from true_crime_story import health
 from true_crime_story.accounts.router import router as accounts_router
 from true_crime_story.audio.router import router as audio_router
+from true_crime_story.back_office.app import create_back_office
+from true_crime_story.back_office.rendering import URL_PREFIX as BACK_OFFICE_URL_PREFIX
 from true_crime_story.cases.catalog import Catalog
 from true_crime_story.cases.router import router as cases_router
 from true_crime_story.database import Database
@@ -20,6 +22,7 @@ from true_crime_story.highlights.router import router as highlights_router
 from true_crime_story.jobs import schedule_jobs
 from true_crime_story.logs import RequestLogMiddleware
 from true_crime_story.media.router import router as media_router
+from true_crime_story.pages.rendering import PAGES_PACKAGE, PackageStaticFiles
 from true_crime_story.polling import run_polling
 from true_crime_story.profile.router import router as profile_router
 from true_crime_story.progress.router import router as progress_router
@@ -84,5 +87,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", PackageStaticFiles(PAGES_PACKAGE))
+    app.mount(BACK_OFFICE_URL_PREFIX, create_back_office(app.state))
     add_event_schemas(app)
     return app

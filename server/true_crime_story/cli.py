@@ -2,12 +2,14 @@
 
 import typer
 
+from true_crime_story.back_office.commands import cli as back_office_cli
 from true_crime_story.migrations.runner import upgrade_database
 from true_crime_story.publishing.commands import cli as publishing_cli
 from true_crime_story.settings import DatabaseSettings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.add_typer(publishing_cli)
+cli.add_typer(back_office_cli)
 
 
 @cli.callback()

@@ -86,3 +86,10 @@ async def open_database(database_url: str) -> AsyncIterator[Database]:
         yield database
     finally:
         await database.close()
+
+
+@asynccontextmanager
+async def begin_single_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
+    """Connect, run one transaction and disconnect, as a command does."""
+    async with open_database(database_url) as database, database.begin_transaction() as session:
+        yield session

@@ -9,13 +9,14 @@ from sqlalchemy import delete, func, select, update
 
 from true_crime_story.accounts.models import EmailCode, RateLimit, SessionToken, SignInNonce
 from true_crime_story.accounts.platform_sign_in import revoke_orphaned_apple_tokens
+from true_crime_story.back_office.models import EditorSession, PendingUpload
 from true_crime_story.cases.models import Case, CaseStatus
 from true_crime_story.clock import Clock
 from true_crime_story.database import Database
 from true_crime_story.services import Services
 
 MAINTENANCE_LOCK_ID = 1
-EXPIRING_MODELS = (EmailCode, RateLimit, SessionToken, SignInNonce)
+EXPIRING_MODELS = (EditorSession, EmailCode, PendingUpload, RateLimit, SessionToken, SignInNonce)
 
 
 async def run_maintenance(database: Database, clock: Clock) -> None:

@@ -8,8 +8,16 @@ from fastapi.security import HTTPBearer
 from fastapi.security.utils import get_authorization_scheme_param
 
 from true_crime_story.access.reader import Reader, load_reader
+from true_crime_story.accounts.rate_limits import enforce_hourly_limit
 from true_crime_story.accounts.tokens import decode_token
-from true_crime_story.dependencies import get_current_time, get_database, get_settings
+from true_crime_story.dependencies import (
+    AppSettings,
+    Now,
+    WriteSession,
+    get_current_time,
+    get_database,
+    get_settings,
+)
 from true_crime_story.errors import ApiError, ErrorCode
 
 # For `describe_errors`, on routes that take OptionalReader or CurrentReader.
@@ -55,3 +63,17 @@ async def get_current_reader(
 
 OptionalReader = Annotated[Reader | None, Depends(get_optional_reader)]
 CurrentReader = Annotated[Reader, Depends(get_current_reader)]
+
+
+async def enforce_client_limit(
+    request: Request, session: WriteSession, settings: AppSettings, now: Now
+) -> None:
+    """Limit, per client address, the requests that store a row without a session token."""
+    client_address = request.client.host if request.client else "unknown"
+    await enforce_hourly_limit(
+        session,
+        key=f"client:{client_address}",
+        limit=settings.sign_in_requests_per_client_per_hour,
+        secret=settings.session_secret,
+        now=now,
+    )

@@ -1,13 +1,16 @@
 from typing import Annotated
 from urllib.parse import urlencode
 
-from fastapi import APIRouter, BackgroundTasks, Depends, Form, Request, Response
+from fastapi import APIRouter, BackgroundTasks, Depends, Form, Response
 from fastapi.responses import RedirectResponse
 
 from true_crime_story.accounts import email_codes, platform_sign_in, service, tokens
 from true_crime_story.accounts.code_mail import send_code_mail
-from true_crime_story.accounts.dependencies import CURRENT_READER_ERRORS, CurrentReader
-from true_crime_story.accounts.rate_limits import enforce_hourly_limit
+from true_crime_story.accounts.dependencies import (
+    CURRENT_READER_ERRORS,
+    CurrentReader,
+    enforce_client_limit,
+)
 from true_crime_story.accounts.schemas import (
     AppleCallbackForm,
     EmailCodeRequest,
@@ -23,20 +26,6 @@ from true_crime_story.language import Language
 APPLE_REDIRECT_URL = "truecrimestory://auth/apple"
 
 router = APIRouter(prefix="/auth", tags=["accounts"])
-
-
-async def enforce_client_limit(
-    request: Request, session: WriteSession, settings: AppSettings, now: Now
-) -> None:
-    """Limit, per client address, the requests that store a row without a session token."""
-    client_address = request.client.host if request.client else "unknown"
-    await enforce_hourly_limit(
-        session,
-        key=f"client:{client_address}",
-        limit=settings.sign_in_requests_per_client_per_hour,
-        secret=settings.session_secret,
-        now=now,
-    )
 
 
 @router.post(

@@ -10,11 +10,12 @@ from typing import Annotated
 import typer
 
 from true_crime_story.clock import SystemClock
-from true_crime_story.database import open_database
+from true_crime_story.database import begin_single_transaction
 from true_crime_story.language import Language
 from true_crime_story.media.storage import MediaStorage
 from true_crime_story.publishing.case_parser import parse_case
 from true_crime_story.publishing.importer import ImportResult, import_case
+from true_crime_story.publishing.models import CaseChange
 from true_crime_story.publishing.problems import InvalidCaseError
 from true_crime_story.publishing.scheduling import InvalidScheduleError
 from true_crime_story.publishing.source_files import SourceFiles, open_source_files
@@ -65,17 +66,18 @@ def run_import_case(path: CasePath, release_at: ReleaseDate = None) -> None:
 async def import_files(
     settings: StorageSettings, files: SourceFiles, release_at: datetime | None, now: datetime
 ) -> ImportResult:
-    async with (
-        open_database(settings.database_url) as database,
-        database.begin_transaction() as session,
-    ):
-        return await import_case(
+    async with begin_single_transaction(settings.database_url) as session:
+        result = await import_case(
             session,
             storage=MediaStorage(settings.media_directory),
             files=files,
             release_at=release_at,
             now=now,
         )
+        if result.is_changed or release_at:
+            description = "Imported from the command line"
+            session.add(CaseChange(case_id=result.case.id, description=description, created_at=now))
+    return result
 
 
 @contextmanager

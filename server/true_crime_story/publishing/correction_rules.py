@@ -1,6 +1,7 @@
 """What a correction may not change, because readers' records refer to it."""
 
 from collections.abc import Iterator
+from datetime import datetime
 
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -9,17 +10,33 @@ from true_crime_story.cases.models import Case, VerdictOption
 from true_crime_story.language import Language
 from true_crime_story.publishing.case_layout import MANIFEST_PATH
 from true_crime_story.publishing.case_parser import ParsedCase, ParsedChapter
-from true_crime_story.publishing.problems import Problem
+from true_crime_story.publishing.problems import InvalidCaseError, Problem, raise_for_problems
+from true_crime_story.publishing.scheduling import is_released
 from true_crime_story.votes.models import Vote
 
 
-async def find_released_case_problems(
-    session: AsyncSession, *, stored_case: Case, parsed_case: ParsedCase
-) -> list[Problem]:
-    return [
-        *_find_chapter_problems(stored_case, parsed_case),
-        *await _find_option_problems(session, stored_case, parsed_case),
-    ]
+def check_slug(parsed_case: ParsedCase, expected_slug: str | None) -> None:
+    """Another slug would create or overwrite another case."""
+    slug = parsed_case.manifest.slug
+    if expected_slug not in (None, slug):
+        message = f"slug: This is {slug}, but the case to change is {expected_slug}."
+        raise InvalidCaseError(Problem(MANIFEST_PATH, None, message))
+
+
+async def check_correction(
+    session: AsyncSession, *, stored_case: Case, parsed_case: ParsedCase, now: datetime
+) -> None:
+    problems: list[Problem] = []
+    if stored_case.release_at and not parsed_case.manifest.verdict_options:
+        message = (
+            "verdict_options: A case with a release date needs them. Download the case to get "
+            "the options that were defined in the back office."
+        )
+        problems.append(Problem(MANIFEST_PATH, None, message))
+    if is_released(stored_case, now):
+        problems.extend(_find_chapter_problems(stored_case, parsed_case))
+        problems.extend(await _find_option_problems(session, stored_case, parsed_case))
+    raise_for_problems(problems)
 
 
 async def _find_option_problems(

@@ -13,9 +13,8 @@ from true_crime_story.cases.models import Case, CaseSourceFile
 from true_crime_story.media.storage import MediaStorage
 from true_crime_story.publishing.case_parser import ParsedCase, parse_case
 from true_crime_story.publishing.case_rows import CaseRowBuilder
-from true_crime_story.publishing.correction_rules import find_released_case_problems
-from true_crime_story.publishing.problems import raise_for_problems
-from true_crime_story.publishing.scheduling import is_released, lock_publishing, set_release_time
+from true_crime_story.publishing.correction_rules import check_correction, check_slug
+from true_crime_story.publishing.scheduling import lock_publishing, set_release_time
 from true_crime_story.publishing.source_files import SourceFiles
 
 
@@ -32,14 +31,17 @@ async def import_case(
     files: SourceFiles,
     release_at: datetime | None,
     now: datetime,
+    expected_slug: str | None = None,
 ) -> ImportResult:
     """Create or correct the case that `files` describe, identified by its slug.
 
     Without `release_at`, a new case is a draft and a stored one keeps its release time. Media
     files are written first, under new names, so an import that fails leaves the stored case whole.
-    Raises `InvalidCaseError` or `InvalidScheduleError`, on which the caller must roll back.
+    Raises `InvalidCaseError` before it changes a row, or `InvalidScheduleError` for `release_at`,
+    on which the caller must roll back.
     """
     parsed_case = await anyio.to_thread.run_sync(parse_case, files)
+    check_slug(parsed_case, expected_slug)
     new_case = await anyio.to_thread.run_sync(CaseRowBuilder(parsed_case, storage).build_case)
     source_files = await anyio.to_thread.run_sync(_save_source_files, storage, files, new_case.id)
 
@@ -80,10 +82,7 @@ def _save_source_files(
 async def _apply_correction(
     session: AsyncSession, case: Case, new_case: Case, parsed_case: ParsedCase, now: datetime
 ) -> None:
-    if is_released(case, now):
-        raise_for_problems(
-            await find_released_case_problems(session, stored_case=case, parsed_case=parsed_case)
-        )
+    await check_correction(session, stored_case=case, parsed_case=parsed_case, now=now)
     new_case.revision = case.revision + 1
     new_case.release_at = case.release_at
     new_case.status = case.status

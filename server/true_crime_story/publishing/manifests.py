@@ -6,6 +6,8 @@ from typing import Annotated, Self
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, HttpUrl, model_validator
 
+from true_crime_story.publishing import limits
+
 PARTIAL_DATE_PATTERN = re.compile(r"(\d{4})(?:-(\d{1,2})(?:-(\d{1,2}))?)?", re.ASCII)
 
 
@@ -19,7 +21,7 @@ def normalize_partial_date(value: str) -> str:
 
 
 Key = Annotated[str, Field(pattern=r"^[a-z0-9]+(?:[-_][a-z0-9]+)*$", max_length=80)]
-ShortText = Annotated[str, Field(min_length=1, max_length=300)]
+ShortText = Annotated[str, Field(min_length=1, max_length=limits.MAX_SHORT_TEXT_LENGTH)]
 LongText = Annotated[str, Field(min_length=1, max_length=3000)]
 PartialDate = Annotated[str, AfterValidator(normalize_partial_date)]
 
@@ -52,7 +54,7 @@ class CaseManifest(ManifestModel):
     year: int = Field(ge=1, le=9999)
     free_chapter_count: int = Field(ge=1)
     places: list[PlaceEntry] = []
-    verdict_options: list[Key] = Field(default=[], max_length=12)
+    verdict_options: list[Key] = Field(default=[], max_length=limits.MAX_VERDICT_OPTION_COUNT)
     sources: list[SourceEntry] = []
     credits: LongText
 

@@ -19,6 +19,7 @@ SourceFiles = Mapping[str, Path]
 
 CASE_DIRECTORY_NAMES = {*Language, "illustrations", "audio"}
 SYSTEM_FILE_NAMES = {"__macosx", "thumbs.db", "desktop.ini"}
+TEXT_SUFFIXES = (".md", ".yaml")
 ZIP_UTF8_FLAG = 0x800
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b-\x1f\x7f-\x9f\ufffe\uffff]")
 
