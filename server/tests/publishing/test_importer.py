@@ -2,12 +2,14 @@ import asyncio
 from datetime import timedelta
 
 import pytest
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from tests.support.case_files import (
     build_case_files,
     build_mp3,
     build_translation_files,
     replace_text,
+    write_directory,
 )
 from tests.support.clock import WEEK_START
 from tests.support.rows import count_rows
@@ -17,6 +19,7 @@ from true_crime_story.media.storage import MediaStorage
 from true_crime_story.publishing.importer import import_case, load_source_files
 from true_crime_story.publishing.problems import InvalidCaseError
 from true_crime_story.publishing.scheduling import InvalidScheduleError
+from true_crime_story.publishing.source_files import open_source_files
 
 FILES = build_case_files()
 CORRECTED_FILES = replace_text(FILES, "en/02-the-search.md", "island", "whole island")
@@ -62,6 +65,20 @@ async def test_refused_import_leaves_the_stored_case_whole(publish_case):
 
     with pytest.raises(InvalidScheduleError):
         await publish_case(files=CORRECTED_FILES, release_at=NEXT_FRIDAY)
+
+    assert (await publish_case(files=FILES)).revision == 1
+
+
+async def test_connection_lost_before_the_commit_leaves_the_stored_case_whole(
+    publish_case, database, settings, clock, tmp_path
+):
+    await publish_case(files=FILES)
+    storage = MediaStorage(settings.media_directory)
+    session = AsyncSession(database.write_engine)
+
+    with open_source_files(write_directory(tmp_path / "correction", CORRECTED_FILES)) as files:
+        await import_case(session, storage=storage, files=files, release_at=None, now=clock.now)
+    await session.invalidate()
 
     assert (await publish_case(files=FILES)).revision == 1
 

@@ -67,6 +67,9 @@ summary {
   font: 1rem/1.7 var(--mono);
   resize: vertical;
 }
+.option-actions {
+  gap: 0 0.25rem;
+}
 .translations {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(19rem, 100%), 1fr));

@@ -14,6 +14,9 @@
   font: 600 1.25rem var(--serif);
   text-decoration: none;
 }
+.brand .eyebrow {
+  margin-inline-start: 0.375rem;
+}
 .top-bar form {
   margin-inline-start: auto;
 }

@@ -47,6 +47,9 @@
 .story hr {
   text-align: center;
 }
+.story header {
+  margin-bottom: 0.75rem;
+}
 .story img {
   margin-inline: auto;
 }

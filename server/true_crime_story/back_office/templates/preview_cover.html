@@ -7,7 +7,7 @@
   <article class="story stack loose" {{ render_language_attributes(language) }}>
     <header class="stack">
       <img class="cover" src="{{ translation.cover_illustration.imageUrl }}" alt="{{ translation.cover_illustration.alt }}">
-      <p class="eyebrow">{{ translation.location }}, {{ case.year }}</p>
+      <p class="eyebrow">{{ translation.location }} · {{ case.year }}</p>
       <h1>{{ translation.title }}</h1>
       <p>{{ translation.summary }}</p>
       {% if translation.content_note %}<p class="small muted">{{ translation.content_note }}</p>{% endif %}

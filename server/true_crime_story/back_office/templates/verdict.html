@@ -51,8 +51,8 @@
         <input type="hidden" name="key" value="{{ option.key }}">
         <div class="row spread">
           <h2 id="option-{{ loop.index }}">Option {{ loop.index }}</h2>
-          <div>
-            {% if vote_count %}<span class="small muted">Has {{ vote_count | format_count("vote") }}, so it stays</span>{% endif %}
+          <div class="row option-actions">
+            {% if vote_count %}<span class="small muted">{{ vote_count | format_count("vote") }} · can’t be removed</span>{% endif %}
             {{ render_arrange_button("up:" ~ loop.index0, "arrow-up", "Move up", loop.first) }}
             {{ render_arrange_button("down:" ~ loop.index0, "arrow-down", "Move down", loop.last) }}
             {{ render_arrange_button("remove:" ~ loop.index0, "trash-2", "Remove", vote_count > 0) }}

@@ -69,7 +69,11 @@ code {
   color: var(--text);
   font-family: var(--mono);
   font-size: 0.9375rem;
+  font-weight: 400;
   overflow-wrap: anywhere;
+}
+::selection {
+  background: #ebb85a4d;
 }
 :focus-visible {
   outline: 2px solid var(--note);
@@ -208,8 +212,17 @@ textarea {
   color: var(--text);
   font: inherit;
 }
+select {
+  padding-inline-end: 2.5rem;
+  appearance: none;
+  background: var(--background) url(chevron-down.svg) right 0.75rem center / 1.125rem no-repeat;
+}
+:is(input, select, textarea):focus-visible {
+  outline-offset: -1px;
+}
 [aria-invalid='true'] {
   border-color: var(--accent);
+  outline-color: var(--accent);
 }
 .field-error {
   color: var(--accent);
