@@ -1,4 +1,5 @@
 import { getDevApiUrl } from '@/dev/apiUrl';
+import { loadBrowserFileStorage } from '@/dev/standIns/browserFileStorage';
 import { browserShareService } from '@/dev/standIns/browserShareService';
 import BrowserCaseMap from '@/dev/standIns/browserCaseMap';
 import { browserTokenStorage } from '@/dev/standIns/browserTokenStorage';
@@ -6,12 +7,15 @@ import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
 import { registerApp } from '@/registerApp';
 import { openEventSocket } from '@/services/eventSocket';
 
-registerApp({
-  // The end-to-end tests store the address of their own server under this key.
-  apiUrl: localStorage.getItem('preview.apiUrl') ?? getDevApiUrl(location.hostname),
-  openEventSocket,
-  CaseMap: BrowserCaseMap,
-  screenReader: createFixedScreenReader(false),
-  shareService: browserShareService,
-  tokenStorage: browserTokenStorage,
-});
+void loadBrowserFileStorage().then((fileStorage) =>
+  registerApp({
+    // The end-to-end tests store the address of their own server under this key.
+    apiUrl: localStorage.getItem('preview.apiUrl') ?? getDevApiUrl(location.hostname),
+    fileStorage,
+    openEventSocket,
+    CaseMap: BrowserCaseMap,
+    screenReader: createFixedScreenReader(false),
+    shareService: browserShareService,
+    tokenStorage: browserTokenStorage,
+  })
+);

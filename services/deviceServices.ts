@@ -1,11 +1,13 @@
 import { openEventSocket } from '@/services/eventSocket';
 import CaseMap from '@/services/caseMap';
+import { fileStorage } from '@/services/fileStorage';
 import { screenReader } from '@/services/screenReader';
 import { shareService } from '@/services/shareService';
 import { tokenStorage } from '@/services/tokenStorage';
 
 /** The native implementations that the release and the development build share. */
 export const deviceServices = {
+  fileStorage,
   openEventSocket,
   CaseMap,
   screenReader,

@@ -3,6 +3,7 @@ import type { View } from 'react-native';
 import type { ServerEvent, SubscribeMessage } from '@/types/api';
 import type { ComponentType } from 'react';
 import type { CaseMapProps } from '@/types/caseMap';
+import type { FileStorage } from '@/types/fileStorage';
 
 export type TokenStorage = {
   getToken: () => Promise<string | null>;
@@ -44,6 +45,7 @@ export type Services = {
   CaseMap: ComponentType<CaseMapProps>;
   /** Answers requests instead of the network. */
   httpAdapter?: AxiosAdapter;
+  fileStorage: FileStorage;
   openEventSocket: OpenEventSocket;
   screenReader: ScreenReader;
   shareService: ShareService;

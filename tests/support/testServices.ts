@@ -1,6 +1,7 @@
 import { SIGN_IN_RESULT } from '@/dev/standIns/api/accountData';
 import type { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
+import { createMemoryFileStorage } from '@/dev/standIns/memoryFileStorage';
 import { createMemoryTokenStorage } from '@/dev/standIns/memoryTokenStorage';
 import { createStateSaver, loadState } from '@/store/persistence';
 import { signedIn } from '@/store/sessionSlice';
@@ -13,6 +14,7 @@ export function createTestServices(api: ApiStandIn): Services {
     apiUrl: 'https://api.test',
     CaseMap: () => null,
     httpAdapter: api.adapter,
+    fileStorage: createMemoryFileStorage({ fetchFile: api.fetchFile }),
     openEventSocket: api.events.openSocket,
     screenReader: createFixedScreenReader(false),
     shareService: { shareView: jest.fn(), shareText: jest.fn() },

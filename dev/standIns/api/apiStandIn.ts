@@ -9,6 +9,7 @@ import type {
   RouteName,
   RouteRequest,
 } from '@/dev/standIns/api/routeTypes';
+import type { MemoryFile } from '@/dev/standIns/memoryFileStorage';
 
 /** Returns the path parameters if `requestLine` matches the route, and null otherwise. */
 function matchRoute(name: string, requestLine: string): Record<string, string> | null {
@@ -51,6 +52,13 @@ export class ApiStandIn {
       const data = JSON.stringify({ code: error.code, detail: error.message });
       return { ...response, status: error.status, data };
     }
+  };
+
+  /** Serves the downloads of the in-memory file storage. Every file holds the same stroke data. */
+  readonly fetchFile = async (url: string, path: string): Promise<MemoryFile> => {
+    if (!this.isReachable) throw new Error(`GET ${url} failed.`);
+    const text = JSON.stringify(STROKE_DATA);
+    return { uri: `file:///${path}`, size: text.length, readText: async () => text };
   };
 
   private handleRequest(config: InternalAxiosRequestConfig): unknown {
