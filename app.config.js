@@ -21,5 +21,6 @@ module.exports = {
     ['expo-splash-screen', { backgroundColor: BACKGROUND_COLOR }],
     'react-native-edge-to-edge',
     '@maplibre/maplibre-react-native',
+    require('./plugins/withAsyncStorageSize'),
   ],
 };

@@ -1,7 +1,9 @@
 import { queryOptions, skipToken } from '@tanstack/react-query';
 import type { ApiClient } from '@/api/client';
+import { getMediaPath } from '@/lib/downloadPaths';
 import type { Language } from '@/lib/languages';
 import type { StrokeData } from '@/types/api';
+import type { FileStorage } from '@/types/fileStorage';
 
 /** Content that is fetched again only after an explicit invalidation. */
 const VERSIONED_CONTENT_OPTIONS = { staleTime: Infinity, refetchOnWindowFocus: true };
@@ -13,37 +15,51 @@ export function createCasesQuery(api: ApiClient, language: Language) {
   });
 }
 
+export function fetchCase(api: ApiClient, caseId: string, language: Language, signal: AbortSignal) {
+  return api.get('/cases/{case_id}', {
+    path: { case_id: caseId },
+    query: { lang: language },
+    signal,
+  });
+}
+
 export function createCaseQuery(api: ApiClient, caseId: string | undefined, language: Language) {
   return queryOptions({
     queryKey: ['case', caseId, language],
-    queryFn: caseId
-      ? ({ signal }) =>
-          api.get('/cases/{case_id}', {
-            path: { case_id: caseId },
-            query: { lang: language },
-            signal,
-          })
-      : skipToken,
+    queryFn: caseId ? ({ signal }) => fetchCase(api, caseId, language, signal) : skipToken,
   });
+}
+
+export function fetchChapter(api: ApiClient, chapterId: string, signal: AbortSignal) {
+  return api.get('/chapters/{chapter_id}', { path: { chapter_id: chapterId }, signal });
 }
 
 export function createChapterQuery(api: ApiClient, chapterId: string | undefined) {
   return queryOptions({
     ...VERSIONED_CONTENT_OPTIONS,
     queryKey: ['chapter', chapterId],
-    queryFn: chapterId
-      ? ({ signal }) =>
-          api.get('/chapters/{chapter_id}', { path: { chapter_id: chapterId }, signal })
-      : skipToken,
+    queryFn: chapterId ? ({ signal }) => fetchChapter(api, chapterId, signal) : skipToken,
   });
 }
 
-export function createStrokeDataQuery(api: ApiClient, strokesUrl: string | undefined) {
+/** Reads the downloaded file if there is one. */
+export function createStrokeDataQuery(
+  api: ApiClient,
+  fileStorage: FileStorage,
+  strokesUrl: string | undefined
+) {
+  async function loadStrokeData(url: string, signal: AbortSignal): Promise<StrokeData> {
+    const path = getMediaPath(url);
+    return fileStorage.getFileUri(path)
+      ? JSON.parse(await fileStorage.readText(path))
+      : api.getMedia(url, signal);
+  }
+
   return queryOptions({
     ...VERSIONED_CONTENT_OPTIONS,
     queryKey: ['strokeData', strokesUrl],
-    queryFn: strokesUrl ? ({ signal }) => api.getMedia<StrokeData>(strokesUrl, signal) : skipToken,
-    // Stroke data is too large for AsyncStorage, which Android limits to 6 MB.
+    queryFn: strokesUrl ? ({ signal }) => loadStrokeData(strokesUrl, signal) : skipToken,
+    // Stroke data is too large for AsyncStorage.
     persister: undefined,
   });
 }

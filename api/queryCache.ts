@@ -3,7 +3,7 @@ import {
   experimental_createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
-import { QueryClient, type DataTag, type QueryKey } from '@tanstack/react-query';
+import { hashKey, QueryClient, type DataTag, type QueryKey } from '@tanstack/react-query';
 import { isTransientError } from '@/api/errors';
 
 /** Increase when a cached response no longer fits the app's types; older entries are dropped. */
@@ -20,7 +20,6 @@ export function createQueryCache() {
       getItem: (key) => AsyncStorage.getItem(key),
       setItem: (key, value) => AsyncStorage.setItem(key, value),
       removeItem: (key) => AsyncStorage.removeItem(key),
-      entries: readStorageEntries,
     },
     prefix: STORAGE_KEY_PREFIX,
     buster: CACHE_FORMAT_VERSION,
@@ -42,14 +41,36 @@ export function createQueryCache() {
     },
   });
 
+  /** Sets a query's data and resolves when it is in storage. Rejects if the disk is full. */
+  async function writeQueryData<Data>(queryKey: DataTag<QueryKey, Data, Error>, data: Data) {
+    queryClient.setQueryData<Data>(queryKey as QueryKey, data);
+    await persister.persistQueryByKey(queryKey, queryClient);
+  }
+
   return {
     queryClient,
+    writeQueryData,
 
-    /** Sets a query's data, and resolves when it is in storage. */
+    /** For data that the server also holds: a full disk must not block the write queue. */
     async saveQueryData<Data>(queryKey: DataTag<QueryKey, Data, Error>, data: Data) {
-      queryClient.setQueryData<Data>(queryKey as QueryKey, data);
-      // The server holds the same data, so a full disk must not block the write queue.
-      await persister.persistQueryByKey(queryKey, queryClient).catch(() => undefined);
+      await writeQueryData(queryKey, data).catch(() => undefined);
+    },
+
+    /** Returns a query's data from memory or storage, without a request. */
+    async readQueryData<Data>(queryKey: DataTag<QueryKey, Data, Error>) {
+      return (
+        queryClient.getQueryData<Data>(queryKey as QueryKey) ??
+        (await persister.retrieveQuery<Data>(hashKey(queryKey)))
+      );
+    },
+
+    /** Removes queries from storage, and from memory unless a mounted screen shows them. */
+    async removeQueries(queryHashes: string[]) {
+      queryClient.removeQueries({
+        type: 'inactive',
+        predicate: ({ queryHash }) => queryHashes.includes(queryHash),
+      });
+      await removeStorageKeys(queryHashes.map(getStorageKey));
     },
 
     /** Fetches everything again under the current session. Cached data shows in the meantime. */
@@ -58,21 +79,27 @@ export function createQueryCache() {
       await queryClient.invalidateQueries();
     },
 
-    /** Removes every response from memory and storage. Mounted queries start to load again. */
-    async clearQueries() {
+    /** Removes every response but the retained ones. Mounted queries start to load again. */
+    async clearQueries(retainedQueryKeys: QueryKey[]) {
+      const retainedKeys = retainedQueryKeys.map((queryKey) => getStorageKey(hashKey(queryKey)));
       await queryClient.cancelQueries();
-      await persister.removeQueries();
+      const keys = await AsyncStorage.getAllKeys();
+      await removeStorageKeys(
+        keys.filter((key) => key.startsWith(STORAGE_KEY_PREFIX) && !retainedKeys.includes(key))
+      );
       void queryClient.resetQueries();
     },
   };
 }
 
-async function readStorageEntries(): Promise<[string, string][]> {
-  const keys = await AsyncStorage.getAllKeys();
-  const entries = await AsyncStorage.multiGet(
-    keys.filter((key) => key.startsWith(STORAGE_KEY_PREFIX))
-  );
-  return entries.map(([key, value]) => [key, value ?? '']);
+/** The persister's documented key format. */
+function getStorageKey(queryHash: string): string {
+  return `${STORAGE_KEY_PREFIX}-${queryHash}`;
+}
+
+async function removeStorageKeys(keys: string[]): Promise<void> {
+  // AsyncStorage rejects an empty list.
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 
 function parsePersistedQuery(json: string): PersistedQuery {

@@ -5,6 +5,8 @@ import { startSynchronization } from '@/providers/connectivity';
 import { startEventConnection } from '@/providers/eventLifecycle';
 import { useServices } from '@/providers/services';
 import { loadDataLayer, type DataLayer } from '@/store/dataLayer';
+import { startDownloader } from '@/store/downloads/downloader';
+import { startWillSyncToasts } from '@/store/writes/willSyncToasts';
 
 const DataLayerContext = createContext<DataLayer | null>(null);
 
@@ -20,6 +22,8 @@ export function DataProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => (dataLayer ? startSynchronization(dataLayer) : undefined), [dataLayer]);
   useEffect(() => (dataLayer ? startEventConnection(dataLayer) : undefined), [dataLayer]);
+  useEffect(() => (dataLayer ? startDownloader(dataLayer) : undefined), [dataLayer]);
+  useEffect(() => (dataLayer ? startWillSyncToasts(dataLayer.store) : undefined), [dataLayer]);
 
   // Starting with an empty store instead would overwrite the write queue in storage.
   if (loadError) throw loadError;

@@ -13,7 +13,10 @@ import { createAppStore, subscribeToValue, type AppStore } from '@/store/store';
 import { createSynchronizer, type Synchronizer } from '@/store/synchronizer';
 import type { Services } from '@/types/services';
 
-type DataServices = Pick<Services, 'apiUrl' | 'httpAdapter' | 'openEventSocket' | 'tokenStorage'>;
+type DataServices = Pick<
+  Services,
+  'apiUrl' | 'fileStorage' | 'httpAdapter' | 'openEventSocket' | 'tokenStorage'
+>;
 
 export type DataLayer = DataContext & {
   synchronizer: Synchronizer;
@@ -38,7 +41,8 @@ export async function loadDataLayer(services: DataServices): Promise<DataLayer> 
     onReachabilityChange: (isReachable) => store.dispatch(reachabilityChanged(isReachable)),
     onServerTime: (serverTimeMs) => store.dispatch(serverTimeSet(serverTimeMs)),
   });
-  const context = { store, api, queryCache, saveState };
+  const { apiUrl, fileStorage } = services;
+  const context = { store, api, apiUrl, queryCache, fileStorage, saveState };
   const synchronizer = createSynchronizer(context);
   const eventHandler = createServerEventHandler(context, synchronizer);
   const eventConnection = createEventConnection({

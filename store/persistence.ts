@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { DEFAULT_PREFERENCES } from '@/lib/preferences';
 import { createClockState } from '@/store/clockSlice';
 import {
+  CaseDownloadSchema,
   HighlightSchema,
   PreferencesSchema,
   ReadingProgressSchema,
@@ -28,6 +29,7 @@ function selectPersistedValues(state: RootState) {
     'store.votes': state.votes,
     'store.shelf': state.shelf,
     'store.highlights': state.highlights,
+    'store.downloads': state.downloads,
     'store.writeQueue': state.writeQueue,
   };
 }
@@ -78,6 +80,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     votes,
     shelf,
     highlights,
+    downloads,
     queueEntries,
   ] = await Promise.all([
     // Android cannot decrypt a token restored from a backup; the reader signs in again.
@@ -89,6 +92,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     readValue('store.votes', v.record(v.string(), VoteSchema)),
     readValue('store.shelf', ShelfStateSchema),
     readValue('store.highlights', v.record(v.string(), HighlightSchema)),
+    readValue('store.downloads', v.record(v.string(), CaseDownloadSchema)),
     readValue('store.writeQueue', v.array(v.unknown())),
   ]);
   return {
@@ -100,6 +104,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     votes: votes ?? {},
     shelf: shelf ?? { items: {}, isFetched: false },
     highlights: highlights ?? {},
+    downloads: downloads ?? {},
     // Entries are validated one by one, so that a corrupt entry does not drop the others.
     writeQueue: (queueEntries ?? []).filter((entry): entry is QueuedWrite =>
       v.is(QueuedWriteSchema, entry)

@@ -2,7 +2,11 @@ import { fetchProgress } from '@/api/progress';
 import type { DataContext } from '@/store/dataContext';
 import { guestProgressRemoved, guestProgressSaved, progressFetched } from '@/store/progressSlice';
 import type { RootState } from '@/store/store';
-import { selectQueuedWrite, selectQueuedWritesOfKind } from '@/store/writeQueueSlice';
+import {
+  selectQueuedWrite,
+  selectQueuedWritesOfKind,
+  type WritePayload,
+} from '@/store/writeQueueSlice';
 import { isLater } from '@/store/writes/applyQueuedWrites';
 import { createTimestamp, enqueueWrite } from '@/store/writes/enqueueWrite';
 import type { ReadingPosition, ReadingProgress } from '@/types/api';
@@ -15,23 +19,33 @@ function isFurther(position: ChapterPosition, other: ChapterPosition): boolean {
     : position.chapterIndex > other.chapterIndex;
 }
 
+function getFurthestPosition(record: ReadingProgress): ChapterPosition {
+  return { chapterIndex: record.furthestChapterIndex, offset: record.furthestOffset };
+}
+
 function applyPosition(
   record: ReadingProgress | undefined,
-  position: ReadingPosition,
+  { furthest: unsentFurthest, ...position }: WritePayload<'progress'>,
   updatedAt: string
 ): ReadingProgress {
-  const previousFurthest = record && {
-    chapterIndex: record.furthestChapterIndex,
-    offset: record.furthestOffset,
-  };
+  const previousFurthest = record && getFurthestPosition(record);
+  const newFurthest = unsentFurthest ?? position;
   const furthest =
-    previousFurthest && isFurther(previousFurthest, position) ? previousFurthest : position;
+    previousFurthest && isFurther(previousFurthest, newFurthest) ? previousFurthest : newFurthest;
   return {
     ...position,
     updatedAt,
     furthestChapterIndex: furthest.chapterIndex,
     furthestOffset: furthest.offset,
   };
+}
+
+/** The furthest position that the server has not been told of. */
+function selectUnsentFurthest(state: RootState, caseId: string): ChapterPosition | undefined {
+  const guestRecord = state.progress.guest[caseId];
+  const payload = selectQueuedWrite(state, 'progress', caseId)?.payload;
+  if (!payload) return guestRecord && getFurthestPosition(guestRecord);
+  return payload.furthest ?? { chapterIndex: payload.chapterIndex, offset: payload.offset };
 }
 
 /** The record that the server will hold once the queue is sent. Compare with `shallowEqual`. */
@@ -69,7 +83,9 @@ export function saveProgress(
     const updatedAt = createTimestamp(context, record?.updatedAt);
     store.dispatch(guestProgressSaved(applyPosition(record, position, updatedAt)));
   } else {
-    enqueueWrite(context, 'progress', position);
+    const furthest = selectUnsentFurthest(store.getState(), caseId);
+    const hasMovedBack = furthest && isFurther(furthest, position);
+    enqueueWrite(context, 'progress', hasMovedBack ? { ...position, furthest } : position);
     store.dispatch(guestProgressRemoved(caseId));
   }
 }

@@ -12,10 +12,11 @@ export const PreferencesSchema = v.object({
   alertsOn: v.boolean(),
 });
 
+const ChapterPositionSchema = v.object({ chapterIndex: v.number(), offset: v.number() });
+
 export const ReadingPositionSchema = v.object({
   caseId: v.string(),
-  chapterIndex: v.number(),
-  offset: v.number(),
+  ...ChapterPositionSchema.entries,
 });
 
 export const ReadingProgressSchema = v.object({
@@ -55,9 +56,26 @@ export const HighlightSchema = v.object({
   updatedAt: TimestampSchema,
 });
 
+export const CaseDownloadSchema = v.object({
+  /** When the case was last opened or saved, in server time. */
+  lastUsedAtMs: v.number(),
+  /** A cleared case is not downloaded again until it is opened or saved. */
+  isCleared: v.boolean(),
+  /** The `getContentVersion` of the last complete download. */
+  version: v.nullable(v.string()),
+  /** The size in bytes of each response in AsyncStorage, by query hash. */
+  querySizes: v.record(v.string(), v.number()),
+  /** The size in bytes of each media file, by path. */
+  fileSizes: v.record(v.string(), v.number()),
+});
+
 /** The payload of each kind of queued write. A kind added here needs a `WRITE_HANDLERS` entry. */
 export const WRITE_PAYLOAD_SCHEMAS = {
-  progress: ReadingPositionSchema,
+  progress: v.object({
+    ...ReadingPositionSchema.entries,
+    /** A position further on, from an unsent write that this one replaced. */
+    furthest: v.optional(ChapterPositionSchema),
+  }),
   preferences: v.partial(PreferencesSchema),
   vote: VoteChoiceSchema,
   shelf: ShelfChangeSchema,

@@ -1,13 +1,20 @@
 import { revokeToken } from '@/api/auth';
+import { clearAccountQueries } from '@/store/accountQueries';
 import type { DataContext } from '@/store/dataContext';
+import { deleteAccountFiles } from '@/store/downloads/removal';
 import { updatePreferences } from '@/store/preferences';
 import { accountDataCleared, signedIn } from '@/store/sessionSlice';
 import { writesDiscarded } from '@/store/writeQueueSlice';
 import type { SignInResult } from '@/types/api';
 
-async function clearAccountData({ store, queryCache, saveState }: DataContext): Promise<void> {
-  store.dispatch(accountDataCleared());
-  await Promise.all([queryCache.clearQueries(), saveState()]);
+async function clearAccountData(context: DataContext): Promise<void> {
+  const { downloads } = context.store.getState();
+  context.store.dispatch(accountDataCleared());
+  await Promise.all([
+    clearAccountQueries(context),
+    deleteAccountFiles(context, downloads),
+    context.saveState(),
+  ]);
 }
 
 /** Resolves when the session is in storage and the mounted screens have the account's data. */

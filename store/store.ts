@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { clockSlice } from '@/store/clockSlice';
 import { connectivitySlice } from '@/store/connectivitySlice';
+import { downloadsSlice } from '@/store/downloadsSlice';
 import { highlightsSlice } from '@/store/highlightsSlice';
 import { preferencesSlice } from '@/store/preferencesSlice';
 import { progressSlice } from '@/store/progressSlice';
@@ -12,6 +13,7 @@ import { writeQueueSlice } from '@/store/writeQueueSlice';
 const rootReducer = combineSlices(
   clockSlice,
   connectivitySlice,
+  downloadsSlice,
   highlightsSlice,
   preferencesSlice,
   progressSlice,

@@ -10,6 +10,9 @@ import { pullVotes } from '@/store/votes';
 import { selectQueuedWrites } from '@/store/writeQueueSlice';
 import { sendQueuedWrites } from '@/store/writes/sendQueuedWrites';
 
+/** Outages closer together than this share one backoff. It exceeds the longest retry delay. */
+const OUTAGE_WINDOW_MS = 90_000;
+
 async function pullServerState(context: DataContext): Promise<void> {
   await fetchSchedule(context.api);
   const userId = selectSignedInUserId(context.store.getState());
@@ -33,6 +36,8 @@ export function createSynchronizer(context: DataContext) {
   let lastRun = Promise.resolve();
   let isStopped = false;
   let failureCount = 0;
+  let outageCount = 0;
+  let lastOutageMs = -Infinity;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function hasWork(): boolean {
@@ -48,10 +53,13 @@ export function createSynchronizer(context: DataContext) {
 
   function scheduleRetry(): void {
     if (isStopped) return;
-    retryTimer ??= setTimeout(() => {
-      retryTimer = undefined;
-      startRun();
-    }, getRetryDelayMs(failureCount));
+    retryTimer ??= setTimeout(
+      () => {
+        retryTimer = undefined;
+        startRun();
+      },
+      getRetryDelayMs(Math.max(failureCount, outageCount))
+    );
   }
 
   async function pullIfDue(): Promise<void> {
@@ -99,6 +107,9 @@ export function createSynchronizer(context: DataContext) {
     /** Pulls after the backoff delay, which also detects that the server is reachable again. */
     synchronizeLater(): void {
       isPullDue = true;
+      // While only some routes fail, each pull succeeds and the refetch that follows fails again.
+      outageCount = performance.now() - lastOutageMs < OUTAGE_WINDOW_MS ? outageCount + 1 : 0;
+      lastOutageMs = performance.now();
       if (!isRunning) scheduleRetry();
     },
 

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Screen from '@/components/screen';
 import AccountCard from '@/components/settings/accountCard';
+import DownloadsRow from '@/components/settings/downloadsRow';
 import SignOutRow from '@/components/settings/signOutRow';
 import TextSizeRow from '@/components/settings/textSizeRow';
+import UnsentChangesRow from '@/components/settings/unsentChangesRow';
 import TabHeader from '@/components/tabs/tabHeader';
 import Text from '@/components/text';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
@@ -21,6 +23,10 @@ export default function SettingsScreen() {
           <AccountCard />
           <View className="border-b border-border py-2.5">
             <TextSizeRow />
+          </View>
+          <View className="border-b border-border py-2.5">
+            <DownloadsRow />
+            <UnsentChangesRow />
           </View>
           <View className="py-2.5">
             <SignOutRow />

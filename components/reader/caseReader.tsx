@@ -7,6 +7,7 @@ import LoadedCaseReader from '@/components/reader/loadedCaseReader';
 import Screen from '@/components/screen';
 import { useReadingPosition } from '@/hooks/reader/useReadingPosition';
 import { useCase } from '@/hooks/useCases';
+import { useRequestDownload } from '@/hooks/useDownloads';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 /** Loads the case. It holds the position, which must outlive a reload of the case. */
@@ -20,6 +21,7 @@ export default function CaseReader({
   const { data: caseDetail, error, refetch } = useCase(caseId);
   const isOffline = useIsOffline();
   const position = useReadingPosition(caseId, caseDetail?.chapters, requestedChapterIndex);
+  useRequestDownload(caseDetail?.id);
 
   if (caseDetail) return <LoadedCaseReader caseDetail={caseDetail} position={position} />;
 

@@ -41,7 +41,7 @@ test('check 10: an offline vote is queued and syncs on reconnect', async ({ page
   await page.context().setOffline(true);
 
   await submitOption(page, t, 2);
-  await expect(page.getByText(t('verdict.willSync.toast'))).toBeVisible();
+  await expect(page.getByText(t('sync.willSync'))).toBeVisible();
   await expect(getOwnResult(page, t)).not.toContainText('%');
   await page.context().setOffline(false);
 

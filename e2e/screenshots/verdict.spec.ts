@@ -22,7 +22,7 @@ test('ballot, results and share card', async ({ page, api, t }) => {
 
   await page.context().setOffline(true);
   await submitOption(page, t, 0);
-  await expect(page.getByText(t('verdict.willSync.toast'))).toBeVisible();
+  await expect(page.getByText(t('sync.willSync'))).toBeVisible();
   await saveScreenshot(page, 'verdict-will-sync');
 });
 

@@ -1,17 +1,13 @@
 import * as Haptics from 'expo-haptics';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRequireAccount } from '@/hooks/useRequireAccount';
-import { showToast } from '@/lib/toast';
 import { useDataLayer } from '@/providers/data';
 import { useAppSelector } from '@/store/hooks';
 import { selectOwnVote } from '@/store/votes';
 import { enqueueWrite } from '@/store/writes/enqueueWrite';
-
-/** A vote that is sent within this time never shows "Will sync". */
-const SYNC_NOTICE_DELAY_MS = 3_000;
+import { SYNC_NOTICE_DELAY_MS } from '@/store/writes/willSyncToasts';
 
 /** Whether `condition` has been true for `delayMs` without interruption. */
 function useIsTrueFor(condition: boolean, delayMs: number): boolean {
@@ -28,26 +24,19 @@ function useIsTrueFor(condition: boolean, delayMs: number): boolean {
 }
 
 export function useOwnVote(caseId: string) {
-  const { t } = useTranslation();
   const dataLayer = useDataLayer();
   const requireAccount = useRequireAccount();
   const isOffline = useIsOffline();
-  const [submitCount, setSubmitCount] = useState(0);
   const vote = useAppSelector((state) => selectOwnVote(state, caseId), shallowEqual);
   const isQueued = vote?.isQueued ?? false;
   const isSendSlow = useIsTrueFor(isQueued, SYNC_NOTICE_DELAY_MS);
   const isSyncDelayed = isQueued && (isOffline || isSendSlow);
-
-  useEffect(() => {
-    if (isSyncDelayed && submitCount > 0) showToast(t('verdict.willSync.toast'));
-  }, [isSyncDelayed, submitCount, t]);
 
   /** For a guest, the vote is cast and `onSubmitted` is called after the sign-in. */
   function submitVote(optionId: string, onSubmitted: () => void): void {
     requireAccount(() => {
       enqueueWrite(dataLayer, 'vote', { caseId, optionId });
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-      setSubmitCount((count) => count + 1);
       onSubmitted();
     });
   }

@@ -1,6 +1,7 @@
 import caseStrings from './case.json';
 import caseFile from './caseFile.json';
 import common from './common.json';
+import downloads from './downloads.json';
 import gate from './gate.json';
 import home from './home.json';
 import library from './library.json';
@@ -15,6 +16,7 @@ export const en = {
   case: caseStrings,
   caseFile,
   common,
+  downloads,
   gate,
   home,
   library,

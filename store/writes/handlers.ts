@@ -17,6 +17,7 @@ import { shelfItemStored } from '@/store/shelfSlice';
 import { voteStored } from '@/store/votesSlice';
 import type { WriteKind } from '@/store/writeQueueSlice';
 import type { WriteHandler } from '@/store/writes/writeHandler';
+import type { ReadingPosition } from '@/types/api';
 
 export const PREFERENCES_RECORD_ID = 'preferences';
 
@@ -26,7 +27,12 @@ export const WRITE_HANDLERS: { [Kind in WriteKind]: WriteHandler<Kind> } = {
     getRecordId: ({ caseId }) => caseId,
     getStoredUpdatedAt: ({ store }, caseId) => store.getState().progress.stored[caseId]?.updatedAt,
     sendWrite: async ({ api, store, saveState }, { payload, updatedAt }) => {
-      const record = v.parse(ReadingProgressSchema, await putProgress(api, payload, updatedAt));
+      const { furthest, ...position } = payload;
+      const sendPosition = async (sentPosition: ReadingPosition) =>
+        v.parse(ReadingProgressSchema, await putProgress(api, sentPosition, updatedAt));
+      let record = await sendPosition(position);
+      // A second write with the same stamp advances the furthest position and nothing else.
+      if (furthest) record = await sendPosition({ ...position, ...furthest });
       return async () => {
         store.dispatch(progressStored(record));
         await saveState();

@@ -118,7 +118,7 @@ describe('a queued vote', () => {
 
     expect(screen.getByLabelText('A quarrel, Your verdict')).toBeOnTheScreen();
     expect(screen.getByText('Will sync')).toBeOnTheScreen();
-    expect(screen.getByText(/Verdict saved\. Will sync/)).toBeOnTheScreen();
+    expect(screen.getByText(/Saved on this device\. Will sync/)).toBeOnTheScreen();
   });
 
   it('survives a restart', async () => {

@@ -47,8 +47,12 @@ async function abortDownload() {
 }
 
 beforeEach(async () => {
-  createDownloadTask.mockImplementation((_, { uri }) => createTask('idle', () => writeWholeFile(uri)));
-  restoreDownloadTask.mockImplementation(({ fileUri }) => createTask('paused', () => writeWholeFile(fileUri)));
+  createDownloadTask.mockImplementation((_, { uri }) =>
+    createTask('idle', () => writeWholeFile(uri))
+  );
+  restoreDownloadTask.mockImplementation(({ fileUri }) =>
+    createTask('paused', () => writeWholeFile(fileUri))
+  );
   await fileStorage.deleteDirectory('cases');
 });
 
@@ -92,7 +96,10 @@ test('an aborted download resumes with the new URL', async () => {
 
   await fileStorage.downloadFile(`${FILE_URL}?renewed`, PATH);
 
-  expect(restoreDownloadTask.mock.lastCall?.[0]).toMatchObject({ url: `${FILE_URL}?renewed`, resumeData: '2' });
+  expect(restoreDownloadTask.mock.lastCall?.[0]).toMatchObject({
+    url: `${FILE_URL}?renewed`,
+    resumeData: '2',
+  });
   expect(fileStorage.getDirectorySize('cases')).toBe(5);
 });
 
