@@ -1,4 +1,4 @@
-"""Fills a development database with the starter cases, the test logins and sample votes."""
+"""Fills a development database with the starter cases, sample audio and votes, and test logins."""
 
 import asyncio
 import multiprocessing
@@ -8,6 +8,7 @@ from pathlib import Path
 
 import typer
 
+from dev.sample_audio.files import AUDIO_DIRECTORY, open_files_with_audio
 from dev.seed_accounts import seed_accounts
 from dev.seed_cases import PendingImport, get_seed_week_start, list_pending_imports
 from dev.seed_votes import seed_votes
@@ -18,7 +19,6 @@ from true_crime_story.media.storage import MediaStorage
 from true_crime_story.publishing.commands import import_files
 from true_crime_story.publishing.problems import InvalidCaseError
 from true_crime_story.publishing.scheduling import InvalidScheduleError
-from true_crime_story.publishing.source_files import open_source_files
 from true_crime_story.settings import StorageSettings
 
 CASES_DIRECTORY = SERVER_DIRECTORY.parent / "content" / "cases"
@@ -29,16 +29,24 @@ class SeedError(Exception):
 
 
 async def seed_database(
-    settings: StorageSettings, *, now: datetime, cases_directory: Path = CASES_DIRECTORY
+    settings: StorageSettings,
+    *,
+    now: datetime,
+    cases_directory: Path = CASES_DIRECTORY,
+    audio_directory: Path = AUDIO_DIRECTORY,
 ) -> None:
     storage = MediaStorage(settings.media_directory)
     async with open_database(settings.database_url) as database:
         async with database.begin_transaction() as session:
             week_start = await get_seed_week_start(session, now=now)
             pending_imports = await list_pending_imports(
-                session, storage=storage, cases_directory=cases_directory, week_start=week_start
+                session,
+                storage=storage,
+                cases_directory=cases_directory,
+                audio_directory=audio_directory,
+                week_start=week_start,
             )
-        await _run_imports(settings, pending_imports, now)
+        await _run_imports(settings, pending_imports, audio_directory, now)
         async with database.begin_transaction() as session:
             await seed_votes(session, now=now)
             await seed_accounts(session, now=now)
@@ -48,21 +56,28 @@ async def seed_database(
 
 
 async def _run_imports(
-    settings: StorageSettings, pending_imports: list[PendingImport], now: datetime
+    settings: StorageSettings,
+    pending_imports: list[PendingImport],
+    audio_directory: Path,
+    now: datetime,
 ) -> None:
     """Use one process per core: parsing and rendering illustrations holds the GIL."""
     loop = asyncio.get_running_loop()
     with ProcessPoolExecutor(mp_context=multiprocessing.get_context("spawn")) as executor:
         await asyncio.gather(
             *(
-                loop.run_in_executor(executor, _run_import, settings, pending_import, now)
+                loop.run_in_executor(
+                    executor, _run_import, settings, pending_import, audio_directory, now
+                )
                 for pending_import in pending_imports
             )
         )
 
 
-def _run_import(settings: StorageSettings, pending_import: PendingImport, now: datetime) -> None:
-    with open_source_files(pending_import.directory) as files:
+def _run_import(
+    settings: StorageSettings, pending_import: PendingImport, audio_directory: Path, now: datetime
+) -> None:
+    with open_files_with_audio(pending_import.directory, audio_directory) as files:
         try:
             asyncio.run(import_files(settings, files, pending_import.release_at, now))
         except (InvalidCaseError, InvalidScheduleError) as error:

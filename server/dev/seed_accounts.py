@@ -33,7 +33,7 @@ EDITOR_EMAIL = "editor@example.com"
 POSITIONS_BY_SLUG = {"flannan-isles": (2, 0.4), "mary-celeste": (1, 0.7), "dyatlov-pass": (3, 0.2)}
 UNLOCKED_SLUG = "dyatlov-pass"
 VOTED_SLUG = "dyatlov-pass"
-SAVED_SLUG = "mary-celeste"
+SAVED_SLUG = "dyatlov-pass"
 # In each case, the first sentence of the first chapter is highlighted.
 HIGHLIGHTED_SLUGS = ["dyatlov-pass", "flannan-isles"]
 

@@ -7,12 +7,13 @@ from typing import NamedTuple
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.sample_audio.files import open_files_with_audio
 from true_crime_story.cases.models import Case
 from true_crime_story.clock import WEEK, get_week_start
 from true_crime_story.media.storage import MediaStorage, hash_file
 from true_crime_story.publishing.case_rows import get_case_id
 from true_crime_story.publishing.importer import load_source_files
-from true_crime_story.publishing.source_files import SourceFiles, open_source_files
+from true_crime_story.publishing.source_files import SourceFiles
 
 WEEKLY_CASE_SLUG = "flannan-isles"
 WEEK_OFFSETS_BY_SLUG = {
@@ -40,7 +41,12 @@ async def get_seed_week_start(session: AsyncSession, *, now: datetime) -> dateti
 
 
 async def list_pending_imports(
-    session: AsyncSession, *, storage: MediaStorage, cases_directory: Path, week_start: datetime
+    session: AsyncSession,
+    *,
+    storage: MediaStorage,
+    cases_directory: Path,
+    audio_directory: Path,
+    week_start: datetime,
 ) -> list[PendingImport]:
     """Return the cases whose files differ from those of their last import."""
     pending_imports = []
@@ -49,7 +55,7 @@ async def list_pending_imports(
         if not directory.is_dir():
             continue
         stored_files = await load_source_files(session, storage=storage, case_id=get_case_id(slug))
-        with open_source_files(directory) as files:
+        with open_files_with_audio(directory, audio_directory) as files:
             if _hash_files(files) != _hash_files(stored_files):
                 release_at = None if stored_files else week_start + week_offset * WEEK
                 pending_imports.append(PendingImport(directory, release_at))

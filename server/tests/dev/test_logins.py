@@ -30,7 +30,7 @@ async def test_new_reader_login_creates_its_account(client):
     assert response.json()["isNewAccount"] is True
 
 
-@pytest.mark.parametrize("path", ["/progress", "/votes"])
+@pytest.mark.parametrize("path", ["/progress", "/votes", "/shelf", "/highlights"])
 async def test_reader_login_has_history(client, path):
     records = await get_with_login(client, DevLogin.READER_WITH_HISTORY, path)
 

@@ -1,0 +1,1 @@
+"""Synthesized narration of the starter cases. See README.md."""
