@@ -5,12 +5,27 @@ import { getFontStyle, type Typeface } from '@/lib/typography';
 import type { Block } from '@/types/api';
 
 const EMPHASIS_TAG_PATTERN = /<(\/?)(?:em|strong)>/g;
+const TAG_OR_TEXT_PATTERN = /<[^>]+>|[^<]+/g;
+const ENTITY_PATTERN = /&(?:amp|lt|gt);/g;
+
+/** Wraps each run of text between tags in a span that carries its offsets in the block's `text`. */
+function wrapTextRuns(html: string): string {
+  let offset = 0;
+  return html.replace(TAG_OR_TEXT_PATTERN, (token) => {
+    // In `text`, a line break and an entity are one character each.
+    if (token === '<br>') offset += 1;
+    if (token.startsWith('<')) return token;
+    const start = offset;
+    offset += token.replace(ENTITY_PATTERN, '&').length;
+    return `<span data-start="${start}" data-end="${offset}">${token}</span>`;
+  });
+}
 
 /** Returns the block as an HTML element whose class is its kind. */
 export function getBlockHtml({ kind, html }: Pick<Block, 'kind' | 'html'>): string {
   // The typeface of file notes has no italic or bold, so their emphasis is an underline.
   const content = kind === 'file_note' ? html.replace(EMPHASIS_TAG_PATTERN, '<$1u>') : html;
-  return `<div class="${kind}">${content}</div>`;
+  return `<div class="${kind}">${wrapTextRuns(content)}</div>`;
 }
 
 /** Returns the render engine's styles for the HTML of `getBlockHtml`. */

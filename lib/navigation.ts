@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { Highlight } from '@/types/api';
 
 /** A screen that a link opened has no history, so it goes back to Home. */
 export function navigateBack(): void {
@@ -19,4 +20,11 @@ export function openCaseFile(caseId: string): void {
 
 export function openVerdict(caseId: string): void {
   router.push({ pathname: '/case/[caseId]/verdict', params: { caseId } });
+}
+
+export function openHighlight({ id, caseId, chapterIndex }: Highlight): void {
+  router.push({
+    pathname: '/case/[caseId]',
+    params: { caseId, chapter: chapterIndex, highlight: id },
+  });
 }

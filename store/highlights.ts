@@ -16,6 +16,14 @@ export const selectHighlights = createSelector(
     )
 );
 
+/** Returns a new array at each call: subscribe to it with `shallowEqual`. */
+export function selectChapterHighlights(
+  state: RootState,
+  chapterId: string | undefined
+): Highlight[] {
+  return selectHighlights(state).filter((highlight) => highlight.chapterId === chapterId);
+}
+
 export async function pullHighlights({ store, api }: DataContext, userId: string): Promise<void> {
   const highlights = await fetchHighlights(api);
   if (store.getState().session.userId === userId) store.dispatch(highlightsFetched(highlights));

@@ -1,4 +1,5 @@
 import { TabList, Tabs, TabSlot, TabTrigger } from 'expo-router/ui';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import House from 'lucide-react-native/icons/house';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
@@ -10,6 +11,7 @@ import { colors } from '@/lib/colors';
 const TABS = [
   { name: 'home', href: '/', icon: House },
   { name: 'library', href: '/library', icon: LibraryBig },
+  { name: 'shelf', href: '/shelf', icon: Bookmark },
   { name: 'settings', href: '/settings', icon: Settings },
 ] as const;
 

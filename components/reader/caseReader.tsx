@@ -5,6 +5,7 @@ import CaseNotFound from '@/components/reader/caseNotFound';
 import ChapterSkeleton from '@/components/reader/chapterSkeleton';
 import LoadedCaseReader from '@/components/reader/loadedCaseReader';
 import Screen from '@/components/screen';
+import { useHighlightPosition } from '@/hooks/highlights/useHighlightPosition';
 import { useReadingPosition } from '@/hooks/reader/useReadingPosition';
 import { useCase } from '@/hooks/useCases';
 import { useRequestDownload } from '@/hooks/useDownloads';
@@ -14,13 +15,22 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 export default function CaseReader({
   caseId,
   requestedChapterIndex,
+  highlightId,
 }: {
   caseId: string;
   requestedChapterIndex: number | null;
+  /** Opens the reader at this highlight. */
+  highlightId?: string;
 }) {
   const { data: caseDetail, error, refetch } = useCase(caseId);
   const isOffline = useIsOffline();
-  const position = useReadingPosition(caseId, caseDetail?.chapters, requestedChapterIndex);
+  const highlightPosition = useHighlightPosition(highlightId);
+  const position = useReadingPosition(
+    caseId,
+    caseDetail?.chapters,
+    requestedChapterIndex,
+    highlightPosition
+  );
   useRequestDownload(caseDetail?.id);
 
   if (caseDetail) return <LoadedCaseReader caseDetail={caseDetail} position={position} />;

@@ -12,6 +12,7 @@ import { useContinueOffer } from '@/hooks/reader/useContinueOffer';
 import { useKeepAwakeWhileFocused } from '@/hooks/reader/useKeepAwakeWhileFocused';
 import { useNextChapterPrefetch } from '@/hooks/reader/useNextChapterPrefetch';
 import type { PositionController } from '@/hooks/reader/useReadingPosition';
+import { useSaveAction } from '@/hooks/shelf/useSaveAction';
 import { openVerdict } from '@/lib/navigation';
 import type { CaseDetail } from '@/types/api';
 import type { ReaderAction } from '@/types/reader';
@@ -28,6 +29,7 @@ export default function LoadedCaseReader({
   const { chapterIndex, jumpTo } = position;
   const [openSheet, setOpenSheet] = useState<'chapters' | 'settings' | null>(null);
   const { offeredPosition, declineOffer } = useContinueOffer(caseDetail.id, chapterIndex);
+  const saveAction = useSaveAction(caseDetail.id);
   useNextChapterPrefetch(caseDetail.chapters, chapterIndex);
   useKeepAwakeWhileFocused();
 
@@ -63,7 +65,8 @@ export default function LoadedCaseReader({
         caseDetail={caseDetail}
         chapterSummary={chapterSummary}
         position={position}
-        titleActions={[caseFileAction, chaptersAction, settingsAction]}
+        topBarActions={[saveAction]}
+        titleActions={[saveAction, caseFileAction, chaptersAction, settingsAction]}
         barActions={[chaptersAction, caseFileAction, verdictAction, settingsAction]}
         prompt={
           offeredPosition && (

@@ -1,11 +1,13 @@
 import { RenderHTMLConfigProvider, TRenderEngineProvider } from '@native-html/render';
 import { useMemo, type ReactNode } from 'react';
+import TextRunRenderer from '@/components/highlights/textRunRenderer';
 import { getBlockStyles } from '@/lib/blockHtml';
 import { FONT_ASSETS } from '@/lib/fonts';
 import { getWritingDirection } from '@/lib/languages';
 import type { PageStyle } from '@/lib/pageStyle';
 
 const FONT_FAMILIES = Object.keys(FONT_ASSETS);
+const RENDERERS = { span: TextRunRenderer };
 
 /** Builds the one HTML render engine that every `BlockText` below it shares. */
 export default function RichTextProvider({
@@ -30,7 +32,9 @@ export default function RichTextProvider({
       systemFonts={FONT_FAMILIES}
       enableUserAgentStyles={false}
       enableCSSInlineProcessing={false}>
-      <RenderHTMLConfigProvider defaultTextProps={textProps}>{children}</RenderHTMLConfigProvider>
+      <RenderHTMLConfigProvider defaultTextProps={textProps} renderers={RENDERERS}>
+        {children}
+      </RenderHTMLConfigProvider>
     </TRenderEngineProvider>
   );
 }

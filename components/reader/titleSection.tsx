@@ -1,29 +1,16 @@
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import BackdropFade from '@/components/backdropFade';
 import CaseOverline from '@/components/case/caseOverline';
-import Icon from '@/components/icon';
+import ActionButton from '@/components/reader/actionButton';
 import PageColumn from '@/components/reader/pageColumn';
 import ReaderNotice from '@/components/reader/readerNotice';
 import TracedIllustration from '@/components/reader/tracedIllustration';
 import Text from '@/components/text';
 import type { CaseDetail } from '@/types/api';
 import type { ReaderAction } from '@/types/reader';
-
-function ActionButton({ icon, label, onPress }: ReaderAction) {
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      className="min-w-16 items-center gap-1 px-2 py-3 active:opacity-60">
-      <Icon icon={icon} />
-      <Text variant="caption">{label}</Text>
-    </Pressable>
-  );
-}
 
 /** What opens a case, above its first chapter. The cover traces when `isInView` turns true. */
 export default function TitleSection({

@@ -20,19 +20,22 @@ export type PositionController = {
 };
 
 /**
- * Follows the stored position, which another device may update, until the reader first moves.
+ * Follows `requestedPosition`, or else the stored position, which another device may update, until
+ * the reader first moves.
  * Only `trackOffset` and `jumpTo` write progress, and never for a locked chapter.
  */
 export function useReadingPosition(
   caseId: string,
   chapters: ChapterSummary[] | undefined,
-  requestedChapterIndex: number | null
+  requestedChapterIndex: number | null,
+  requestedPosition: ChapterPosition | null
 ): PositionController {
   const storedPosition = useProgress(caseId);
   const savePosition = useDeferredSave(caseId);
   const [ownJump, setOwnJump] = useState<ChapterPosition | null>(null);
   const [jumpCount, setJumpCount] = useState(0);
-  const jump = ownJump ?? getOpeningPosition(storedPosition, requestedChapterIndex);
+  const jump =
+    ownJump ?? requestedPosition ?? getOpeningPosition(storedPosition, requestedChapterIndex);
   const chapterIndex = Math.min(jump.chapterIndex, (chapters?.length ?? Infinity) - 1);
   const jumpKey = `${jumpCount}:${chapterIndex}:${jump.offset}`;
   const trackedRef = useRef<{ jumpKey: string; offset: number }>(null);

@@ -3,10 +3,12 @@ import caseFile from './caseFile.json';
 import common from './common.json';
 import downloads from './downloads.json';
 import gate from './gate.json';
+import highlights from './highlights.json';
 import home from './home.json';
 import library from './library.json';
 import reader from './reader.json';
 import settings from './settings.json';
+import shelf from './shelf.json';
 import signIn from './signIn.json';
 import sync from './sync.json';
 import unlock from './unlock.json';
@@ -18,10 +20,12 @@ export const en = {
   common,
   downloads,
   gate,
+  highlights,
   home,
   library,
   reader,
   settings,
+  shelf,
   signIn,
   sync,
   unlock,

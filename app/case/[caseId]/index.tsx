@@ -3,12 +3,17 @@ import CaseReader from '@/components/reader/caseReader';
 import { parseChapterIndex } from '@/lib/readingPosition';
 
 export default function CaseReaderScreen() {
-  const { caseId, chapter } = useLocalSearchParams<{ caseId: string; chapter?: string }>();
+  const { caseId, chapter, highlight } = useLocalSearchParams<{
+    caseId: string;
+    chapter?: string;
+    highlight?: string;
+  }>();
   // A link can change the parameters of the mounted screen; the key then opens the reader anew.
   return (
     <CaseReader
-      key={`${caseId}:${chapter}`}
+      key={`${caseId}:${chapter}:${highlight}`}
       caseId={caseId}
+      highlightId={highlight}
       requestedChapterIndex={parseChapterIndex(chapter)}
     />
   );

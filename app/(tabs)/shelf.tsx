@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import AccountGate from '@/components/gate/accountGate';
+import Screen from '@/components/screen';
+import AccountShelf from '@/components/shelf/accountShelf';
+import TabHeader from '@/components/tabs/tabHeader';
+import { useIsSignedIn } from '@/hooks/useIsSignedIn';
+
+export default function ShelfScreen() {
+  const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
+  return (
+    <Screen>
+      {isSignedIn ? (
+        <AccountShelf />
+      ) : (
+        <>
+          <TabHeader title={t('common.tabs.shelf')} />
+          <ScrollView contentContainerClassName="grow justify-center px-8 py-10">
+            <AccountGate title={t('shelf.gate.title')} message={t('shelf.gate.message')} />
+          </ScrollView>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { Pressable } from 'react-native';
+import Icon from '@/components/icon';
+import Text from '@/components/text';
+import type { ReaderAction } from '@/types/reader';
+
+/** An icon above its label. */
+export default function ActionButton({ label, onPress, ...iconProps }: ReaderAction) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className="min-w-16 items-center gap-1 px-2 py-3 active:opacity-60">
+      <Icon {...iconProps} />
+      <Text variant="caption" color={iconProps.color}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,95 @@
+import { FlashList } from '@shopify/flash-list';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, View } from 'react-native';
+import Button from '@/components/button';
+import ErrorState from '@/components/errorState';
+import IconButton from '@/components/iconButton';
+import EmptySection from '@/components/shelf/emptySection';
+import HighlightRow from '@/components/shelf/highlightRow';
+import SavedCaseRow from '@/components/shelf/savedCaseRow';
+import SectionTabs from '@/components/shelf/sectionTabs';
+import Skeleton from '@/components/skeleton';
+import TabHeader from '@/components/tabs/tabHeader';
+import Text from '@/components/text';
+import { useShelf, type ShelfEntry, type ShelfSection } from '@/hooks/shelf/useShelf';
+import { useShelfRemoval } from '@/hooks/shelf/useShelfRemoval';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { GUTTER, MAX_CONTENT_WIDTH } from '@/lib/layout';
+
+/** Lets the last row scroll clear of the undo bar. */
+const LIST_BOTTOM_PADDING = 64;
+
+export default function AccountShelf() {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { entries, status, refreshShelf } = useShelf();
+  const { lastRemoval, removeCase, removeHighlight } = useShelfRemoval();
+  const refreshProps = usePullToRefresh(refreshShelf);
+  const [section, setSection] = useState<ShelfSection>('cases');
+
+  function renderEntry({ item: { caseSummary, highlight } }: { item: ShelfEntry }) {
+    return highlight ? (
+      <HighlightRow
+        highlight={highlight}
+        caseSummary={caseSummary}
+        onRemove={() => removeHighlight(highlight)}
+      />
+    ) : (
+      <SavedCaseRow caseSummary={caseSummary} onRemove={() => removeCase(caseSummary.id)} />
+    );
+  }
+
+  function renderEmptyList() {
+    if (status === 'loaded') return <EmptySection section={section} />;
+    if (status === 'failed') return <ErrorState isOffline={isOffline} onRetry={refreshShelf} />;
+    return (
+      <Skeleton className="gap-3">
+        {[0, 1, 2].map((index) => (
+          <View key={index} className="h-[132px] rounded-card bg-surface" />
+        ))}
+      </Skeleton>
+    );
+  }
+
+  return (
+    <>
+      <TabHeader
+        title={t('common.tabs.shelf')}
+        actions={
+          <IconButton
+            icon={RefreshCw}
+            size={20}
+            label={t('shelf.refresh')}
+            isDisabled={refreshProps.refreshing}
+            onPress={() => refreshProps.onRefresh?.()}
+          />
+        }
+      />
+      <View className="w-full flex-1 self-center" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
+        <SectionTabs selectedSection={section} onSelect={setSection} />
+        <FlashList
+          key={section}
+          testID="shelf-list"
+          data={entries[section]}
+          renderItem={renderEntry}
+          keyExtractor={({ caseSummary, highlight }) => (highlight ?? caseSummary).id}
+          // A new entry must appear at the top, not above the first visible row.
+          maintainVisibleContentPosition={{ disabled: true }}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: LIST_BOTTOM_PADDING }}
+          refreshControl={<RefreshControl {...refreshProps} />}
+          ListEmptyComponent={renderEmptyList()}
+        />
+        {lastRemoval && (
+          <View className="absolute inset-x-0 bottom-3 mx-gutter flex-row items-center rounded-card bg-surfaceRaised py-1 pe-1 ps-4">
+            <Text className="flex-1">{lastRemoval.message}</Text>
+            <Button label={t('shelf.undo')} variant="link" onPress={lastRemoval.undo} />
+          </View>
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Text from '@/components/text';
+import type { ShelfSection } from '@/hooks/shelf/useShelf';
+import { mergeClassNames } from '@/lib/classNames';
+
+const SECTIONS = ['cases', 'highlights'] as const;
+
+export default function SectionTabs({
+  selectedSection,
+  onSelect,
+}: {
+  selectedSection: ShelfSection;
+  onSelect: (section: ShelfSection) => void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <View role="tablist" className="mx-gutter mb-3 flex-row rounded-card bg-surface p-0.5">
+      {SECTIONS.map((section) => {
+        const isSelected = section === selectedSection;
+        return (
+          <Pressable
+            key={section}
+            role="tab"
+            aria-label={t(`shelf.${section}.title`)}
+            aria-selected={isSelected}
+            onPress={() => onSelect(section)}
+            className={mergeClassNames(
+              'min-h-11 flex-1 items-center justify-center rounded-card px-2 active:opacity-70',
+              isSelected && 'bg-surfaceRaised'
+            )}>
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'text' : 'textMuted'}
+              className="text-center">
+              {t(`shelf.${section}.title`)}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
