@@ -45,7 +45,11 @@ const TextRunRenderer: CustomTextualRenderer = ({ TDefaultRenderer, ...props }) 
   }
 
   // The library types `userSelect` as any string, which React Native's `TextStyle` does not accept.
-  return <TDefaultRenderer {...props} style={props.style as TextStyle}>{spans.map(renderSpan)}</TDefaultRenderer>;
+  return (
+    <TDefaultRenderer {...props} style={props.style as TextStyle}>
+      {spans.map(renderSpan)}
+    </TDefaultRenderer>
+  );
 };
 
 export default TextRunRenderer;

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { WEEKLY_CASE } from '@/dev/standIns/api/caseData';
@@ -19,6 +19,11 @@ function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
 }
 
+/** The element that holds the style of `text`, which its sentence spans inherit. */
+function getTextRun(text: string) {
+  return screen.getAllByTestId('span').find((run) => within(run).queryByText(text));
+}
+
 describe('content', () => {
   it('opens an unread case at its title section', async () => {
     await renderReader();
@@ -31,7 +36,7 @@ describe('content', () => {
     await renderReader({ chapter: 1 });
 
     expect(screen.getByText('The first paragraph of chapter 2.')).toBeOnTheScreen();
-    expect(screen.getByText('A file note in chapter 2.')).toHaveStyle({
+    expect(getTextRun('A file note in chapter 2.')).toHaveStyle({
       fontFamily: 'PTMono_400Regular',
     });
     expect(screen.getByRole('img', { name: 'A lighthouse on a cliff' })).toBeOnTheScreen();
@@ -224,7 +229,7 @@ describe('reading settings', () => {
   }
 
   function getParagraph() {
-    return screen.getByText('The first paragraph of chapter 1.');
+    return getTextRun('The first paragraph of chapter 1.');
   }
 
   it('change the text size with a screen reader action', async () => {

@@ -1,0 +1,159 @@
+import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
+import { CHAPTERS } from '@/dev/standIns/api/caseData';
+import { UNDO_TIMEOUT_MS } from '@/hooks/shelf/useShelfRemoval';
+import { advanceTime, emitNetworkChange } from '@/tests/support/device';
+import {
+  BLOCK_HEIGHT,
+  getRequestedScrollY,
+  HEADER_HEIGHT,
+  layOutChapter,
+  renderReader,
+} from '@/tests/support/reader';
+import { renderApp } from '@/tests/support/renderApp';
+import { createApiWithHighlights, HIGHLIGHT, setSavedCases } from '@/tests/support/shelf';
+import { signInWithEmail } from '@/tests/support/signInSteps';
+
+const EMPTY_TEXT = 'Save cases to find them here.';
+const REMOVE_CASE_LABEL = 'Remove The Dark Light from your Shelf';
+
+function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
+function renderShelf(api = new ApiStandIn()) {
+  return renderApp({ url: '/shelf', isSignedIn: true, api });
+}
+
+function renderSavedCase() {
+  return renderShelf(setSavedCases(new ApiStandIn(), ['weekly-case']));
+}
+
+async function renderHighlights(api: ApiStandIn) {
+  const app = await renderShelf(api);
+  await app.user.press(screen.getByRole('tab', { name: 'Highlights' }));
+  return app;
+}
+
+describe('saved cases', () => {
+  it('asks a guest to create an account', async () => {
+    await renderApp({ url: '/shelf' });
+
+    expect(getButton('Create free account')).toBeOnTheScreen();
+  });
+
+  it('says what an empty shelf is for', async () => {
+    await renderShelf();
+
+    expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
+  });
+
+  it('does not call a shelf empty that could not be fetched', async () => {
+    const api = new ApiStandIn();
+    api.isReachable = false;
+
+    await renderShelf(api);
+
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  });
+
+  it('shows a case from another device after a pull to refresh', async () => {
+    const { api } = await renderShelf();
+    setSavedCases(api, ['older-case']);
+
+    await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    await advanceTime(50);
+
+    expect(screen.getByText('The Mary Celeste')).toBeOnTheScreen();
+  });
+
+  it('removes a case', async () => {
+    const { api, user } = await renderSavedCase();
+
+    await user.press(getButton(REMOVE_CASE_LABEL));
+    await advanceTime();
+
+    expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
+    expect(api.getRequests('DELETE /shelf/{case_id}')).toHaveLength(1);
+  });
+
+  it('restores a removed case with Undo', async () => {
+    const { user } = await renderSavedCase();
+    await user.press(getButton(REMOVE_CASE_LABEL));
+
+    await user.press(getButton('Undo'));
+
+    expect(screen.getByText('The Dark Light')).toBeOnTheScreen();
+  });
+
+  it('withdraws Undo after its timeout', async () => {
+    const { user } = await renderSavedCase();
+    await user.press(getButton(REMOVE_CASE_LABEL));
+
+    await advanceTime(UNDO_TIMEOUT_MS);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+});
+
+describe('the Save action', () => {
+  it('keeps an offline save on the Shelf across a restart', async () => {
+    const { api, user, restartApp } = await renderApp({ isSignedIn: true });
+    await user.press(screen.getAllByRole('button', { name: /The Dark Light/ })[0]!);
+    await advanceTime(50);
+    api.isReachable = false;
+    await emitNetworkChange(false);
+
+    await user.press(getButton('Save'));
+    await restartApp('/shelf');
+
+    expect(screen.getByText('The Dark Light')).toBeOnTheScreen();
+  });
+
+  it('completes for a guest after the sign-in', async () => {
+    const { user } = await renderReader({ chapter: 1 });
+
+    await user.press(getButton('Save'));
+    await user.press(getButton('Create free account'));
+    await signInWithEmail();
+
+    expect(getButton('Saved')).toBeOnTheScreen();
+  });
+});
+
+describe('highlights', () => {
+  it('restores a removed highlight with Undo', async () => {
+    const { user } = await renderHighlights(createApiWithHighlights(HIGHLIGHT));
+    await user.press(getButton(/Remove this highlight/));
+    expect(screen.queryByText(HIGHLIGHT.quote)).toBeNull();
+
+    await user.press(getButton('Undo'));
+
+    expect(screen.getByText(HIGHLIGHT.quote)).toBeOnTheScreen();
+  });
+
+  it('opens one from another language at the same fraction of the chapter', async () => {
+    const englishChapter = CHAPTERS[1]!;
+    const text = `${'Wort '.repeat(999)}Ende.`;
+    const body = [{ ...englishChapter.body[0]!, text, html: text }];
+    const germanChapter = { ...englishChapter, id: 'german', body, textLength: text.length };
+    const api = createApiWithHighlights({
+      ...HIGHLIGHT,
+      chapterId: 'german',
+      language: 'de',
+      quote: 'Ende.',
+    });
+    api.setHandler('GET /chapters/{chapter_id}', ({ path }) =>
+      path.chapter_id === 'german' ? germanChapter : englishChapter
+    );
+    const { user } = await renderHighlights(api);
+
+    await user.press(getButton(/^Ende\./));
+    await advanceTime(50);
+    await layOutChapter();
+
+    expect(screen.getByText('The last paragraph of chapter 2.')).toBeOnTheScreen();
+    expect(getRequestedScrollY()).toBeGreaterThan(HEADER_HEIGHT + 3 * BLOCK_HEIGHT);
+  });
+});
