@@ -8,9 +8,10 @@ function getPieces(splitText: typeof splitWords, text: string, language: Languag
   return splitText(text, language).map(({ start, end }) => text.slice(start, end));
 }
 
-// Hermes has neither.
+// Hermes has this function, but no `Intl.Locale` or `Intl.Segmenter`.
 beforeAll(() => {
-  jest.replaceProperty(globalThis, 'Intl', Object.create(Intl, { Locale: {}, Segmenter: {} }));
+  const { getCanonicalLocales } = Intl;
+  jest.replaceProperty(globalThis, 'Intl', { getCanonicalLocales } as typeof Intl);
 });
 afterAll(() => jest.restoreAllMocks());
 
