@@ -17,7 +17,10 @@ export default function EmptyState({
   children?: ReactNode;
 }) {
   return (
-    <ScrollView contentContainerClassName="grow items-center justify-center px-8 py-10">
+    // Inside a list, a bounce here would take the gesture from the list's pull to refresh.
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerClassName="grow items-center justify-center px-8 py-10">
       <View className="w-full max-w-sm items-center gap-2">
         <View className="mb-3 size-[72px] items-center justify-center rounded-full bg-surface">
           <Icon icon={icon} size={30} color="textMuted" />

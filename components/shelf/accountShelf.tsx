@@ -43,7 +43,12 @@ export default function AccountShelf() {
   }
 
   function renderEmptyList() {
-    if (status === 'loaded') return <EmptySection section={section} />;
+    if (status === 'loaded')
+      return (
+        <View className="pt-16">
+          <EmptySection section={section} />
+        </View>
+      );
     if (status === 'failed') return <ErrorState isOffline={isOffline} onRetry={refreshShelf} />;
     return (
       <Skeleton className="gap-3">
