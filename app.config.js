@@ -1,5 +1,6 @@
 const { version } = require('./package.json');
 
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'com.example.truecrimestory';
 const BACKGROUND_COLOR = '#121212';
 
 /** @type {import('expo/config').ExpoConfig} */
@@ -12,9 +13,12 @@ module.exports = {
   orientation: 'default',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
-  ios: { supportsTablet: true },
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, usesAppleSignIn: true },
+  // Google redirects to the application ID as a scheme, which Expo registers by itself on iOS only.
+  android: { package: APPLICATION_ID, scheme: APPLICATION_ID },
   plugins: [
     'expo-router',
+    'expo-apple-authentication',
     'expo-font',
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],

@@ -1,5 +1,6 @@
 import { registerApp } from '@/registerApp';
 import { deviceServices } from '@/services/deviceServices';
+import { createPlatformSignIn } from '@/services/platformSignIn';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {
@@ -9,4 +10,10 @@ if (!apiUrl) {
 registerApp({
   ...deviceServices,
   apiUrl,
+  platformSignIn: createPlatformSignIn({
+    apiUrl,
+    appleServicesId: process.env.EXPO_PUBLIC_APPLE_SERVICES_ID,
+    googleAndroidClientId: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
+    googleIosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+  }),
 });

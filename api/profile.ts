@@ -10,6 +10,10 @@ export function updateProfile(api: ApiClient, changes: Partial<Preferences>) {
   return api.patch('/me', { body: changes });
 }
 
+export function deleteProfile(api: ApiClient) {
+  return api.delete('/me', {});
+}
+
 export function createProfileQuery(api: ApiClient, userId: string | null) {
   return queryOptions({
     queryKey: ['profile', userId],

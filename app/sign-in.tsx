@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '@/components/iconButton';
 import CodeForm from '@/components/signIn/codeForm';
 import EmailForm from '@/components/signIn/emailForm';
+import PlatformSignInOptions from '@/components/signIn/platformSignInOptions';
 import SignInIntro from '@/components/signIn/signInIntro';
 import SignInLayout from '@/components/signIn/signInLayout';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
@@ -48,6 +49,7 @@ export default function SignInScreen() {
     <SignInLayout
       navigationButton={<IconButton icon={X} label={t('common.close')} onPress={navigateBack} />}>
       <SignInIntro />
+      <PlatformSignInOptions onSignedIn={navigateBack} />
       <EmailForm initialEmail={email} onCodeSent={showCodeStep} />
     </SignInLayout>
   );

@@ -1,4 +1,5 @@
 import { revokeToken } from '@/api/auth';
+import { deleteProfile } from '@/api/profile';
 import { clearAccountQueries } from '@/store/accountQueries';
 import type { DataContext } from '@/store/dataContext';
 import { deleteAccountFiles } from '@/store/downloads/removal';
@@ -32,11 +33,22 @@ export async function startSession(
   await Promise.all([queryCache.refreshQueries(), saveState()]);
 }
 
-/** Discards the account's unsent writes and data. It works offline too. */
-export async function endSession(context: DataContext): Promise<void> {
-  const { userId, token } = context.store.getState().session;
-  // If this request fails, the token is still deleted from the device, its only holder.
-  if (token !== null) revokeToken(context.api).catch(() => undefined);
+async function discardSession(context: DataContext): Promise<void> {
+  const { userId } = context.store.getState().session;
   if (userId !== null) context.store.dispatch(writesDiscarded(userId));
   await clearAccountData(context);
+}
+
+/** Discards the account's unsent writes and data. It works offline too. */
+export async function endSession(context: DataContext): Promise<void> {
+  const { token } = context.store.getState().session;
+  // If this request fails, the token is still deleted from the device, its only holder.
+  if (token !== null) revokeToken(context.api).catch(() => undefined);
+  await discardSession(context);
+}
+
+/** The device keeps the account's data unless the server confirms the deletion. */
+export async function deleteAccount(context: DataContext): Promise<void> {
+  await deleteProfile(context.api);
+  await discardSession(context);
 }

@@ -1,7 +1,12 @@
 import type { AxiosAdapter } from 'axios';
 import type { View } from 'react-native';
-import type { ServerEvent, SubscribeMessage } from '@/types/api';
 import type { ComponentType } from 'react';
+import type {
+  IdentityProvider,
+  PlatformSignInRequest,
+  ServerEvent,
+  SubscribeMessage,
+} from '@/types/api';
 import type { CaseMapProps } from '@/types/caseMap';
 import type { FileStorage } from '@/types/fileStorage';
 
@@ -38,6 +43,14 @@ export type ShareService = {
   shareText: (content: { text: string; url?: string }) => Promise<void>;
 };
 
+export type PlatformCredential = Pick<PlatformSignInRequest, 'identityToken' | 'authorizationCode'>;
+
+/** Opens the provider's interface. Resolves with null if the reader cancels; rejects on failure. */
+export type RequestCredential = (nonceHash: string) => Promise<PlatformCredential | null>;
+
+/** A provider that this build has no client ID for is null. */
+export type PlatformSignIn = Record<IdentityProvider, RequestCredential | null>;
+
 /** Everything that differs between the release, the development build, the preview and tests. */
 export type Services = {
   /** The server's origin, with no trailing slash. */
@@ -47,6 +60,7 @@ export type Services = {
   httpAdapter?: AxiosAdapter;
   fileStorage: FileStorage;
   openEventSocket: OpenEventSocket;
+  platformSignIn: PlatformSignIn;
   screenReader: ScreenReader;
   shareService: ShareService;
   tokenStorage: TokenStorage;

@@ -49,3 +49,39 @@ test('Settings for an account', async ({ page, api, t }) => {
   await expect(page.getByText(t('settings.signOut.unsentTitle'))).toBeInViewport();
   await saveScreenshot(page, 'settings-offline-sign-out');
 });
+
+test('platform sign-in', async ({ page, api, t }) => {
+  await page.route(`${api.url}/auth/platform`, (route) =>
+    route.fulfill({ status: 503, json: { code: 'provider_not_configured', detail: '' } })
+  );
+  await page.goto('/sign-in');
+  await page.getByRole('button', { name: t('signIn.continueWith.apple') }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await saveScreenshot(page, 'sign-in-test-logins');
+
+  await page.getByRole('button', { name: 'new@example.com' }).click();
+  const message = t('signIn.errors.providerUnavailable', { provider: 'Apple' });
+  await expect(page.getByText(message)).toBeVisible();
+  await saveScreenshot(page, 'sign-in-provider-unavailable');
+});
+
+test('Account', async ({ page, api, t }) => {
+  const { email } = await signInByApi(page, api);
+  await page.goto('/account');
+  await expect(page.getByText(email)).toBeVisible();
+  await saveScreenshot(page, 'account');
+
+  await page.context().setOffline(true);
+  await page.getByText(t('account.delete.offline')).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'account-offline');
+
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: t('account.delete.label') }).click();
+  const confirmButton = page.getByRole('button', { name: t('account.delete.confirm') });
+  await expect(confirmButton).toBeInViewport();
+  await saveScreenshot(page, 'account-delete');
+
+  await confirmButton.click();
+  await expect(page.getByText(t('account.delete.done'))).toBeVisible();
+  await saveScreenshot(page, 'account-deleted');
+});

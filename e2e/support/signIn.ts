@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import type { ParseKeys } from 'i18next';
+import type { TestLoginEmail } from '@/dev/standIns/testLogins';
 import { createEmailAddress, type ApiDriver } from '@/e2e/support/apiDriver';
 import { i18n } from '@/lib/i18n';
 import type { SignInResult } from '@/types/api';
@@ -39,6 +40,17 @@ export async function signInThroughScreen(
 ): Promise<void> {
   await submitEmail(page, email);
   await submitMailedCode(page, api, email);
+}
+
+/**
+ * Completes the sign-in screen, which must be open. A worker's tests share these accounts, so a
+ * test that changes its account should use `signInByApi`.
+ */
+export async function signInAsTestLogin(page: Page, email: TestLoginEmail): Promise<void> {
+  const googleButton = page.getByRole('button', { name: getString('signIn.continueWith.google') });
+  await googleButton.click();
+  await page.getByRole('dialog').getByRole('button', { name: email }).click();
+  await expect(page).not.toHaveURL(/sign-in/);
 }
 
 /** Signs in on no device. An address that has an account gets another session of it. */

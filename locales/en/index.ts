@@ -1,3 +1,4 @@
+import account from './account.json';
 import caseStrings from './case.json';
 import caseFile from './caseFile.json';
 import common from './common.json';
@@ -15,6 +16,7 @@ import unlock from './unlock.json';
 import verdict from './verdict.json';
 
 export const en = {
+  account,
   case: caseStrings,
   caseFile,
   common,

@@ -1,5 +1,6 @@
 import { userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { readdirSync } from 'node:fs';
 import type { ComponentType, ReactNode } from 'react';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { SERVER_TIME } from '@/dev/standIns/api/caseData';
@@ -22,6 +23,14 @@ type RenderAppOptions = {
   deviceTime?: string;
 };
 
+/** renderRouter's `appDir` with `overrides` mistakes `+native-intent` for a route. */
+function loadAppRoutes() {
+  const routeNames = readdirSync('app', { recursive: true, encoding: 'utf8' })
+    .filter((path) => path.endsWith('.tsx'))
+    .map((path) => path.replace(/\.tsx$/, ''));
+  return Object.fromEntries(routeNames.map((name) => [name, jest.requireActual(`@/app/${name}`)]));
+}
+
 /** Renders the real routes under stand-in services and fake timers, and waits for the start. */
 export async function renderApp({
   url = '/',
@@ -39,7 +48,7 @@ export async function renderApp({
     return <ServicesProvider services={services}>{children}</ServicesProvider>;
   }
   const view = renderRouter(
-    { appDir: 'app', overrides: extraRoutes as Record<string, () => null> },
+    { ...loadAppRoutes(), ...(extraRoutes as Record<string, () => null>) },
     { initialUrl: url, wrapper: Wrapper }
   );
   await advanceTime();

@@ -8,6 +8,8 @@ import { signedIn } from '@/store/sessionSlice';
 import { createAppStore } from '@/store/store';
 import type { Services } from '@/types/services';
 
+const requestFixedCredential = async () => ({ identityToken: 'identity-token-1' });
+
 /** One stand-in for every service. */
 export function createTestServices(api: ApiStandIn): Services {
   return {
@@ -16,6 +18,7 @@ export function createTestServices(api: ApiStandIn): Services {
     httpAdapter: api.adapter,
     fileStorage: createMemoryFileStorage({ fetchFile: api.fetchFile }),
     openEventSocket: api.events.openSocket,
+    platformSignIn: { apple: requestFixedCredential, google: requestFixedCredential },
     screenReader: createFixedScreenReader(false),
     shareService: { shareView: jest.fn(), shareText: jest.fn() },
     tokenStorage: createMemoryTokenStorage(),

@@ -33,8 +33,11 @@ export const DEFAULT_HANDLERS: RouteHandlers = {
 
   'POST /auth/email/request': () => undefined,
   'POST /auth/email/verify': () => SIGN_IN_RESULT,
+  'POST /auth/nonce': () => ({ nonce: 'nonce-1', nonceHash: 'nonce-hash-1' }),
+  'POST /auth/platform': () => SIGN_IN_RESULT,
   'POST /auth/sign-out': () => undefined,
   'GET /me': () => PROFILE,
+  'DELETE /me': () => undefined,
   'PATCH /me': ({ body }) => Object.assign({ ...PROFILE }, body),
 
   'GET /votes': () => ({ items: [] }),

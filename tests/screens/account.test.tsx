@@ -1,0 +1,131 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, within } from '@testing-library/react-native';
+import { PROFILE } from '@/dev/standIns/api/accountData';
+import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
+import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
+import { advanceTime, emitNetworkChange } from '@/tests/support/device';
+import { renderApp } from '@/tests/support/renderApp';
+
+type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+
+function renderAccount(api = new ApiStandIn()) {
+  return renderApp({ url: '/account', isSignedIn: true, api });
+}
+
+async function pressButton({ user }: RenderedApp, name: string) {
+  await user.press(screen.getByRole('button', { name }));
+  await advanceTime(10);
+}
+
+async function confirmDeletion(app: RenderedApp) {
+  await pressButton(app, 'Delete account');
+  await pressButton(app, 'Delete permanently');
+}
+
+test('the account card in Settings opens the screen', async () => {
+  const app = await renderApp({ url: '/settings', isSignedIn: true });
+
+  await pressButton(app, 'reader@example.com');
+
+  expect(app.getPathname()).toBe('/account');
+});
+
+test.each([
+  ['reader@example.com', 'reader@example.com'],
+  [null, 'Signed in'],
+])('with the address %s the screen shows "%s"', async (email, expectedText) => {
+  const api = new ApiStandIn();
+  api.setHandler('GET /me', () => ({ ...PROFILE, email }));
+
+  await renderAccount(api);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a guest is sent to Settings', async () => {
+  const { getPathname } = await renderApp({ url: '/account' });
+
+  expect(getPathname()).toBe('/settings');
+});
+
+test('signing out returns to Settings as a guest', async () => {
+  const app = await renderAccount();
+  await pressButton(app, 'Sign out');
+
+  await app.user.press(
+    within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' })
+  );
+  await advanceTime(10);
+
+  expect(screen.getByRole('button', { name: 'Sign in or create an account' })).toBeOnTheScreen();
+});
+
+describe('deletion', () => {
+  test('the confirmation says that billing continues', async () => {
+    const app = await renderAccount();
+
+    await pressButton(app, 'Delete account');
+
+    expect(screen.getByText(/billing continues until you cancel/)).toBeOnTheScreen();
+  });
+
+  test('keeping the account sends no request', async () => {
+    const app = await renderAccount();
+    await pressButton(app, 'Delete account');
+
+    await pressButton(app, 'Keep my account');
+
+    expect(app.api.getRequests('DELETE /me')).toEqual([]);
+  });
+
+  test('returns to Settings with a confirmation', async () => {
+    const app = await renderAccount();
+
+    await confirmDeletion(app);
+
+    expect(app.api.getRequests('DELETE /me')).toMatchObject([{ token: 'token-1' }]);
+    expect(app.getPathname()).toBe('/settings');
+    expect(screen.getByText('Your account has been deleted.')).toBeOnTheScreen();
+  });
+
+  test("clears the account's data from the device", async () => {
+    const app = await renderAccount();
+
+    await confirmDeletion(app);
+
+    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(entries)).not.toMatch(/user-1|reader@example\.com/);
+    expect(await app.services.tokenStorage.getToken()).toBeNull();
+  });
+
+  test('is disabled offline, with the reason', async () => {
+    await renderAccount();
+
+    await emitNetworkChange(false);
+
+    expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+    expect(screen.getByText('You need a connection to delete your account.')).toBeOnTheScreen();
+  });
+
+  test('keeps the session when the server is unreachable', async () => {
+    const app = await renderAccount();
+    app.api.isReachable = false;
+
+    await confirmDeletion(app);
+
+    expect(screen.getByText(/Can’t reach the server to delete/)).toBeOnTheScreen();
+    expect(await app.services.tokenStorage.getToken()).toBe('token-1');
+  });
+
+  test.each([
+    ['database_unavailable', 503, /couldn’t be deleted/],
+    ['session_expired', 401, /Sign in again to delete/],
+  ] as const)('the server error %s is explained', async (code, status, expectedMessage) => {
+    const app = await renderAccount();
+    app.api.setHandler('DELETE /me', () => throwApiError(status, code));
+
+    await confirmDeletion(app);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+});
