@@ -36,7 +36,7 @@ export const DEFAULT_HANDLERS: RouteHandlers = {
   'POST /auth/nonce': () => ({ nonce: 'nonce-1', nonceHash: 'nonce-hash-1' }),
   'POST /auth/platform': () => SIGN_IN_RESULT,
   'POST /auth/sign-out': () => undefined,
-  'GET /me': () => PROFILE,
+  'GET /me': ({ token }) => (token ? PROFILE : throwApiError(403, 'account_required')),
   'DELETE /me': () => undefined,
   'PATCH /me': ({ body }) => Object.assign({ ...PROFILE }, body),
 
