@@ -78,6 +78,7 @@ def test_reading_time_of_japanese_counts_characters():
         ("![](a.svg)", "en/01.md:3: Describe the illustration"),
         ("> [!WARNING]\n> Text", "en/01.md:3: Write a file note as"),
         ("これは**「鍵」**です", "en/01.md:3: The ** marks would show as text"),
+        ("##\u00a0Heading", "en/01.md:3: Type an ordinary space after the #"),
         ("", "en/01.md:1: The chapter has no text"),
     ],
 )

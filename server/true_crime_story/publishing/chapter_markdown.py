@@ -21,6 +21,9 @@ MARKDOWN = MarkdownIt("commonmark").disable(["code", "lheading", "reference"]).e
 NOTE_MARKER_PATTERN = re.compile(r"\A\[!NOTE\]\s*(?:<br>)?", re.IGNORECASE)
 ALERT_MARKER_PATTERN = re.compile(r"\[!\w+\]")
 MESSAGES_BY_UNPARSED_PATTERN = {
+    re.compile(
+        r"\A#+[\u00a0\u3000]"
+    ): "Type an ordinary space after the #, not a no-break or wide one.",
     re.compile(r"\*\*[^*\s][^*]*\*\*"): (
         "The ** marks would show as text. Move spaces and punctuation outside them."
     ),
