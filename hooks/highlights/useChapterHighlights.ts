@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { getChapterText } from '@/lib/highlights/chapterText';
 import { resolveQuote } from '@/lib/highlights/resolution';
 import { hasOverlap, mergeRanges, type TextRange } from '@/lib/highlights/textRange';
@@ -21,7 +20,6 @@ const MAX_QUOTE_LENGTH = 10_000;
 export function useChapterHighlights(chapter: Chapter | undefined) {
   const { t } = useTranslation();
   const dataLayer = useDataLayer();
-  const isOffline = useIsOffline();
   const highlights = useAppSelector(
     (state) => selectChapterHighlights(state, chapter?.id),
     shallowEqual
@@ -65,7 +63,6 @@ export function useChapterHighlights(chapter: Chapter | undefined) {
       isDeleted: false,
       createdAt: createTimestamp(dataLayer),
     });
-    if (isOffline) showToast(t('highlights.savedOffline'));
     return true;
   }
 

@@ -1,6 +1,5 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRequireAccount } from '@/hooks/useRequireAccount';
 import { showToast } from '@/lib/toast';
 import { useDataLayer } from '@/providers/data';
@@ -14,13 +13,11 @@ export function useSaveAction(caseId: string): ReaderAction {
   const { t } = useTranslation();
   const dataLayer = useDataLayer();
   const requireAccount = useRequireAccount();
-  const isOffline = useIsOffline();
   const isSaved = useAppSelector((state) => selectSavedCaseIds(state).includes(caseId));
 
   function toggleSaved() {
     enqueueWrite(dataLayer, 'shelf', { caseId, isDeleted: isSaved });
-    const change = isSaved ? 'removed' : 'saved';
-    showToast(t(`shelf.toasts.${change}.${isOffline ? 'offline' : 'online'}`));
+    showToast(t(isSaved ? 'shelf.toasts.removed' : 'shelf.toasts.saved'));
   }
 
   return {
