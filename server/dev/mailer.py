@@ -9,7 +9,7 @@ class ConsoleMailer:
     def __init__(self) -> None:
         self.last_codes: dict[str, str] = {}
 
-    async def send_mail(self, *, recipient: str, subject: str, body: str) -> None:
+    async def send_mail(self, *, recipient: str, subject: str, body: str, html_body: str) -> None:
         print(f"Mail to {recipient}: {subject}", flush=True)
         if match := CODE_PATTERN.search(body):
             self.last_codes[recipient] = match.group()

@@ -67,5 +67,16 @@ def test_apple_settings_without_a_usable_key_are_refused(load_settings, private_
         load_settings(**APPLE_VARIABLES | {"APPLE_SIGN_IN__PRIVATE_KEY": private_key})
 
 
+def test_certificate_fingerprints_are_stored_in_upper_case(load_settings):
+    settings = load_settings(ANDROID_CERTIFICATE_FINGERPRINTS=":".join(["ab"] * 32))
+
+    assert settings.android_certificate_fingerprints == [":".join(["AB"] * 32)]
+
+
+def test_ios_app_id_without_the_team_id_is_refused(load_settings):
+    with pytest.raises(ValidationError, match="ios_app_id"):
+        load_settings(IOS_APP_ID="com.example.stories")
+
+
 def test_public_url_is_joined_with_one_slash(load_settings):
     assert load_settings().build_public_url("/case") == "https://stories.example.com/case"

@@ -13,6 +13,7 @@ from true_crime_story.back_office.rendering import URL_PREFIX as BACK_OFFICE_URL
 from true_crime_story.cases.catalog import Catalog
 from true_crime_story.cases.router import router as cases_router
 from true_crime_story.database import Database
+from true_crime_story.devices.router import router as devices_router
 from true_crime_story.error_handlers import add_error_handlers
 from true_crime_story.errors import describe_common_errors
 from true_crime_story.events.hub import EventHub
@@ -20,6 +21,8 @@ from true_crime_story.events.openapi import add_event_schemas
 from true_crime_story.events.router import router as events_router
 from true_crime_story.highlights.router import router as highlights_router
 from true_crime_story.jobs import schedule_jobs
+from true_crime_story.links.rendering import LINKS_PACKAGE
+from true_crime_story.links.router import router as links_router
 from true_crime_story.logs import RequestLogMiddleware
 from true_crime_story.media.router import router as media_router
 from true_crime_story.pages.rendering import PAGES_PACKAGE, PackageStaticFiles
@@ -49,6 +52,8 @@ ROUTERS = [
     highlights_router,
     unlocks_router,
     subscriptions_router,
+    devices_router,
+    links_router,
 ]
 
 
@@ -88,6 +93,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     app.mount("/static", PackageStaticFiles(PAGES_PACKAGE))
+    app.mount("/links/static", PackageStaticFiles(LINKS_PACKAGE))
     app.mount(BACK_OFFICE_URL_PREFIX, create_back_office(app.state))
     add_event_schemas(app)
     return app

@@ -64,10 +64,10 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_write_for_deleted_user(
         _request: Request, error: sqlalchemy_errors.IntegrityError
     ) -> JSONResponse:
-        """Another device can delete the account between authentication and the write."""
+        """The account or its session can be deleted between authentication and the write."""
         cause = error.orig
         if isinstance(cause, ForeignKeyViolation) and (cause.diag.constraint_name or "").endswith(
-            "_user_id"
+            ("_user_id", "_session_token_id")
         ):
             return create_error_response(ErrorCode.SESSION_EXPIRED, "The account was deleted.")
         raise error

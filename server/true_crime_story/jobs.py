@@ -1,5 +1,6 @@
 """Timed maintenance. No answer of the API depends on when these jobs run."""
 
+import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import UTC
@@ -13,10 +14,22 @@ from true_crime_story.back_office.models import EditorSession, PendingUpload
 from true_crime_story.cases.models import Case, CaseStatus
 from true_crime_story.clock import Clock
 from true_crime_story.database import Database
+from true_crime_story.devices.models import Device
+from true_crime_story.devices.service import delete_excess_guest_devices
 from true_crime_story.services import Services
 
+logger = logging.getLogger(__name__)
+
 MAINTENANCE_LOCK_ID = 1
-EXPIRING_MODELS = (EditorSession, EmailCode, PendingUpload, RateLimit, SessionToken, SignInNonce)
+EXPIRING_MODELS = (
+    Device,
+    EditorSession,
+    EmailCode,
+    PendingUpload,
+    RateLimit,
+    SessionToken,
+    SignInNonce,
+)
 
 
 async def run_maintenance(database: Database, clock: Clock) -> None:
@@ -25,13 +38,17 @@ async def run_maintenance(database: Database, clock: Clock) -> None:
     async with database.begin_transaction() as session:
         if not await session.scalar(select(func.pg_try_advisory_xact_lock(MAINTENANCE_LOCK_ID))):
             return
-        await session.execute(
+        released_slugs = await session.scalars(
             update(Case)
             .where(Case.status == CaseStatus.SCHEDULED, Case.release_at <= now)
             .values(status=CaseStatus.RELEASED)
+            .returning(Case.slug)
         )
         for model in EXPIRING_MODELS:
             await session.execute(delete(model).where(model.expires_at <= now))
+        await delete_excess_guest_devices(session)
+    for slug in released_slugs:
+        logger.info("Released case %s", slug)
 
 
 @contextmanager

@@ -7,3 +7,8 @@ class Language(StrEnum):
     DE = "de"
     JA = "ja"
     RU = "ru"
+
+    @property
+    def direction(self) -> str:
+        """The value of HTML's `dir` attribute."""
+        return "rtl" if self is Language.AR else "ltr"

@@ -15,8 +15,8 @@ MAX_SMTP_CONNECTIONS = 20
 
 
 class Mailer(Protocol):
-    async def send_mail(self, *, recipient: str, subject: str, body: str) -> None:
-        """Deliver a plain-text message, or raise OSError."""
+    async def send_mail(self, *, recipient: str, subject: str, body: str, html_body: str) -> None:
+        """Deliver a message in plain text and HTML, or raise OSError."""
 
 
 class SmtpMailer:
@@ -25,7 +25,7 @@ class SmtpMailer:
         # With its own limiter, a hanging SMTP server cannot occupy the threads that serve files.
         self._limiter = anyio.CapacityLimiter(MAX_SMTP_CONNECTIONS)
 
-    async def send_mail(self, *, recipient: str, subject: str, body: str) -> None:
+    async def send_mail(self, *, recipient: str, subject: str, body: str, html_body: str) -> None:
         message = EmailMessage()
         message["From"] = self._settings.mail_sender
         message["To"] = recipient
@@ -33,6 +33,7 @@ class SmtpMailer:
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=self._settings.public_url.host)
         message.set_content(body, cte="quoted-printable")
+        message.add_alternative(html_body, subtype="html", cte="quoted-printable")
         await anyio.to_thread.run_sync(self._send_message, message, limiter=self._limiter)
 
     def _send_message(self, message: EmailMessage) -> None:

@@ -9,10 +9,12 @@ from pydantic import (
     AfterValidator,
     BaseModel,
     BeforeValidator,
+    EmailStr,
     FilePath,
     HttpUrl,
     PositiveInt,
     SecretStr,
+    StringConstraints,
     field_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
@@ -28,6 +30,14 @@ def split_commas(value: object) -> object:
 
 
 CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
+# The platforms silently ignore an association file that holds either value in another form.
+IosAppId = Annotated[str, StringConstraints(pattern=r"^[A-Z0-9]{10}\.[A-Za-z0-9.-]+$")]
+CertificateFingerprint = Annotated[
+    str, StringConstraints(pattern=r"^([0-9A-Fa-f]{2}:){31}[0-9A-Fa-f]{2}$", to_upper=True)
+]
+CertificateFingerprints = Annotated[
+    list[CertificateFingerprint], NoDecode, BeforeValidator(split_commas)
+]
 
 
 def check_apple_private_key(private_key: SecretStr) -> SecretStr:
@@ -118,6 +128,13 @@ class Settings(StorageSettings):
     google_play: GooglePlaySettings | None = None
     monthly_product_id: str = "premium_monthly"
     yearly_product_id: str = "premium_yearly"
+
+    publisher_name: str = "True Crime Story"
+    publisher_email: EmailStr | None = None
+    ios_app_id: IosAppId | None = None
+    app_store_url: HttpUrl | None = None
+    android_package_name: str | None = None
+    android_certificate_fingerprints: CertificateFingerprints = []
 
     @field_validator("session_secret")
     @classmethod

@@ -69,7 +69,7 @@ async def request_code(client, **fields):
 async def test_delivered_message_holds_a_working_code(client, inbox, language):
     await request_code(client, language=language)
     [message] = inbox.messages
-    [code] = re.findall(r"\d{6}", message.get_content())
+    [code] = re.findall(r"\d{6}", message.get_body("plain").get_content())
 
     response = await client.post("/auth/email/verify", json={"email": message["To"], "code": code})
 
@@ -80,6 +80,15 @@ async def test_message_is_in_the_requested_language(client, inbox):
     await request_code(client, language="ru")
 
     assert "ваш код" in inbox.messages[0]["Subject"]
+
+
+@pytest.mark.parametrize(("language", "direction"), [("ar", "rtl"), ("ja", "ltr")])
+async def test_html_part_has_the_direction_of_its_language(client, inbox, language, direction):
+    await request_code(client, language=language)
+
+    html = inbox.messages[0].get_body("html").get_content()
+
+    assert f'<div lang="{language}" dir="{direction}"' in html
 
 
 async def test_configured_credentials_are_sent(client, inbox, settings):

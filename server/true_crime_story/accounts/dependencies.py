@@ -65,14 +65,17 @@ OptionalReader = Annotated[Reader | None, Depends(get_optional_reader)]
 CurrentReader = Annotated[Reader, Depends(get_current_reader)]
 
 
+def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
 async def enforce_client_limit(
     request: Request, session: WriteSession, settings: AppSettings, now: Now
 ) -> None:
     """Limit, per client address, the requests that store a row without a session token."""
-    client_address = request.client.host if request.client else "unknown"
     await enforce_hourly_limit(
         session,
-        key=f"client:{client_address}",
+        key=f"client:{get_client_address(request)}",
         limit=settings.sign_in_requests_per_client_per_hour,
         secret=settings.session_secret,
         now=now,
