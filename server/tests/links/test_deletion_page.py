@@ -58,7 +58,7 @@ async def test_request_does_not_reveal_whether_the_account_exists(client, sign_i
     assert (await request_code(client, "reader@example.com")).text == page_without_account
 
 
-async def test_proved_address_without_an_account_is_told_so(client, mailer):
+async def test_verified_address_without_an_account_gets_the_no_account_page(client, mailer):
     await request_code(client, "reader@example.com")
 
     response = await confirm_deletion(
