@@ -10,6 +10,8 @@ if (!apiUrl) {
 registerApp({
   ...deviceServices,
   apiUrl,
+  // There is no store adapter, so the Paywall says that purchases are unavailable.
+  billing: null,
   platformSignIn: createPlatformSignIn({
     apiUrl,
     appleServicesId: process.env.EXPO_PUBLIC_APPLE_SERVICES_ID,

@@ -3,12 +3,12 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import CoverLayout from '@/components/coverLayout';
 import IconButton from '@/components/iconButton';
 import CodeForm from '@/components/signIn/codeForm';
 import EmailForm from '@/components/signIn/emailForm';
 import PlatformSignInOptions from '@/components/signIn/platformSignInOptions';
 import SignInIntro from '@/components/signIn/signInIntro';
-import SignInLayout from '@/components/signIn/signInLayout';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsSignedIn } from '@/hooks/useIsSignedIn';
 import { navigateBack } from '@/lib/navigation';
@@ -36,21 +36,21 @@ export default function SignInScreen() {
   if (step === 'code') {
     const backLabel = t('signIn.changeEmail');
     return (
-      <SignInLayout
+      <CoverLayout
         navigationButton={
           <IconButton icon={ArrowLeft} isDirectional label={backLabel} onPress={showEmailStep} />
         }>
         <CodeForm email={email} onSignedIn={navigateBack} />
-      </SignInLayout>
+      </CoverLayout>
     );
   }
 
   return (
-    <SignInLayout
+    <CoverLayout
       navigationButton={<IconButton icon={X} label={t('common.close')} onPress={navigateBack} />}>
       <SignInIntro />
       <PlatformSignInOptions onSignedIn={navigateBack} />
       <EmailForm initialEmail={email} onCodeSent={showCodeStep} />
-    </SignInLayout>
+    </CoverLayout>
   );
 }

@@ -1,6 +1,10 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { getDevApiUrl } from '@/dev/apiUrl';
-import { TestLoginPicker, testLoginSignIn } from '@/dev/standIns/testLoginSignIn';
+import { ChoiceDialog } from '@/dev/standIns/choiceDialog';
+import { createFakeBilling } from '@/dev/standIns/fakeBilling';
+import { confirmPurchaseInDialog } from '@/dev/standIns/purchaseConfirmation';
+import { testLoginSignIn } from '@/dev/standIns/testLoginSignIn';
 import { registerApp } from '@/registerApp';
 import { deviceServices } from '@/services/deviceServices';
 
@@ -10,7 +14,11 @@ registerApp(
   {
     ...deviceServices,
     apiUrl: getDevApiUrl(metroHostname),
+    billing: createFakeBilling(
+      Platform.OS === 'ios' ? 'app_store' : 'google_play',
+      confirmPurchaseInDialog
+    ),
     platformSignIn: testLoginSignIn,
   },
-  <TestLoginPicker />
+  <ChoiceDialog />
 );

@@ -4,7 +4,10 @@ import { browserShareService } from '@/dev/standIns/browserShareService';
 import BrowserCaseMap from '@/dev/standIns/browserCaseMap';
 import { browserTokenStorage } from '@/dev/standIns/browserTokenStorage';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
-import { TestLoginPicker, testLoginSignIn } from '@/dev/standIns/testLoginSignIn';
+import { ChoiceDialog } from '@/dev/standIns/choiceDialog';
+import { createFakeBilling } from '@/dev/standIns/fakeBilling';
+import { confirmPurchaseInDialog } from '@/dev/standIns/purchaseConfirmation';
+import { testLoginSignIn } from '@/dev/standIns/testLoginSignIn';
 import { registerApp } from '@/registerApp';
 import { openEventSocket } from '@/services/eventSocket';
 
@@ -15,12 +18,16 @@ void loadBrowserFileStorage().then((fileStorage) =>
       apiUrl: localStorage.getItem('preview.apiUrl') ?? getDevApiUrl(location.hostname),
       fileStorage,
       openEventSocket,
+      // With this key set, the Paywall looks as it does in the release.
+      billing: localStorage.getItem('preview.withoutBilling')
+        ? null
+        : createFakeBilling('app_store', confirmPurchaseInDialog),
       platformSignIn: testLoginSignIn,
       CaseMap: BrowserCaseMap,
       screenReader: createFixedScreenReader(false),
       shareService: browserShareService,
       tokenStorage: browserTokenStorage,
     },
-    <TestLoginPicker />
+    <ChoiceDialog />
   )
 );

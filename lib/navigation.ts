@@ -28,3 +28,8 @@ export function openHighlight({ id, caseId, chapterIndex }: Highlight): void {
     params: { caseId, chapter: chapterIndex, highlight: id },
   });
 }
+
+/** With `caseId`, the Paywall also offers the weekly unlock for that case. */
+export function openPaywall(caseId?: string): void {
+  router.push({ pathname: '/paywall', params: caseId ? { caseId } : {} });
+}

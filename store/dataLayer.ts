@@ -8,6 +8,7 @@ import { reachabilityChanged } from '@/store/connectivitySlice';
 import type { DataContext } from '@/store/dataContext';
 import { createStateSaver, loadState } from '@/store/persistence';
 import { createServerEventHandler } from '@/store/serverEvents';
+import { handleSessionExpiry } from '@/store/session';
 import { selectSignedInUserId, tokenChanged } from '@/store/sessionSlice';
 import { createAppStore, subscribeToValue, type AppStore } from '@/store/store';
 import { createSynchronizer, type Synchronizer } from '@/store/synchronizer';
@@ -33,16 +34,12 @@ export async function loadDataLayer(services: DataServices): Promise<DataLayer> 
     adapter: services.httpAdapter,
     getToken: () => store.getState().session.token,
     onTokenRenewed: (token) => store.dispatch(tokenChanged(token)),
-    onSessionExpired: () => {
-      store.dispatch(tokenChanged(null));
-      showToast(i18n.t('sync.sessionExpired'));
-      void queryCache.refreshQueries();
-    },
+    onSessionExpired: () => void handleSessionExpiry(context),
     onReachabilityChange: (isReachable) => store.dispatch(reachabilityChanged(isReachable)),
     onServerTime: (serverTimeMs) => store.dispatch(serverTimeSet(serverTimeMs)),
   });
   const { apiUrl, fileStorage } = services;
-  const context = { store, api, apiUrl, queryCache, fileStorage, saveState };
+  const context: DataContext = { store, api, apiUrl, queryCache, fileStorage, saveState };
   const synchronizer = createSynchronizer(context);
   const eventHandler = createServerEventHandler(context, synchronizer);
   const eventConnection = createEventConnection({

@@ -6,6 +6,7 @@ import {
   CaseDownloadSchema,
   HighlightSchema,
   PreferencesSchema,
+  QueuedReceiptSchema,
   ReadingProgressSchema,
   ShelfItemSchema,
   TimestampSchema,
@@ -30,6 +31,7 @@ function selectPersistedValues(state: RootState) {
     'store.shelf': state.shelf,
     'store.highlights': state.highlights,
     'store.downloads': state.downloads,
+    'store.receipts': state.receipts,
     'store.writeQueue': state.writeQueue,
   };
 }
@@ -81,6 +83,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     shelf,
     highlights,
     downloads,
+    receipts,
     queueEntries,
   ] = await Promise.all([
     // Android cannot decrypt a token restored from a backup; the reader signs in again.
@@ -93,6 +96,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     readValue('store.shelf', ShelfStateSchema),
     readValue('store.highlights', v.record(v.string(), HighlightSchema)),
     readValue('store.downloads', v.record(v.string(), CaseDownloadSchema)),
+    readValue('store.receipts', v.array(QueuedReceiptSchema)),
     readValue('store.writeQueue', v.array(v.unknown())),
   ]);
   return {
@@ -105,6 +109,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     shelf: shelf ?? { items: {}, isFetched: false },
     highlights: highlights ?? {},
     downloads: downloads ?? {},
+    receipts: receipts ?? [],
     // Entries are validated one by one, so that a corrupt entry does not drop the others.
     writeQueue: (queueEntries ?? []).filter((entry): entry is QueuedWrite =>
       v.is(QueuedWriteSchema, entry)

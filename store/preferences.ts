@@ -3,6 +3,7 @@ import { createProfileQuery, fetchProfile } from '@/api/profile';
 import type { DataContext } from '@/store/dataContext';
 import { preferencesChanged } from '@/store/preferencesSlice';
 import { PreferencesSchema } from '@/store/schemas';
+import { accountFound } from '@/store/sessionSlice';
 import type { RootState } from '@/store/store';
 import { selectQueuedWrite } from '@/store/writeQueueSlice';
 import { enqueueWrite } from '@/store/writes/enqueueWrite';
@@ -28,6 +29,7 @@ export async function pullProfile(context: DataContext, userId: string): Promise
   const profile = await fetchProfile(api);
   const state = store.getState();
   if (state.session.userId !== userId) return;
+  store.dispatch(accountFound());
   store.dispatch(
     preferencesChanged({ ...v.parse(PreferencesSchema, profile), ...selectUnsentChanges(state) })
   );

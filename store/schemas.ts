@@ -69,6 +69,12 @@ export const CaseDownloadSchema = v.object({
   fileSizes: v.record(v.string(), v.number()),
 });
 
+export const QueuedReceiptSchema = v.object({
+  userId: v.string(),
+  store: v.picklist(['app_store', 'google_play']),
+  receipt: v.string(),
+});
+
 /** The payload of each kind of queued write. A kind added here needs a `WRITE_HANDLERS` entry. */
 export const WRITE_PAYLOAD_SCHEMAS = {
   progress: v.object({

@@ -1,10 +1,19 @@
 import { revokeToken } from '@/api/auth';
+import { hasErrorCode, ServerUnreachableError } from '@/api/errors';
 import { deleteProfile } from '@/api/profile';
+import { i18n } from '@/lib/i18n';
+import { showToast } from '@/lib/toast';
 import { clearAccountQueries } from '@/store/accountQueries';
 import type { DataContext } from '@/store/dataContext';
 import { deleteAccountFiles } from '@/store/downloads/removal';
 import { updatePreferences } from '@/store/preferences';
-import { accountDataCleared, signedIn } from '@/store/sessionSlice';
+import { receiptsDiscarded } from '@/store/receiptsSlice';
+import {
+  accountDataCleared,
+  deletionResponseLost,
+  signedIn,
+  tokenChanged,
+} from '@/store/sessionSlice';
 import { writesDiscarded } from '@/store/writeQueueSlice';
 import type { SignInResult } from '@/types/api';
 
@@ -47,8 +56,35 @@ export async function endSession(context: DataContext): Promise<void> {
   await discardSession(context);
 }
 
+async function discardDeletedAccount(context: DataContext): Promise<void> {
+  const { userId } = context.store.getState().session;
+  if (userId !== null) context.store.dispatch(receiptsDiscarded(userId));
+  await discardSession(context);
+}
+
 /** The device keeps the account's data unless the server confirms the deletion. */
 export async function deleteAccount(context: DataContext): Promise<void> {
-  await deleteProfile(context.api);
-  await discardSession(context);
+  const { isDeletionUnconfirmed } = context.store.getState().session;
+  try {
+    await deleteProfile(context.api);
+  } catch (error) {
+    // `handleSessionExpiry` has already discarded the account.
+    if (isDeletionUnconfirmed && hasErrorCode(error, 'session_expired')) return;
+    if (error instanceof ServerUnreachableError) context.store.dispatch(deletionResponseLost());
+    throw error;
+  }
+  await discardDeletedAccount(context);
+}
+
+/** After a deletion request without a response, `session_expired` confirms the deletion. */
+export async function handleSessionExpiry(context: DataContext): Promise<void> {
+  const { store, queryCache } = context;
+  if (store.getState().session.isDeletionUnconfirmed) {
+    await discardDeletedAccount(context);
+    showToast(i18n.t('account.delete.done'));
+  } else {
+    store.dispatch(tokenChanged(null));
+    showToast(i18n.t('sync.sessionExpired'));
+    await queryCache.refreshQueries();
+  }
 }

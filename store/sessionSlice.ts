@@ -5,6 +5,8 @@ type SessionState = {
   userId: string | null;
   /** Persisted in the token storage only. */
   token: string | null;
+  /** A deletion request got no response, so the account may no longer exist. Not persisted. */
+  isDeletionUnconfirmed?: boolean;
 };
 
 const initialState: SessionState = { userId: null, token: null };
@@ -17,6 +19,12 @@ export const sessionSlice = createSlice({
     tokenChanged: (state, { payload }: PayloadAction<string | null>) => {
       state.token = payload;
     },
+    deletionResponseLost: (state) => {
+      state.isDeletionUnconfirmed = true;
+    },
+    accountFound: (state) => {
+      delete state.isDeletionUnconfirmed;
+    },
     /** Every slice drops what belongs to the account. */
     accountDataCleared: () => initialState,
   },
@@ -27,6 +35,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, tokenChanged, accountDataCleared } = sessionSlice.actions;
+export const { signedIn, tokenChanged, deletionResponseLost, accountFound, accountDataCleared } =
+  sessionSlice.actions;
 export const { selectIsSignedIn, selectIsSessionExpired, selectSignedInUserId } =
   sessionSlice.selectors;

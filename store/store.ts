@@ -5,6 +5,7 @@ import { downloadsSlice } from '@/store/downloadsSlice';
 import { highlightsSlice } from '@/store/highlightsSlice';
 import { preferencesSlice } from '@/store/preferencesSlice';
 import { progressSlice } from '@/store/progressSlice';
+import { receiptsSlice } from '@/store/receiptsSlice';
 import { sessionSlice } from '@/store/sessionSlice';
 import { shelfSlice } from '@/store/shelfSlice';
 import { votesSlice } from '@/store/votesSlice';
@@ -17,6 +18,7 @@ const rootReducer = combineSlices(
   highlightsSlice,
   preferencesSlice,
   progressSlice,
+  receiptsSlice,
   sessionSlice,
   shelfSlice,
   votesSlice,

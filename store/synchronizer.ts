@@ -4,6 +4,7 @@ import type { DataContext } from '@/store/dataContext';
 import { pullHighlights } from '@/store/highlights';
 import { pullProfile } from '@/store/preferences';
 import { pullProgress } from '@/store/progress';
+import { resendReceipts } from '@/store/receipts';
 import { selectIsSignedIn, selectSignedInUserId } from '@/store/sessionSlice';
 import { pullShelf } from '@/store/shelf';
 import { pullVotes } from '@/store/votes';
@@ -66,7 +67,7 @@ export function createSynchronizer(context: DataContext) {
     if (!isPullDue) return;
     isPullDue = false;
     try {
-      await pullServerState(context);
+      await pullServerState(context).finally(() => resendReceipts(context));
     } catch (error) {
       isPullDue = true;
       throw error;

@@ -7,6 +7,7 @@ import type {
   ServerEvent,
   SubscribeMessage,
 } from '@/types/api';
+import type { Billing } from '@/types/billing';
 import type { CaseMapProps } from '@/types/caseMap';
 import type { FileStorage } from '@/types/fileStorage';
 
@@ -55,6 +56,8 @@ export type PlatformSignIn = Record<IdentityProvider, RequestCredential | null>;
 export type Services = {
   /** The server's origin, with no trailing slash. */
   apiUrl: string;
+  /** Null in a build without a store adapter. */
+  billing: Billing | null;
   CaseMap: ComponentType<CaseMapProps>;
   /** Answers requests instead of the network. */
   httpAdapter?: AxiosAdapter;

@@ -5,6 +5,7 @@ import Screen from '@/components/screen';
 import AccountCard from '@/components/settings/accountCard';
 import DownloadsRow from '@/components/settings/downloadsRow';
 import SignOutRow from '@/components/settings/signOutRow';
+import SubscriptionRow from '@/components/settings/subscriptionRow';
 import TextSizeRow from '@/components/settings/textSizeRow';
 import UnsentChangesRow from '@/components/settings/unsentChangesRow';
 import TabHeader from '@/components/tabs/tabHeader';
@@ -25,6 +26,7 @@ export default function SettingsScreen() {
             <TextSizeRow />
           </View>
           <View className="border-b border-border py-2.5">
+            <SubscriptionRow />
             <DownloadsRow />
             <UnsentChangesRow />
           </View>

@@ -7,13 +7,16 @@ import { View } from 'react-native';
 import Button from '@/components/button';
 import ConfirmationSheet from '@/components/confirmationSheet';
 import Icon from '@/components/icon';
+import ManageSubscriptionButton from '@/components/premium/manageSubscriptionButton';
 import Text from '@/components/text';
 import { useDeleteAccount } from '@/hooks/useDeleteAccount';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useProfile } from '@/hooks/useProfile';
 
 export default function DeleteAccountSection() {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const subscription = useProfile().data?.subscription;
   const deletion = useDeleteAccount();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
@@ -28,9 +31,18 @@ export default function DeleteAccountSection() {
       </Text>
       <View className="flex-row gap-3 rounded-card bg-surface p-4">
         <Icon icon={CreditCard} size={20} color="note" />
-        <Text variant="caption" color="textBody" className="shrink">
-          {t('account.delete.billingNote')}
-        </Text>
+        <View className="flex-1 items-start">
+          <Text variant="caption" color="textBody">
+            {t('account.delete.billingNote')}
+          </Text>
+          {subscription && (
+            <ManageSubscriptionButton
+              subscription={subscription}
+              variant="link"
+              className="-mb-2 px-0"
+            />
+          )}
+        </View>
       </View>
       <Button
         label={t('account.delete.label')}

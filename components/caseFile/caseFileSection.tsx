@@ -1,5 +1,6 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
+import Button from '@/components/button';
 import type { Section } from '@/components/caseFile/caseFileTabs';
 import EvidenceSection from '@/components/caseFile/evidenceSection';
 import PlacesSection from '@/components/caseFile/placesSection';
@@ -9,6 +10,7 @@ import TimelineSection from '@/components/caseFile/timelineSection';
 import EmptyState from '@/components/emptyState';
 import GateLayout from '@/components/gate/gateLayout';
 import WeeklyUnlockOffer from '@/components/gate/weeklyUnlockOffer';
+import { openPaywall } from '@/lib/navigation';
 import type { CaseDetail, CaseFile } from '@/types/api';
 
 /** One tab's page: its content, the gate, or the empty state. */
@@ -34,6 +36,11 @@ export default function CaseFileSection({
       <SectionScrollView isCentered>
         <GateLayout title={t(`caseFile.locked.${section}`)} message={t('caseFile.locked.message')}>
           <WeeklyUnlockOffer caseSummary={caseDetail} />
+          <Button
+            label={t('premium.gateLink')}
+            variant="link"
+            onPress={() => openPaywall(caseDetail.id)}
+          />
         </GateLayout>
       </SectionScrollView>
     );

@@ -14,8 +14,10 @@ import type { CaseSummary } from '@/types/api';
 /** The button that spends the weekly unlock on a locked case, or the countdown to the next one. */
 export default function WeeklyUnlockOffer({
   caseSummary,
+  variant = 'primary',
 }: {
   caseSummary: Pick<CaseSummary, 'id' | 'title'>;
+  variant?: 'primary' | 'outline';
 }) {
   const { t } = useTranslation();
   const weeklyUnlock = useWeeklyUnlock();
@@ -33,6 +35,7 @@ export default function WeeklyUnlockOffer({
       {/* Enabled while offline: that state also follows a lost response, which needs a retry. */}
       <Button
         label={t('unlock.use')}
+        variant={variant}
         icon={KeyRound}
         isBusy={isPending}
         onPress={() => setIsConfirming(true)}

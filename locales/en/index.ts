@@ -7,10 +7,12 @@ import gate from './gate.json';
 import highlights from './highlights.json';
 import home from './home.json';
 import library from './library.json';
+import premium from './premium.json';
 import reader from './reader.json';
 import settings from './settings.json';
 import shelf from './shelf.json';
 import signIn from './signIn.json';
+import subscription from './subscription.json';
 import sync from './sync.json';
 import unlock from './unlock.json';
 import verdict from './verdict.json';
@@ -25,10 +27,12 @@ export const en = {
   highlights,
   home,
   library,
+  premium,
   reader,
   settings,
   shelf,
   signIn,
+  subscription,
   sync,
   unlock,
   verdict,

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, within } from '@testing-library/react-native';
-import { PROFILE } from '@/dev/standIns/api/accountData';
+import { PROFILE, SUBSCRIPTION } from '@/dev/standIns/api/accountData';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
-import { advanceTime, emitNetworkChange } from '@/tests/support/device';
+import { advanceTime, emitAppStateChange, emitNetworkChange } from '@/tests/support/device';
 import { renderApp } from '@/tests/support/renderApp';
 
 type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
@@ -96,6 +96,44 @@ describe('deletion', () => {
     const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     expect(JSON.stringify(entries)).not.toMatch(/user-1|reader@example\.com/);
     expect(await app.services.tokenStorage.getToken()).toBeNull();
+  });
+
+  test("the billing note links to a subscriber's store", async () => {
+    const api = new ApiStandIn();
+    api.setHandler('GET /me', () => ({ ...PROFILE, subscription: SUBSCRIPTION }));
+
+    await renderAccount(api);
+
+    expect(screen.getByRole('button', { name: 'Manage in the App Store' })).toBeOnTheScreen();
+  });
+
+  test('after a lost response, session_expired confirms it', async () => {
+    const app = await renderAccount();
+    app.api.isReachable = false;
+    await confirmDeletion(app);
+
+    app.api.setHandler('GET /me', () => throwApiError(401, 'session_expired'));
+    app.api.isReachable = true;
+    await emitAppStateChange('active');
+    await advanceTime(10);
+
+    expect(screen.getByText('Your account has been deleted.')).toBeOnTheScreen();
+    expect(await AsyncStorage.getItem('store.userId')).not.toContain('user-1');
+  });
+
+  test('a request that never arrived does not turn a later expiry into a deletion', async () => {
+    const app = await renderAccount();
+    app.api.isReachable = false;
+    await confirmDeletion(app);
+    app.api.isReachable = true;
+    await emitAppStateChange('active');
+    await advanceTime(10);
+
+    app.api.setHandler('GET /me', () => throwApiError(401, 'session_expired'));
+    await emitAppStateChange('active');
+    await advanceTime(10);
+
+    expect(await AsyncStorage.getItem('store.userId')).toContain('user-1');
   });
 
   test('is disabled offline, with the reason', async () => {

@@ -1,5 +1,6 @@
 import { SIGN_IN_RESULT } from '@/dev/standIns/api/accountData';
 import type { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
+import { createFakeBilling } from '@/dev/standIns/fakeBilling';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
 import { createMemoryFileStorage } from '@/dev/standIns/memoryFileStorage';
 import { createMemoryTokenStorage } from '@/dev/standIns/memoryTokenStorage';
@@ -15,6 +16,7 @@ export function createTestServices(api: ApiStandIn): Services {
   return {
     apiUrl: 'https://api.test',
     CaseMap: () => null,
+    billing: createFakeBilling('app_store', async () => 'success'),
     httpAdapter: api.adapter,
     fileStorage: createMemoryFileStorage({ fetchFile: api.fetchFile }),
     openEventSocket: api.events.openSocket,

@@ -1,6 +1,6 @@
 import { NEXT_RELEASE_AT } from '@/dev/standIns/api/caseData';
 import { DEFAULT_PREFERENCES } from '@/lib/preferences';
-import type { Profile, SignInResult } from '@/types/api';
+import type { Profile, SignInResult, SubscriptionDetails } from '@/types/api';
 
 export const PROFILE: Profile = {
   ...DEFAULT_PREFERENCES,
@@ -10,6 +10,16 @@ export const PROFILE: Profile = {
   trialUsed: false,
   subscription: null,
   weeklyUnlock: { isAvailable: true, nextAvailableAt: NEXT_RELEASE_AT, caseId: null },
+};
+
+export const SUBSCRIPTION: SubscriptionDetails = {
+  store: 'app_store',
+  productId: 'premium_yearly',
+  plan: 'yearly',
+  status: 'active',
+  currentPeriodEnd: '2027-06-15T12:00:00.000Z',
+  willRenew: true,
+  hasPaymentProblem: false,
 };
 
 export const SIGN_IN_RESULT: SignInResult = {

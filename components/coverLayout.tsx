@@ -7,11 +7,14 @@ import Screen from '@/components/screen';
 import { useCases } from '@/hooks/useCases';
 import { GUTTER } from '@/lib/layout';
 
-/** The newest cover above the form. The cover takes the height that the form and keyboard leave. */
-export default function SignInLayout({
+/** A cover above `children`. The cover takes the height that they and the keyboard leave. */
+export default function CoverLayout({
+  coverUrl,
   navigationButton,
   children,
 }: {
+  /** Defaults to the newest case's cover. */
+  coverUrl?: string;
   navigationButton: ReactNode;
   children: ReactNode;
 }) {
@@ -19,7 +22,8 @@ export default function SignInLayout({
   const frame = useSafeAreaFrame();
   const scrollRef = useRef<ScrollView>(null);
   const [screenHeight, setScreenHeight] = useState(frame.height);
-  const coverUrl = useCases().data?.items[0]?.cover.imageUrl;
+  const newestCoverUrl = useCases().data?.items[0]?.cover.imageUrl;
+  const imageUrl = coverUrl ?? newestCoverUrl;
 
   // The field and its button are last, so this keeps both above the keyboard.
   function revealFocusedField() {
@@ -41,8 +45,8 @@ export default function SignInLayout({
           onContentSizeChange={revealFocusedField}
           contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + GUTTER }}>
           <View className="w-full max-w-lg grow justify-center self-center">
-            <View className={coverUrl && 'grow'} style={{ minHeight: insets.top + 96 }}>
-              {!!coverUrl && <CoverImage url={coverUrl} />}
+            <View className={imageUrl && 'grow'} style={{ minHeight: insets.top + 96 }}>
+              {!!imageUrl && <CoverImage url={imageUrl} />}
               <BackdropFade start={0.45} />
             </View>
             <View className="-mt-6 px-gutter">{children}</View>

@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import CoverLayout from '@/components/coverLayout';
+import IconButton from '@/components/iconButton';
+import PaywallBody from '@/components/premium/paywallBody';
+import { useCase } from '@/hooks/useCases';
+import { navigateBack } from '@/lib/navigation';
+
+export default function PaywallScreen() {
+  const { t } = useTranslation();
+  const { caseId } = useLocalSearchParams<{ caseId?: string }>();
+  const { data: caseDetail } = useCase(caseId);
+  return (
+    <CoverLayout
+      coverUrl={caseDetail?.cover.imageUrl}
+      navigationButton={<IconButton icon={X} label={t('common.close')} onPress={navigateBack} />}>
+      <PaywallBody caseSummary={caseDetail} />
+    </CoverLayout>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View, type PressableProps } from 'react-native';
+import Text from '@/components/text';
+import type { Checkout } from '@/hooks/premium/useCheckout';
+import { openExternalUrl } from '@/lib/externalLinks';
+import { useServices } from '@/providers/services';
+
+function FooterAction({ label, ...pressableProps }: PressableProps & { label: string }) {
+  return (
+    <Pressable className="min-h-11 justify-center px-3 active:opacity-60" {...pressableProps}>
+      <Text variant="caption" color={pressableProps.disabled ? 'textMuted' : 'text'}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** Restore purchases, which needs `checkout`, and the links to the server's legal pages. */
+export default function PaywallFooter({ checkout }: { checkout?: Checkout }) {
+  const { t } = useTranslation();
+  const { apiUrl } = useServices();
+  return (
+    <View className="-mb-3 flex-row flex-wrap justify-center pt-1">
+      {checkout && (
+        <FooterAction
+          role="button"
+          label={t(checkout.runningAction === 'restore' ? 'premium.restoring' : 'premium.restore')}
+          disabled={checkout.runningAction !== undefined}
+          onPress={checkout.restorePurchases}
+        />
+      )}
+      {(['terms', 'privacy'] as const).map((page) => (
+        <FooterAction
+          key={page}
+          role="link"
+          label={t(`premium.legal.${page}`)}
+          onPress={() => openExternalUrl(`${apiUrl}/${page}`)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Badge from '@/components/badge';
+import RadioCard from '@/components/radioCard';
+import Text from '@/components/text';
+import type { BillingPlan } from '@/types/billing';
+
+export default function PlanOption({
+  plan,
+  savingPercent,
+  isSelected,
+  onSelect,
+}: {
+  plan: BillingPlan;
+  savingPercent: number;
+  isSelected: boolean;
+  onSelect: () => void;
+}) {
+  const { t } = useTranslation();
+  const name = t(`premium.plans.${plan.id}.name`);
+  const price = t(`premium.plans.${plan.id}.price`, { price: plan.localizedPrice });
+  const saving = savingPercent > 0 ? t('premium.saving', { percent: savingPercent }) : null;
+
+  return (
+    <RadioCard
+      label={[name, price, saving].filter(Boolean).join(', ')}
+      isSelected={isSelected}
+      onSelect={onSelect}>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <View className="shrink flex-row flex-wrap items-center gap-x-2.5">
+          <Text variant="bodyStrong">{name}</Text>
+          {saving !== null && <Badge label={saving} variant="note" />}
+        </View>
+        <Text variant="bodyStrong">{price}</Text>
+      </View>
+    </RadioCard>
+  );
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { openCaseFileTab } from '@/e2e/support/caseFile';
+import { expect, test } from '@/e2e/support/fixtures';
+import { startTrial } from '@/e2e/support/premium';
+import { saveScreenshot } from '@/e2e/support/screenshots';
+import { signInByApi } from '@/e2e/support/signIn';
+
+test('Paywall', async ({ page, api, t }) => {
+  await signInByApi(page, api);
+  await page.goto('/paywall');
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await saveScreenshot(page, 'paywall');
+
+  await startTrial(page, t, 'Decline payment');
+  await expect(page.getByText(t('premium.notices.purchaseFailed.title'))).toBeVisible();
+  await saveScreenshot(page, 'paywall-failed');
+
+  await startTrial(page, t, 'Ask for approval');
+  await expect(page.getByText(t('premium.notices.pending.title'))).toBeVisible();
+  await saveScreenshot(page, 'paywall-pending');
+
+  await page.getByRole('button', { name: t('premium.restore') }).click();
+  await expect(page.getByText(t('premium.activeTitle'), { exact: true })).toBeVisible();
+  await saveScreenshot(page, 'paywall-subscribed');
+});
+
+test('Paywall for a locked case', async ({ page, api, t }) => {
+  await signInByApi(page, api);
+  await openCaseFileTab(page, api, 'mary-celeste', t('caseFile.tabs.timeline'));
+  await page.getByRole('button', { name: t('premium.gateLink') }).click();
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await saveScreenshot(page, 'paywall-case');
+});
+
+test('Paywall without a store', async ({ page, api, t }) => {
+  await signInByApi(page, api);
+  await page.addInitScript(() => localStorage.setItem('preview.withoutBilling', 'true'));
+  await page.goto(`/paywall?caseId=${(await api.getCase('mary-celeste')).id}`);
+  await expect(page.getByRole('button', { name: t('unlock.use') })).toBeVisible();
+  await saveScreenshot(page, 'paywall-unavailable');
+});
+
+for (const state of ['paid', 'grace', 'expired']) {
+  test(`Subscription: ${state}`, async ({ page, api, t }) => {
+    const { token } = await signInByApi(page, api);
+    await api.request.post('/subscriptions/receipt', {
+      headers: { Authorization: `Bearer ${token}` },
+      data: { store: 'app_store', receipt: `dev:${state}:yearly:${randomUUID()}` },
+    });
+    await page.goto('/subscription');
+    await expect(page.getByText(t('subscription.plans.yearly'))).toBeVisible();
+    await saveScreenshot(page, `subscription-${state}`);
+  });
+}
