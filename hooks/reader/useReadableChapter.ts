@@ -9,12 +9,12 @@ export function useReadableChapter(chapterSummary: ChapterSummary) {
   const isSignedIn = useIsSignedIn();
   const [isRetrying, setIsRetrying] = useState(false);
   const isListedAsLocked = chapterSummary.isLocked && !isSignedIn;
-  const { data, error, errorUpdateCount, refetch } = useChapter(
+  const { data, error, isFetchedAfterMount, refetch } = useChapter(
     isListedAsLocked ? undefined : chapterSummary.id
   );
   const isLocked = isListedAsLocked || (!isSignedIn && hasErrorCode(error, 'account_required'));
   // `error` is reset by every automatic refetch, which must not bring the skeleton back.
-  const hasFailed = errorUpdateCount > 0 && !isRetrying;
+  const hasFailed = !data && (!!error || isFetchedAfterMount) && !isRetrying;
 
   function retry(): void {
     setIsRetrying(true);

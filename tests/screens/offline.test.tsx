@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
-import { OLDER_CASE, WEEKLY_CASE } from '@/dev/standIns/api/caseData';
+import { OLDER_CASE, SERVER_TIME, WEEKLY_CASE } from '@/dev/standIns/api/caseData';
 import { WEEKLY_CASE_FILE } from '@/dev/standIns/api/caseFileData';
 import { DOWNLOAD_DELAY_MS } from '@/store/downloads/downloader';
 import { createDeferred } from '@/tests/support/deferred';
 import { advanceTime, emitAppStateChange, emitNetworkChange } from '@/tests/support/device';
+import { createProgress } from '@/tests/support/progress';
 import { layOutChapter, emitScroll, waitForProgressWrite } from '@/tests/support/reader';
 import { renderApp } from '@/tests/support/renderApp';
 
@@ -47,6 +48,26 @@ describe('a cold start offline', () => {
 
     expect(screen.getAllByRole('radio')).toHaveLength(WEEKLY_CASE.verdictOptions.length);
   });
+});
+
+test("opening a case at an old position does not erase another device's progress", async () => {
+  const api = new ApiStandIn();
+  api.setHandler('GET /progress', () => ({ items: [createProgress({ offset: 0.5 })] }));
+  const { restartApp } = await renderApp({ isSignedIn: true, api });
+  await advanceTime(2 * DOWNLOAD_DELAY_MS);
+  const newerRecord = createProgress({ chapterIndex: 3, updatedAt: SERVER_TIME });
+  api.setHandler('GET /progress', () => ({ items: [newerRecord] }));
+  api.isReachable = false;
+
+  await restartApp(CASE_URL);
+  await layOutChapter();
+  await waitForProgressWrite();
+  api.isReachable = true;
+  await emitAppStateChange('active');
+  await waitForProgressWrite();
+
+  expect(api.getRequests('PUT /progress')).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Continue from chapter 4' })).toBeOnTheScreen();
 });
 
 describe('when only chapter requests fail', () => {

@@ -35,6 +35,51 @@ test('moving back keeps the furthest position', async () => {
   });
 });
 
+test('moving back offline keeps the furthest position, also after a restart', async () => {
+  const { dataLayer, api, stopApp } = await startDataLayer();
+  api.isReachable = false;
+  saveProgress(dataLayer, POSITION);
+  saveProgress(dataLayer, { ...POSITION, chapterIndex: 0, offset: 0.9 });
+  saveProgress(dataLayer, { ...POSITION, chapterIndex: 0, offset: 0.2 });
+
+  const { getState } = await startDataLayer(await stopApp());
+
+  expect(selectProgress(getState(), POSITION.caseId)).toMatchObject({
+    offset: 0.2,
+    furthestChapterIndex: 1,
+    furthestOffset: 0.5,
+  });
+});
+
+test('a furthest position reached offline is sent after the position, with its stamp', async () => {
+  const { dataLayer, api } = await startDataLayer();
+  const earlierPosition = { ...POSITION, chapterIndex: 0 };
+  await emitNetworkChange(false);
+  saveProgress(dataLayer, POSITION);
+  saveProgress(dataLayer, earlierPosition);
+
+  await emitNetworkChange(true);
+
+  const bodies = api.getRequests('PUT /progress').map(({ body }) => body);
+  const updatedAt = bodies[0]?.updatedAt;
+  expect(bodies).toEqual([
+    { ...earlierPosition, updatedAt },
+    { ...POSITION, updatedAt },
+  ]);
+});
+
+test("progress made offline is not replaced by the server's on reconnect", async () => {
+  const { dataLayer, api, getState } = await startDataLayer();
+  const olderRecord = createProgress({ chapterIndex: 0, updatedAt: EARLIER_TIME });
+  api.setHandler('GET /progress', () => ({ items: [olderRecord] }));
+  await emitNetworkChange(false);
+  saveProgress(dataLayer, POSITION);
+
+  await emitNetworkChange(true);
+
+  expect(getState().progress.stored[POSITION.caseId]).toMatchObject(POSITION);
+});
+
 test('the latest progress is that of the case read last, sent or not', async () => {
   const { dataLayer, getState } = await startDataLayer();
   saveProgress(dataLayer, POSITION);
