@@ -31,6 +31,18 @@ describe('a cold start offline', () => {
     expect(screen.getByText('Offline')).toBeOnTheScreen();
   });
 
+  test('shows the Shelf', async () => {
+    const api = new ApiStandIn();
+    const items = [{ caseId: OLDER_CASE.id, isDeleted: false, updatedAt: SERVER_TIME }];
+    api.setHandler('GET /shelf', () => ({ items }));
+    const { restartApp } = await renderApp({ isSignedIn: true, api });
+    api.isReachable = false;
+
+    await restartApp('/shelf');
+
+    expect(screen.getByText(OLDER_CASE.title)).toBeOnTheScreen();
+  });
+
   test('shows a chapter that was never opened', async () => {
     await restartOffline(`${CASE_URL}?chapter=${WEEKLY_CASE.chapterCount - 1}`);
 
@@ -67,7 +79,7 @@ test("opening a case at an old position does not erase another device's progress
   await waitForProgressWrite();
 
   expect(api.getRequests('PUT /progress')).toEqual([]);
-  expect(screen.getByRole('button', { name: 'Continue from chapter 4' })).toBeOnTheScreen();
+  expect(screen.getByText('The first paragraph of chapter 4.')).toBeOnTheScreen();
 });
 
 describe('when only chapter requests fail', () => {
@@ -138,6 +150,16 @@ describe('an unsent write', () => {
     await restartApp('/settings');
 
     expect(screen.getByText('1 change not synced yet')).toBeOnTheScreen();
+  });
+
+  test('shows "Will sync" if it is a saved case', async () => {
+    const { user } = await renderWithDownloads(CASE_URL);
+    await emitNetworkChange(false);
+
+    await user.press(screen.getAllByRole('button', { name: 'Save' })[0]!);
+    await advanceTime(100);
+
+    expect(screen.getByText('Will sync when you’re back online.')).toBeOnTheScreen();
   });
 
   test('shows no toast if it is progress', async () => {

@@ -118,7 +118,7 @@ describe('a queued vote', () => {
 
     expect(screen.getByLabelText('A quarrel, Your verdict')).toBeOnTheScreen();
     expect(screen.getByText('Will sync')).toBeOnTheScreen();
-    expect(screen.getByText(/Saved on this device\. Will sync/)).toBeOnTheScreen();
+    expect(screen.getByText('Will sync when you’re back online.')).toBeOnTheScreen();
   });
 
   it('survives a restart', async () => {
