@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 import { DEFAULT_PREFERENCES } from '@/lib/preferences';
+import { createChunkedWriter, readChunkedItem } from '@/store/chunkedStorage';
 import { createClockState } from '@/store/clockSlice';
 import {
   CaseDownloadSchema,
@@ -67,7 +67,7 @@ async function readValue<Value>(
       v.parseJson(),
       v.object({ version: v.literal(FORMAT_VERSION), value: schema })
     ),
-    await AsyncStorage.getItem(key)
+    await readChunkedItem(key)
   );
   return result.success ? result.output.value : undefined;
 }
@@ -122,6 +122,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
  * another, and each resolves when the state at the time of the call is in storage.
  */
 export function createStateSaver(store: AppStore, tokenStorage: TokenStorage): () => Promise<void> {
+  const writeEntries = createChunkedWriter();
   let savedValues = selectPersistedValues(store.getState());
   let savedToken = store.getState().session.token;
   let lastSave = Promise.resolve();
@@ -142,7 +143,7 @@ export function createStateSaver(store: AppStore, tokenStorage: TokenStorage): (
       await tokenStorage.deleteToken();
       savedToken = null;
     }
-    if (changedEntries.length > 0) await AsyncStorage.multiSet(changedEntries);
+    if (changedEntries.length > 0) await writeEntries(changedEntries);
     savedValues = values;
     if (token && token !== savedToken) await tokenStorage.setToken(token);
     savedToken = token;
