@@ -24,7 +24,7 @@ export default function FeaturedCase({
   const badgeLabel = t(isThisWeek ? 'home.thisWeek' : 'home.latestCase');
   const details = [
     t('case.chapterCount', { count: chapterCount }),
-    t('case.readingMinutes', { minutes: readingMinutes }),
+    t('case.readingMinutes', { count: readingMinutes }),
     access.badge === 'open' && isThisWeek && t('home.freeUntilFriday'),
     access.badge === 'free_preview' && t('home.startFree'),
   ]

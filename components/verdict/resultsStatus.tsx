@@ -17,7 +17,7 @@ export default function ResultsStatus({
   hasFailed: boolean;
   onRetry: () => void;
 }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
 
   if (isSyncDelayed) {
     return (
@@ -33,8 +33,7 @@ export default function ResultsStatus({
     );
   }
   if (totalCount !== undefined) {
-    const total = totalCount.toLocaleString(`${i18n.language}-u-nu-latn`);
-    return <Text color="textMuted">{t('verdict.voteCount', { count: totalCount, total })}</Text>;
+    return <Text color="textMuted">{t('verdict.voteCount', { count: totalCount })}</Text>;
   }
   if (hasFailed) {
     return (

@@ -1,0 +1,39 @@
+import account from './account.json';
+import caseStrings from './case.json';
+import caseFile from './caseFile.json';
+import common from './common.json';
+import downloads from './downloads.json';
+import gate from './gate.json';
+import highlights from './highlights.json';
+import home from './home.json';
+import library from './library.json';
+import premium from './premium.json';
+import reader from './reader.json';
+import settings from './settings.json';
+import shelf from './shelf.json';
+import signIn from './signIn.json';
+import subscription from './subscription.json';
+import sync from './sync.json';
+import unlock from './unlock.json';
+import verdict from './verdict.json';
+
+export const ja = {
+  account,
+  case: caseStrings,
+  caseFile,
+  common,
+  downloads,
+  gate,
+  highlights,
+  home,
+  library,
+  premium,
+  reader,
+  settings,
+  shelf,
+  signIn,
+  subscription,
+  sync,
+  unlock,
+  verdict,
+};
