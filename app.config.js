@@ -19,6 +19,10 @@ module.exports = {
   plugins: [
     'expo-router',
     'expo-apple-authentication',
+    [
+      'expo-audio',
+      { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+    ],
     'expo-font',
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],

@@ -8,17 +8,22 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import AccountGateSheet from '@/components/gate/accountGateSheet';
 import OfflineStrip from '@/components/offlineStrip';
+import MiniPlayerLayout from '@/components/player/miniPlayerLayout';
 import ToastHost from '@/components/toastHost';
 import { colors } from '@/lib/colors';
 import { FONT_ASSETS } from '@/lib/fonts';
 import { i18n } from '@/lib/i18n';
 import { AccountGateProvider } from '@/providers/accountGate';
 import { DataProvider } from '@/providers/data';
+import { PlaybackProvider } from '@/providers/playback';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: colors.background },
 };
+
+/** The tab layout shows the mini player above its tab bar. */
+const ROUTES_WITH_OWN_PLAYER = ['(tabs)', 'player'];
 
 // A screen that a link opens has Home beneath it.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -44,12 +49,28 @@ function RootNavigator() {
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <AccountGateProvider>
-        <BottomSheetModalProvider>
-          <OfflineStrip>
-            <Stack screenOptions={{ headerShown: false }} />
-          </OfflineStrip>
-          <AccountGateSheet />
-        </BottomSheetModalProvider>
+        <PlaybackProvider>
+          <BottomSheetModalProvider>
+            <OfflineStrip>
+              <Stack
+                screenOptions={{ headerShown: false }}
+                screenLayout={({ route, children }) =>
+                  ROUTES_WITH_OWN_PLAYER.includes(route.name) ? (
+                    children
+                  ) : (
+                    <MiniPlayerLayout>{children}</MiniPlayerLayout>
+                  )
+                }>
+                <Stack.Screen name="(tabs)" />
+                <Stack.Screen
+                  name="player"
+                  options={{ animation: 'slide_from_bottom', gestureDirection: 'vertical' }}
+                />
+              </Stack>
+            </OfflineStrip>
+            <AccountGateSheet />
+          </BottomSheetModalProvider>
+        </PlaybackProvider>
       </AccountGateProvider>
       <ToastHost />
       <StatusBar style="light" />

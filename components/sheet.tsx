@@ -33,6 +33,21 @@ function Handle() {
   return <View className="my-2.5 h-1 w-9 self-center rounded-full bg-textMuted/50" />;
 }
 
+/** Renders in the portal, so it gets the window's insets: above the mini player, a screen's are 0. */
+function SheetBody({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetScrollView
+      contentContainerStyle={{
+        paddingHorizontal: GUTTER,
+        paddingTop: 8,
+        paddingBottom: insets.bottom + GUTTER,
+      }}>
+      {children}
+    </BottomSheetScrollView>
+  );
+}
+
 /** A bottom sheet sized to its content. A drag, the backdrop or the back button calls `onClose`. */
 export default function Sheet({
   isOpen,
@@ -48,7 +63,6 @@ export default function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
   useHardwareBack(isOpen, onClose);
 
   useEffect(() => {
@@ -86,16 +100,11 @@ export default function Sheet({
         borderTopStartRadius: 24,
         borderTopEndRadius: 24,
       }}>
-      <BottomSheetScrollView
-        contentContainerStyle={{
-          paddingHorizontal: GUTTER,
-          paddingTop: 8,
-          paddingBottom: insets.bottom + GUTTER,
-        }}>
+      <SheetBody>
         <View role="dialog" aria-modal aria-label={label} onAccessibilityEscape={onClose}>
           {children}
         </View>
-      </BottomSheetScrollView>
+      </SheetBody>
     </BottomSheetModal>
   );
 }

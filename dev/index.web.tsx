@@ -9,6 +9,7 @@ import { createFakeBilling } from '@/dev/standIns/fakeBilling';
 import { confirmPurchaseInDialog } from '@/dev/standIns/purchaseConfirmation';
 import { testLoginSignIn } from '@/dev/standIns/testLoginSignIn';
 import { registerApp } from '@/registerApp';
+import { createAudioPlayer } from '@/services/audioPlayer';
 import { openEventSocket } from '@/services/eventSocket';
 
 void loadBrowserFileStorage().then((fileStorage) =>
@@ -16,6 +17,7 @@ void loadBrowserFileStorage().then((fileStorage) =>
     {
       // The end-to-end tests store the address of their own server under this key.
       apiUrl: localStorage.getItem('preview.apiUrl') ?? getDevApiUrl(location.hostname),
+      audioPlayer: createAudioPlayer(),
       fileStorage,
       openEventSocket,
       // With this key set, the Paywall looks as it does in the release.

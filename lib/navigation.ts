@@ -29,6 +29,18 @@ export function openHighlight({ id, caseId, chapterIndex }: Highlight): void {
   });
 }
 
+export function openPlayer(): void {
+  router.push('/player');
+}
+
+/** Opens the reader at the stored position, also if it is mounted and has moved since. */
+export function returnToReader(caseId: string, chapterIndex: number): void {
+  router.dismissTo({
+    pathname: '/case/[caseId]',
+    params: { caseId, chapter: chapterIndex, openedAt: Date.now() },
+  });
+}
+
 /** With `caseId`, the Paywall also offers the weekly unlock for that case. */
 export function openPaywall(caseId?: string): void {
   router.push({ pathname: '/paywall', params: caseId ? { caseId } : {} });

@@ -1,3 +1,4 @@
+import { createAudioPlayer } from '@/services/audioPlayer';
 import { openEventSocket } from '@/services/eventSocket';
 import CaseMap from '@/services/caseMap';
 import { fileStorage } from '@/services/fileStorage';
@@ -7,6 +8,7 @@ import { tokenStorage } from '@/services/tokenStorage';
 
 /** The native implementations that the release and the development build share. */
 export const deviceServices = {
+  audioPlayer: createAudioPlayer(),
   fileStorage,
   openEventSocket,
   CaseMap,

@@ -2,9 +2,11 @@ import * as v from 'valibot';
 import { DEFAULT_PREFERENCES } from '@/lib/preferences';
 import { createChunkedWriter, readChunkedItem } from '@/store/chunkedStorage';
 import { createClockState } from '@/store/clockSlice';
+import { DEFAULT_LISTENING } from '@/store/listeningSlice';
 import {
   CaseDownloadSchema,
   HighlightSchema,
+  ListeningSchema,
   PreferencesSchema,
   QueuedReceiptSchema,
   ReadingProgressSchema,
@@ -31,6 +33,7 @@ function selectPersistedValues(state: RootState) {
     'store.shelf': state.shelf,
     'store.highlights': state.highlights,
     'store.downloads': state.downloads,
+    'store.listening': state.listening,
     'store.receipts': state.receipts,
     'store.writeQueue': state.writeQueue,
   };
@@ -83,6 +86,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     shelf,
     highlights,
     downloads,
+    listening,
     receipts,
     queueEntries,
   ] = await Promise.all([
@@ -96,6 +100,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     readValue('store.shelf', ShelfStateSchema),
     readValue('store.highlights', v.record(v.string(), HighlightSchema)),
     readValue('store.downloads', v.record(v.string(), CaseDownloadSchema)),
+    readValue('store.listening', ListeningSchema),
     readValue('store.receipts', v.array(QueuedReceiptSchema)),
     readValue('store.writeQueue', v.array(v.unknown())),
   ]);
@@ -109,6 +114,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     shelf: shelf ?? { items: {}, isFetched: false },
     highlights: highlights ?? {},
     downloads: downloads ?? {},
+    listening: listening ?? DEFAULT_LISTENING,
     receipts: receipts ?? [],
     // Entries are validated one by one, so that a corrupt entry does not drop the others.
     writeQueue: (queueEntries ?? []).filter((entry): entry is QueuedWrite =>

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '@/lib/languages';
+import { SPEEDS } from '@/lib/playback';
 import { LINE_SPACINGS, MAX_TEXT_SIZE, MIN_TEXT_SIZE, PAGE_THEMES } from '@/lib/preferences';
 
 export const TimestampSchema = v.pipe(v.string(), v.isoTimestamp());
@@ -54,6 +55,15 @@ const HighlightChangeSchema = v.object({
 export const HighlightSchema = v.object({
   ...HighlightChangeSchema.entries,
   updatedAt: TimestampSchema,
+});
+
+export const ListeningSchema = v.object({
+  voiceId: v.nullable(v.string()),
+  speed: v.picklist(SPEEDS),
+  /** The playback to restore after a reload of the app. */
+  suspended: v.nullable(
+    v.object({ ...ReadingPositionSchema.entries, language: v.picklist(LANGUAGES) })
+  ),
 });
 
 export const CaseDownloadSchema = v.object({

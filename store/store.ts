@@ -3,6 +3,8 @@ import { clockSlice } from '@/store/clockSlice';
 import { connectivitySlice } from '@/store/connectivitySlice';
 import { downloadsSlice } from '@/store/downloadsSlice';
 import { highlightsSlice } from '@/store/highlightsSlice';
+import { listeningSlice } from '@/store/listeningSlice';
+import { playbackSlice } from '@/store/playbackSlice';
 import { preferencesSlice } from '@/store/preferencesSlice';
 import { progressSlice } from '@/store/progressSlice';
 import { receiptsSlice } from '@/store/receiptsSlice';
@@ -16,6 +18,8 @@ const rootReducer = combineSlices(
   connectivitySlice,
   downloadsSlice,
   highlightsSlice,
+  listeningSlice,
+  playbackSlice,
   preferencesSlice,
   progressSlice,
   receiptsSlice,

@@ -2,12 +2,14 @@ import type { components } from '@/api/schema';
 
 type Schemas = components['schemas'];
 
+export type AudioTrack = Schemas['AudioTrack'];
 export type Block = Schemas['Block'];
 export type CaseAccess = Schemas['CaseAccess'];
 export type CaseDetail = Schemas['CaseDetail'];
 export type CaseFile = Schemas['CaseFile'];
 export type CaseSummary = Schemas['CaseSummary'];
 export type Chapter = Schemas['Chapter'];
+export type ChapterAudio = Schemas['ChapterAudio'];
 export type ChapterSummary = Schemas['ChapterSummary'];
 export type ErrorCode = Schemas['ErrorCode'];
 export type ErrorResponse = Schemas['ErrorResponse'];

@@ -7,6 +7,7 @@ import type {
   ServerEvent,
   SubscribeMessage,
 } from '@/types/api';
+import type { AudioPlayer } from '@/types/audioPlayer';
 import type { Billing } from '@/types/billing';
 import type { CaseMapProps } from '@/types/caseMap';
 import type { FileStorage } from '@/types/fileStorage';
@@ -56,6 +57,7 @@ export type PlatformSignIn = Record<IdentityProvider, RequestCredential | null>;
 export type Services = {
   /** The server's origin, with no trailing slash. */
   apiUrl: string;
+  audioPlayer: AudioPlayer;
   /** Null in a build without a store adapter. */
   billing: Billing | null;
   CaseMap: ComponentType<CaseMapProps>;

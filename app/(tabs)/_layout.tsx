@@ -5,6 +5,7 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import MiniPlayer from '@/components/player/miniPlayer';
 import TabButton from '@/components/tabs/tabButton';
 import { colors } from '@/lib/colors';
 
@@ -21,6 +22,7 @@ export default function TabsLayout() {
   return (
     <Tabs style={{ flex: 1 }}>
       <TabSlot style={{ flex: 1 }} />
+      <MiniPlayer />
       <TabList
         role="tablist"
         style={{

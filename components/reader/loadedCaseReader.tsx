@@ -8,6 +8,7 @@ import ContinuePrompt from '@/components/reader/continuePrompt';
 import ReadingSettingsSheet from '@/components/reader/readingSettingsSheet';
 import ScrollReader from '@/components/reader/scrollReader';
 import { useCaseFileAction } from '@/hooks/caseFile/useCaseFileAction';
+import { useListenAction } from '@/hooks/player/useListenAction';
 import { useContinueOffer } from '@/hooks/reader/useContinueOffer';
 import { useKeepAwakeWhileFocused } from '@/hooks/reader/useKeepAwakeWhileFocused';
 import { useNextChapterPrefetch } from '@/hooks/reader/useNextChapterPrefetch';
@@ -33,6 +34,7 @@ export default function LoadedCaseReader({
   useNextChapterPrefetch(caseDetail.chapters, chapterIndex);
   useKeepAwakeWhileFocused();
 
+  const listenAction = useListenAction(caseDetail, position);
   const caseFileAction = useCaseFileAction(caseDetail.id);
   const chaptersAction: ReaderAction = {
     icon: List,
@@ -66,8 +68,8 @@ export default function LoadedCaseReader({
         chapterSummary={chapterSummary}
         position={position}
         topBarActions={[saveAction]}
-        titleActions={[saveAction, caseFileAction, chaptersAction, settingsAction]}
-        barActions={[chaptersAction, caseFileAction, verdictAction, settingsAction]}
+        titleActions={[listenAction, saveAction, caseFileAction, chaptersAction, settingsAction]}
+        barActions={[chaptersAction, listenAction, caseFileAction, verdictAction, settingsAction]}
         prompt={
           offeredPosition && (
             <ContinuePrompt

@@ -4,6 +4,7 @@ import { createFakeBilling } from '@/dev/standIns/fakeBilling';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
 import { createMemoryFileStorage } from '@/dev/standIns/memoryFileStorage';
 import { createMemoryTokenStorage } from '@/dev/standIns/memoryTokenStorage';
+import { SilentAudioPlayer } from '@/dev/standIns/silentAudioPlayer';
 import { createStateSaver, loadState } from '@/store/persistence';
 import { signedIn } from '@/store/sessionSlice';
 import { createAppStore } from '@/store/store';
@@ -15,6 +16,7 @@ const requestFixedCredential = async () => ({ identityToken: 'identity-token-1' 
 export function createTestServices(api: ApiStandIn): Services {
   return {
     apiUrl: 'https://api.test',
+    audioPlayer: new SilentAudioPlayer(),
     CaseMap: () => null,
     billing: createFakeBilling('app_store', async () => 'success'),
     httpAdapter: api.adapter,

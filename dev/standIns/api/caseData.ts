@@ -114,7 +114,7 @@ function createCase(
       { id: `${fields.id}-option-2`, label: 'A quarrel' },
     ],
     sources: [{ title: 'Official report', publisher: 'National archive', url: null }],
-    audioLanguages: [],
+    audioLanguages: ['en'],
   };
 }
 

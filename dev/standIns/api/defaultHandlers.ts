@@ -1,5 +1,6 @@
 import { ApiError } from '@/api/errors';
 import { PROFILE, SIGN_IN_RESULT } from '@/dev/standIns/api/accountData';
+import { createChapterAudio } from '@/dev/standIns/api/audioData';
 import {
   ACCOUNT_CASES,
   CHAPTERS,
@@ -26,6 +27,7 @@ export const DEFAULT_HANDLERS: RouteHandlers = {
   'GET /chapters/{chapter_id}': ({ token, path }) =>
     (token ? CHAPTERS : GUEST_CHAPTERS).find(({ id }) => id === path.chapter_id) ??
     throwApiError(403, 'account_required'),
+  'GET /chapters/{chapter_id}/audio': ({ path }) => createChapterAudio(String(path.chapter_id)),
   'GET /casefiles/{case_id}': ({ path }) =>
     [WEEKLY_CASE_FILE, LOCKED_CASE_FILE].find(({ caseId }) => caseId === path.case_id) ??
     throwApiError(404, 'case_not_found'),

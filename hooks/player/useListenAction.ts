@@ -1,0 +1,46 @@
+import Headphones from 'lucide-react-native/icons/headphones';
+import { useTranslation } from 'react-i18next';
+import { createCaseQuery } from '@/api/cases';
+import type { PositionController } from '@/hooks/reader/useReadingPosition';
+import { useGetServerTime } from '@/hooks/useGetServerTime';
+import { useRequireAccount } from '@/hooks/useRequireAccount';
+import { hasFullAccessAt } from '@/lib/access';
+import { openPaywall, openPlayer } from '@/lib/navigation';
+import { useDataLayer } from '@/providers/data';
+import { usePlaybackController } from '@/providers/playback';
+import type { CaseDetail } from '@/types/api';
+import type { ReaderAction } from '@/types/reader';
+
+/** Starts the audio at the passage on screen. A guest gets the gate, a locked case the Paywall. */
+export function useListenAction(
+  caseDetail: CaseDetail,
+  position: PositionController
+): ReaderAction {
+  const { t } = useTranslation();
+  const { api, store, queryCache } = useDataLayer();
+  const controller = usePlaybackController();
+  const requireAccount = useRequireAccount();
+  const getServerTime = useGetServerTime();
+
+  function startListening() {
+    // After a sign-in at the gate, `caseDetail` still holds the guest's access.
+    const { queryKey } = createCaseQuery(api, caseDetail.id, store.getState().preferences.language);
+    const currentCase = queryCache.queryClient.getQueryData(queryKey) ?? caseDetail;
+    const hasAudio = currentCase.audioLanguages.length > 0;
+    if (hasAudio && !hasFullAccessAt(currentCase.access, getServerTime())) {
+      openPaywall(currentCase.id);
+      return;
+    }
+    controller.openCase(currentCase, {
+      chapterIndex: position.chapterIndex,
+      offset: position.getOffset(),
+    });
+    openPlayer();
+  }
+
+  return {
+    icon: Headphones,
+    label: t('player.listen'),
+    onPress: () => requireAccount(startListening),
+  };
+}

@@ -1,0 +1,28 @@
+import { WEEKLY_CASE } from '@/dev/standIns/api/caseData';
+import type { SilentAudioPlayer } from '@/dev/standIns/silentAudioPlayer';
+import { createPlaybackController } from '@/store/playback/controller';
+import { advanceTime } from '@/tests/support/device';
+import { startDataLayer } from '@/tests/support/startDataLayer';
+import type { AudioPlayerStatus } from '@/types/audioPlayer';
+
+export const AUDIO_ROUTE = 'GET /chapters/{chapter_id}/audio';
+
+/** Starts the data layer and the playback controller, without a screen. */
+export async function startController(options?: Parameters<typeof startDataLayer>[0]) {
+  const app = await startDataLayer(options);
+  const player = app.services.audioPlayer as SilentAudioPlayer;
+  const controller = createPlaybackController(app.dataLayer, player);
+  controller.start();
+  await advanceTime();
+
+  async function emitStatus(state: AudioPlayerStatus['state'], positionSec = 0) {
+    player.emitStatus(state, positionSec);
+    await advanceTime();
+  }
+  async function openCase(caseDetail = WEEKLY_CASE, position = { chapterIndex: 0, offset: 0 }) {
+    controller.openCase(caseDetail, position);
+    await advanceTime();
+  }
+  const getPlayback = () => app.getState().playback;
+  return { ...app, player, controller, emitStatus, openCase, getPlayback };
+}
