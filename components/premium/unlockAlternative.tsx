@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import WeeklyUnlockOffer from '@/components/gate/weeklyUnlockOffer';
-import Text from '@/components/text';
+import LabeledDivider from '@/components/labeledDivider';
 import { useWeeklyUnlock } from '@/hooks/useWeeklyUnlock';
 import type { CaseSummary } from '@/types/api';
 
@@ -10,14 +10,8 @@ export default function UnlockAlternative({ caseSummary }: { caseSummary: CaseSu
   const { t } = useTranslation();
   if (!useWeeklyUnlock()?.isAvailable) return null;
   return (
-    <View className="gap-3 pt-4">
-      <View className="flex-row items-center gap-3">
-        <View className="h-px min-w-4 flex-1 bg-border" />
-        <Text variant="caption" className="shrink text-center">
-          {t('premium.unlockAlternative', { title: caseSummary.title })}
-        </Text>
-        <View className="h-px min-w-4 flex-1 bg-border" />
-      </View>
+    <View className="gap-3 pt-3">
+      <LabeledDivider label={t('premium.unlockAlternative', { title: caseSummary.title })} />
       <WeeklyUnlockOffer caseSummary={caseSummary} variant="outline" />
     </View>
   );

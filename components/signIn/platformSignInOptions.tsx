@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import LabeledDivider from '@/components/labeledDivider';
 import ProviderButton from '@/components/signIn/providerButton';
-import Text from '@/components/text';
 import { usePlatformSignIn } from '@/hooks/signIn/usePlatformSignIn';
 import { useServices } from '@/providers/services';
 import type { IdentityProvider } from '@/types/api';
@@ -35,11 +35,7 @@ export default function PlatformSignInOptions({ onSignedIn }: { onSignedIn: () =
           onPress={() => startSignIn(provider)}
         />
       ))}
-      <View className="flex-row items-center gap-3 pt-1">
-        <View className="h-px flex-1 bg-border" />
-        <Text variant="caption">{t('signIn.or')}</Text>
-        <View className="h-px flex-1 bg-border" />
-      </View>
+      <LabeledDivider label={t('signIn.or')} />
     </View>
   );
 }

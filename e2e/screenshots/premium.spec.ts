@@ -22,11 +22,27 @@ test('Paywall', async ({ page, api, t }) => {
   await page.getByRole('button', { name: t('premium.restore') }).click();
   await expect(page.getByText(t('premium.activeTitle'), { exact: true })).toBeVisible();
   await saveScreenshot(page, 'paywall-subscribed');
+
+  await page.goto('/account');
+  await page.getByText(t('subscription.manage.app_store')).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'account-subscriber');
+});
+
+test('Paywall with an unsent receipt', async ({ page, api, t }) => {
+  await signInByApi(page, api);
+  await page.route(`${api.url}/subscriptions/receipt`, (route) => route.abort());
+  await page.goto('/paywall');
+  await startTrial(page, t, 'Confirm purchase');
+  await expect(page.getByText(t('premium.notices.unsent.title'))).toBeVisible();
+  await saveScreenshot(page, 'paywall-unsent');
 });
 
 test('Paywall for a locked case', async ({ page, api, t }) => {
   await signInByApi(page, api);
   await openCaseFileTab(page, api, 'mary-celeste', t('caseFile.tabs.timeline'));
+  await page.getByRole('button', { name: t('premium.gateLink') }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'paywall-link');
+
   await page.getByRole('button', { name: t('premium.gateLink') }).click();
   await expect(page.getByRole('radio').first()).toBeVisible();
   await saveScreenshot(page, 'paywall-case');
