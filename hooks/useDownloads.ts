@@ -15,6 +15,7 @@ export type DownloadedCase = {
   summary: CaseSummary | undefined;
   byteCount: number;
   isComplete: boolean;
+  hasAudio: boolean;
 };
 
 /** Marks the case as opened, which downloads it. */
@@ -29,6 +30,7 @@ export function useRequestDownload(caseId: string | undefined): void {
 export function useDownloads(): { cases: DownloadedCase[]; totalBytes: number } {
   const { fileStorage } = useDataLayer();
   const downloads = useAppSelector((state) => state.downloads);
+  const audioDownloads = useAppSelector((state) => state.audioDownloads);
   const summaries = useCases().data?.items;
 
   return useMemo(() => {
@@ -42,11 +44,12 @@ export function useDownloads(): { cases: DownloadedCase[]; totalBytes: number } 
           sumSizes(fileSizes) +
           fileStorage.getDirectorySize(getCaseDirectory(caseId)),
         isComplete: version !== null,
+        hasAudio: caseId in audioDownloads,
       }))
       .filter(({ byteCount }) => byteCount > 0)
       .sort((first, second) => second.byteCount - first.byteCount);
     return { cases, totalBytes: cases.reduce((total, { byteCount }) => total + byteCount, 0) };
-  }, [downloads, fileStorage, summaries]);
+  }, [downloads, audioDownloads, fileStorage, summaries]);
 }
 
 export function useFormatSize(): (byteCount: number) => string {

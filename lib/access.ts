@@ -1,7 +1,12 @@
-import type { CaseAccess } from '@/types/api';
+import { hasPremium } from '@/lib/subscription';
+import type { CaseAccess, Profile } from '@/types/api';
 
-export function hasFullAccessAt(access: CaseAccess, timeMs: number): boolean {
-  return (
-    access.hasFullAccess && (!access.fullAccessUntil || Date.parse(access.fullAccessUntil) > timeMs)
-  );
+/** Past `fullAccessUntil`, a renewing subscriber keeps access for as long as `hasPremium` allows. */
+export function hasFullAccessAt(
+  { hasFullAccess, fullAccessUntil }: CaseAccess,
+  timeMs: number,
+  profile?: Profile
+): boolean {
+  const hasExpired = !!fullAccessUntil && Date.parse(fullAccessUntil) <= timeMs;
+  return hasFullAccess && (!hasExpired || (!!profile && hasPremium(profile, timeMs)));
 }

@@ -5,6 +5,7 @@ import { startSynchronization } from '@/providers/connectivity';
 import { startEventConnection } from '@/providers/eventLifecycle';
 import { useServices } from '@/providers/services';
 import { loadDataLayer, type DataLayer } from '@/store/dataLayer';
+import { startAudioDownloader } from '@/store/downloads/audioDownloader';
 import { startDownloader } from '@/store/downloads/downloader';
 import { startWillSyncToasts } from '@/store/writes/willSyncToasts';
 
@@ -22,6 +23,7 @@ export function DataProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => (dataLayer ? startSynchronization(dataLayer) : undefined), [dataLayer]);
   useEffect(() => (dataLayer ? startEventConnection(dataLayer) : undefined), [dataLayer]);
+  useEffect(() => (dataLayer ? startAudioDownloader(dataLayer) : undefined), [dataLayer]);
   useEffect(() => (dataLayer ? startDownloader(dataLayer) : undefined), [dataLayer]);
   useEffect(() => (dataLayer ? startWillSyncToasts(dataLayer.store) : undefined), [dataLayer]);
 

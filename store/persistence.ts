@@ -4,6 +4,7 @@ import { createChunkedWriter, readChunkedItem } from '@/store/chunkedStorage';
 import { createClockState } from '@/store/clockSlice';
 import { DEFAULT_LISTENING } from '@/store/listeningSlice';
 import {
+  AudioDownloadSchema,
   CaseDownloadSchema,
   HighlightSchema,
   ListeningSchema,
@@ -33,6 +34,7 @@ function selectPersistedValues(state: RootState) {
     'store.shelf': state.shelf,
     'store.highlights': state.highlights,
     'store.downloads': state.downloads,
+    'store.audioDownloads': state.audioDownloads,
     'store.listening': state.listening,
     'store.receipts': state.receipts,
     'store.writeQueue': state.writeQueue,
@@ -86,6 +88,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     shelf,
     highlights,
     downloads,
+    audioDownloads,
     listening,
     receipts,
     queueEntries,
@@ -100,6 +103,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     readValue('store.shelf', ShelfStateSchema),
     readValue('store.highlights', v.record(v.string(), HighlightSchema)),
     readValue('store.downloads', v.record(v.string(), CaseDownloadSchema)),
+    readValue('store.audioDownloads', v.record(v.string(), AudioDownloadSchema)),
     readValue('store.listening', ListeningSchema),
     readValue('store.receipts', v.array(QueuedReceiptSchema)),
     readValue('store.writeQueue', v.array(v.unknown())),
@@ -114,6 +118,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     shelf: shelf ?? { items: {}, isFetched: false },
     highlights: highlights ?? {},
     downloads: downloads ?? {},
+    audioDownloads: audioDownloads ?? {},
     listening: listening ?? DEFAULT_LISTENING,
     receipts: receipts ?? [],
     // Entries are validated one by one, so that a corrupt entry does not drop the others.

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { SleepTimer } from '@/lib/playback';
-import type { AudioTrack, CaseDetail } from '@/types/api';
+import type { SleepTimer, Track } from '@/lib/playback';
+import type { CaseDetail } from '@/types/api';
 import type { AudioPlayerStatus } from '@/types/audioPlayer';
 
 const UNAVAILABLE_STATUSES = ['locked', 'notInLanguage', 'noAudio'] as const;
@@ -14,8 +14,8 @@ export type Playback = {
   chapterIndex: number;
   status: PlaybackStatus;
   /** The chapter's voices. */
-  tracks: AudioTrack[];
-  track: AudioTrack | null;
+  tracks: Track[];
+  track: Track | null;
   sleepTimer: SleepTimer;
 };
 

@@ -57,6 +57,27 @@ export const HighlightSchema = v.object({
   updatedAt: TimestampSchema,
 });
 
+const TrackSchema = v.object({
+  voiceId: v.string(),
+  name: v.string(),
+  mediaType: v.string(),
+  durationSec: v.number(),
+  sizeBytes: v.number(),
+  contentHash: v.string(),
+});
+
+export const AudioDownloadSchema = v.object({
+  chapterIds: v.array(v.string()),
+  voiceId: v.string(),
+  voiceName: v.string(),
+  status: v.picklist(['downloading', 'paused', 'failed', 'storageFull', 'complete']),
+  percent: v.number(),
+  /** 0 until the server has listed the tracks. */
+  totalBytes: v.number(),
+  /** Every voice of each chapter, by chapter id. */
+  tracks: v.record(v.string(), v.array(TrackSchema)),
+});
+
 export const ListeningSchema = v.object({
   voiceId: v.nullable(v.string()),
   speed: v.picklist(SPEEDS),

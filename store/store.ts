@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { audioDownloadsSlice } from '@/store/audioDownloadsSlice';
 import { clockSlice } from '@/store/clockSlice';
 import { connectivitySlice } from '@/store/connectivitySlice';
 import { downloadsSlice } from '@/store/downloadsSlice';
@@ -14,6 +15,7 @@ import { votesSlice } from '@/store/votesSlice';
 import { writeQueueSlice } from '@/store/writeQueueSlice';
 
 const rootReducer = combineSlices(
+  audioDownloadsSlice,
   clockSlice,
   connectivitySlice,
   downloadsSlice,

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CoverImage from '@/components/case/coverImage';
 import IconButton from '@/components/iconButton';
 import AudioSeekBar from '@/components/player/audioSeekBar';
+import DownloadAction from '@/components/player/downloadAction';
 import PlaybackNotice from '@/components/player/playbackNotice';
 import PlayerAction from '@/components/player/playerAction';
 import PlayerHeader from '@/components/player/playerHeader';
@@ -88,6 +89,7 @@ export default function LoadedPlayer({ playback }: { playback: Playback }) {
               onPress={() => setOpenSheet('voice')}
             />
             <SleepTimerAction sleepTimer={sleepTimer} onPress={() => setOpenSheet('sleepTimer')} />
+            <DownloadAction playback={playback} />
             <PlayerAction icon={BookOpen} label={t('player.readHere')} onPress={readHere} />
           </View>
         </View>

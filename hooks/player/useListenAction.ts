@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { createCaseQuery } from '@/api/cases';
 import type { PositionController } from '@/hooks/reader/useReadingPosition';
 import { useGetServerTime } from '@/hooks/useGetServerTime';
+import { useProfile } from '@/hooks/useProfile';
 import { useRequireAccount } from '@/hooks/useRequireAccount';
 import { hasFullAccessAt } from '@/lib/access';
 import { openPaywall, openPlayer } from '@/lib/navigation';
@@ -20,6 +21,7 @@ export function useListenAction(
   const { api, store, queryCache } = useDataLayer();
   const controller = usePlaybackController();
   const requireAccount = useRequireAccount();
+  const { data: profile } = useProfile();
   const getServerTime = useGetServerTime();
 
   function startListening() {
@@ -27,7 +29,7 @@ export function useListenAction(
     const { queryKey } = createCaseQuery(api, caseDetail.id, store.getState().preferences.language);
     const currentCase = queryCache.queryClient.getQueryData(queryKey) ?? caseDetail;
     const hasAudio = currentCase.audioLanguages.length > 0;
-    if (hasAudio && !hasFullAccessAt(currentCase.access, getServerTime())) {
+    if (hasAudio && !hasFullAccessAt(currentCase.access, getServerTime(), profile)) {
       openPaywall(currentCase.id);
       return;
     }

@@ -35,7 +35,7 @@ function getContentVersion(state: RootState, { revision, access }: CaseSummary):
 }
 
 /** After the session has expired, a download would replace the account's content with a guest's. */
-function selectCanDownload(state: RootState): boolean {
+export function selectCanDownload(state: RootState): boolean {
   return !selectIsOffline(state) && !selectIsSessionExpired(state);
 }
 

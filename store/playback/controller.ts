@@ -69,7 +69,9 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
     sleepCountdown.recordTick(false);
     updatePlayback({ status: shouldPlay ? 'buffering' : 'paused' });
 
-    const resolution = await sources.resolveSource(caseDetail, chapterIndex);
+    const resolution = await sources
+      .resolveSource(caseDetail, chapterIndex)
+      .catch(() => 'failed' as const);
     if (currentLoadId !== loadId) return;
     if (typeof resolution === 'string') {
       player.stop();

@@ -170,3 +170,24 @@ test('the Player says when nothing is playing', async () => {
 
   expect(screen.getByText('Nothing is playing')).toBeOnTheScreen();
 });
+
+test('downloaded audio shows on the Downloads screen', async () => {
+  const { press } = await pressListen();
+  await press('Download');
+  await press('Done');
+
+  await act(async () => router.navigate('/downloads'));
+
+  expect(
+    screen.getByRole('button', { name: /^The Dark Light.*Audio is on this device/ })
+  ).toBeOnTheScreen();
+});
+
+test('Remove audio offers the download again', async () => {
+  const { press } = await pressListen();
+  await press('Download');
+
+  await press('Remove audio');
+
+  expect(screen.getByRole('button', { name: 'Download' })).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import { WEEKLY_CASE } from '@/dev/standIns/api/caseData';
 import type { SilentAudioPlayer } from '@/dev/standIns/silentAudioPlayer';
+import { startAudioDownloader } from '@/store/downloads/audioDownloader';
 import { createPlaybackController } from '@/store/playback/controller';
 import { advanceTime } from '@/tests/support/device';
 import { startDataLayer } from '@/tests/support/startDataLayer';
@@ -7,12 +8,13 @@ import type { AudioPlayerStatus } from '@/types/audioPlayer';
 
 export const AUDIO_ROUTE = 'GET /chapters/{chapter_id}/audio';
 
-/** Starts the data layer and the playback controller, without a screen. */
+/** Starts the data layer, the playback controller and the audio downloader, without a screen. */
 export async function startController(options?: Parameters<typeof startDataLayer>[0]) {
   const app = await startDataLayer(options);
   const player = app.services.audioPlayer as SilentAudioPlayer;
   const controller = createPlaybackController(app.dataLayer, player);
   controller.start();
+  startAudioDownloader(app.dataLayer);
   await advanceTime();
 
   async function emitStatus(state: AudioPlayerStatus['state'], positionSec = 0) {

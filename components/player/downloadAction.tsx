@@ -1,0 +1,46 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AudioDownloadSheet from '@/components/downloads/audioDownloadSheet';
+import PlayerAction from '@/components/player/playerAction';
+import { useAudioDownload } from '@/hooks/player/useAudioDownload';
+import { useDataLayer } from '@/providers/data';
+import { requestAudioDownload } from '@/store/downloads/audioDownloader';
+import type { Playback } from '@/store/playbackSlice';
+
+/** Starts the download of the case in the current voice, and opens its sheet. */
+export default function DownloadAction({ playback }: { playback: Playback }) {
+  const { t } = useTranslation();
+  const dataLayer = useDataLayer();
+  const { caseDetail, track } = playback;
+  const { download } = useAudioDownload(caseDetail.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isComplete = download?.status === 'complete';
+
+  function handlePress() {
+    if (!download && track) requestAudioDownload(dataLayer, caseDetail, track);
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <>
+      <PlayerAction
+        icon={isComplete ? CircleCheck : Download}
+        label={t('player.download.action')}
+        value={
+          isComplete
+            ? t('player.download.stored')
+            : download && t('common.percent', { value: download.percent })
+        }
+        isDisabled={!download && !track}
+        onPress={handlePress}
+      />
+      <AudioDownloadSheet
+        caseId={caseDetail.id}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
