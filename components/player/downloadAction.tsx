@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import AudioDownloadSheet from '@/components/downloads/audioDownloadSheet';
 import PlayerAction from '@/components/player/playerAction';
 import { useAudioDownload } from '@/hooks/player/useAudioDownload';
+import { showToast } from '@/lib/toast';
 import { useDataLayer } from '@/providers/data';
 import { requestAudioDownload } from '@/store/downloads/audioDownloader';
 import type { Playback } from '@/store/playbackSlice';
@@ -14,12 +15,18 @@ export default function DownloadAction({ playback }: { playback: Playback }) {
   const { t } = useTranslation();
   const dataLayer = useDataLayer();
   const { caseDetail, track } = playback;
-  const { download } = useAudioDownload(caseDetail.id);
+  const { download: caseDownload } = useAudioDownload(caseDetail.id);
+  const isInLanguage = caseDetail.chapters.some(({ id }) => caseDownload?.chapterIds.includes(id));
+  const download = isInLanguage ? caseDownload : undefined;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isComplete = download?.status === 'complete';
 
   function handlePress() {
-    if (!download && track) requestAudioDownload(dataLayer, caseDetail, track);
+    if (!download && track) {
+      requestAudioDownload(dataLayer, caseDetail, track).catch(() =>
+        showToast(t('downloads.removeFailed'), 'danger')
+      );
+    }
     setIsSheetOpen(true);
   }
 

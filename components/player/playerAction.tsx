@@ -4,7 +4,7 @@ import Icon from '@/components/icon';
 import Text from '@/components/text';
 import { mergeClassNames } from '@/lib/classNames';
 
-/** One of the equally wide buttons at the bottom of the Player. */
+/** One of the buttons at the bottom of the Player. */
 export default function PlayerAction({
   icon,
   label,
@@ -26,7 +26,7 @@ export default function PlayerAction({
       disabled={isDisabled}
       onPress={onPress}
       className={mergeClassNames(
-        'flex-1 items-center gap-1 py-2 active:opacity-60',
+        'min-w-14 shrink grow items-center gap-1 px-1 py-2 active:opacity-60',
         isDisabled && 'opacity-40'
       )}>
       <Icon icon={icon} color={value ? 'accent' : 'text'} />

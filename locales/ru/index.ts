@@ -7,6 +7,7 @@ import gate from './gate.json';
 import highlights from './highlights.json';
 import home from './home.json';
 import library from './library.json';
+import player from './player.json';
 import premium from './premium.json';
 import reader from './reader.json';
 import settings from './settings.json';
@@ -27,6 +28,7 @@ export const ru = {
   highlights,
   home,
   library,
+  player,
   premium,
   reader,
   settings,

@@ -13,11 +13,13 @@ import { requestDownload, selectCanDownload } from '@/store/downloads/downloader
 import type { RootState } from '@/store/store';
 import type { AudioTrack, CaseDetail } from '@/types/api';
 
-export function requestAudioDownload(
+/** Replaces the case's earlier audio download, if any. Rejects if that cannot be deleted. */
+export async function requestAudioDownload(
   context: DataContext,
   { id: caseId, chapters }: CaseDetail,
   { voiceId, name: voiceName }: Track
-): void {
+): Promise<void> {
+  if (context.store.getState().audioDownloads[caseId]) await removeAudioDownload(context, caseId);
   const chapterIds = chapters.map(({ id }) => id);
   // The Downloads screen lists the audio under its case.
   requestDownload(context, caseId);

@@ -1,3 +1,5 @@
+import { PROFILE, SUBSCRIPTION } from '@/dev/standIns/api/accountData';
+import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { createChapterAudio } from '@/dev/standIns/api/audioData';
 import { NEXT_RELEASE_AT, WEEKLY_CASE } from '@/dev/standIns/api/caseData';
 import { getAudioDirectory } from '@/lib/downloadPaths';
@@ -11,8 +13,8 @@ jest.mock('@/lib/toast');
 
 const CASE_ID = WEEKLY_CASE.id;
 
-async function startApp() {
-  const app = await startController();
+async function startApp(options?: Parameters<typeof startController>[0]) {
+  const app = await startController(options);
   const { fileStorage } = app.services;
   const storeFile = fileStorage.downloadFile;
   const downloadFile = jest.spyOn(fileStorage, 'downloadFile');
@@ -27,8 +29,12 @@ async function startApp() {
         })
     );
   }
-  async function requestDownload() {
-    requestAudioDownload(app.dataLayer, WEEKLY_CASE, createChapterAudio('any').items[0]!);
+  async function requestDownload(voiceIndex = 0) {
+    await requestAudioDownload(
+      app.dataLayer,
+      WEEKLY_CASE,
+      createChapterAudio('any').items[voiceIndex]!
+    );
     await advanceTime();
   }
   async function setStatus(status: 'paused' | 'downloading') {
@@ -131,6 +137,33 @@ test('a download that does not fit is refused', async () => {
   await requestDownload();
 
   expect(getDownload()?.status).toBe('storageFull');
+});
+
+test('a second download of a case replaces the first', async () => {
+  const { requestDownload, getStoredBytes } = await startApp();
+  await requestDownload(0);
+  const expectedBytes = getStoredBytes();
+
+  await requestDownload(1);
+
+  expect(getStoredBytes()).toBe(expectedBytes);
+});
+
+test('a renewing subscriber hears downloaded audio offline after fullAccessUntil', async () => {
+  const api = new ApiStandIn();
+  api.setHandler('GET /me', () => ({
+    ...PROFILE,
+    premiumUntil: NEXT_RELEASE_AT,
+    subscription: SUBSCRIPTION,
+  }));
+  const { player, openCase, requestDownload } = await startApp({ api });
+  await requestDownload();
+  jest.setSystemTime(new Date(NEXT_RELEASE_AT));
+  api.isReachable = false;
+
+  await openCase();
+
+  expect(player.current?.uri).toMatch(/^file:/);
 });
 
 test('no signed URL is stored', async () => {

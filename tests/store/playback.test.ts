@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { createChapterAudio, URL_LIFETIME_MS } from '@/dev/standIns/api/audioData';
 import { NEXT_RELEASE_AT, OLDER_CASE, WEEKLY_CASE } from '@/dev/standIns/api/caseData';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
@@ -62,6 +63,20 @@ describe('position', () => {
 
     expect(selectProgress(getState(), 'weekly-case')).toMatchObject({ offset: 0.01 });
   });
+
+  test.each([
+    ['background', 0.25],
+    ['active', undefined],
+  ] as const)(
+    'a tick in the app state %s saves the offset %s',
+    async (appState, expectedOffset) => {
+      AppState.currentState = appState;
+
+      const { getState } = await startPlaying(50);
+
+      expect(selectProgress(getState(), 'weekly-case')?.offset).toBe(expectedOffset);
+    }
+  );
 
   test('closing a paused player keeps what was read since', async () => {
     const { controller, dataLayer, getState } = await startPlaying();
