@@ -1,34 +1,89 @@
+const { readBuildSettings } = require('./config/buildSettings');
+const privacyManifests = require('./config/privacyManifest');
 const { version } = require('./package.json');
 
-const APPLICATION_ID = process.env.APPLICATION_ID ?? 'com.example.truecrimestory';
-const BACKGROUND_COLOR = '#121212';
+const { applicationId, buildNumber, linkHost, firebaseFiles } = readBuildSettings(process.env);
 
-/** @type {import('expo/config').ExpoConfig} */
-module.exports = {
-  name: 'True Crime Story',
-  slug: 'true-crime-story',
+/** Expo's template and MapLibre declare these permissions, and the app uses none of them. */
+const BLOCKED_PERMISSIONS = [
+  'android.permission.ACCESS_COARSE_LOCATION',
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
+const CASE_LINK_INTENT_FILTER = {
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: [{ scheme: 'https', host: linkHost, pathPrefix: '/case/' }],
+};
+
+const CRASHLYTICS_PLUGINS = [
+  // Firebase needs frameworks, and supports static ones through CocoaPods only.
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
+];
+
+/**
+ * `config` is app.json, which the development server shares.
+ * @type {(context: import('expo/config').ConfigContext) => import('expo/config').ExpoConfig}
+ */
+module.exports = ({ config }) => ({
+  ...config,
   version,
-  scheme: 'truecrimestory',
-  platforms: ['ios', 'android'],
-  orientation: 'default',
-  userInterfaceStyle: 'dark',
-  backgroundColor: BACKGROUND_COLOR,
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, usesAppleSignIn: true },
-  // Google redirects to the application ID as a scheme, which Expo registers by itself on iOS only.
-  android: { package: APPLICATION_ID, scheme: APPLICATION_ID },
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: applicationId,
+    buildNumber: String(buildNumber),
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    googleServicesFile: firebaseFiles?.ios,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests,
+  },
+  android: {
+    package: applicationId,
+    versionCode: buildNumber,
+    // Google redirects to the application ID as a scheme, which Expo registers by itself on iOS only.
+    scheme: applicationId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptiveIcon.png',
+      monochromeImage: './assets/monochromeIcon.png',
+      backgroundColor: config.backgroundColor,
+    },
+    intentFilters: linkHost ? [CASE_LINK_INTENT_FILTER] : [],
+    googleServicesFile: firebaseFiles?.android,
+    blockedPermissions: BLOCKED_PERMISSIONS,
+  },
+  extra: { hasCrashlytics: firebaseFiles !== null },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-apple-authentication',
     [
       'expo-audio',
       { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
     ],
     'expo-font',
-    'expo-localization',
-    ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-splash-screen', { backgroundColor: BACKGROUND_COLOR }],
-    'react-native-edge-to-edge',
+    ['expo-localization', { supportedLocales: ['en', 'ar', 'ja', 'ru', 'de'] }],
+    ['expo-navigation-bar', { style: 'light', enforceContrast: false }],
+    ['expo-notifications', { icon: './assets/notificationIcon.png' }],
+    // Its Android backup rules leave out the token, the downloads and AsyncStorage.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: config.backgroundColor },
+    ],
+    ['expo-status-bar', { style: 'light' }],
     '@maplibre/maplibre-react-native',
-    require('./plugins/withAsyncStorageSize'),
+    './plugins/withAsyncStorageSize',
+    './plugins/withResizableActivity',
+    ...(firebaseFiles ? CRASHLYTICS_PLUGINS : []),
   ],
-};
+});

@@ -1,18 +1,13 @@
-const releaseConfig = require('../app.config');
-
-const { name, slug, version, scheme, userInterfaceStyle, backgroundColor } = releaseConfig;
+const { expo: baseConfig } = require('../app.json');
+const { version } = require('../package.json');
 
 /**
  * This project only serves JavaScript. The native projects come from the root configuration.
  * @type {import('expo/config').ExpoConfig}
  */
 module.exports = {
-  name,
-  slug,
+  ...baseConfig,
   version,
-  scheme,
-  userInterfaceStyle,
-  backgroundColor,
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single' },
 };

@@ -2,6 +2,7 @@
 import { execSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { EXAMPLE_SETTINGS } from './exampleSettings.mjs';
 
 const OUTPUT_DIRECTORY = 'dist';
 const MAX_BYTECODE_BYTES = 6_100_000;
@@ -27,7 +28,7 @@ function findProblems(bundlePath) {
 
 execSync(`expo export --source-maps --output-dir ${OUTPUT_DIRECTORY}`, {
   stdio: 'inherit',
-  env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env },
+  env: { ...EXAMPLE_SETTINGS, ...process.env },
 });
 
 const { fileMetadata } = JSON.parse(

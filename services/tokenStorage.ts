@@ -2,8 +2,9 @@ import * as SecureStore from 'expo-secure-store';
 import type { TokenStorage } from '@/types/services';
 
 const TOKEN_KEY = 'sessionToken';
-// Background playback needs the token while the phone is locked.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+// Background playback needs the token while the phone is locked. No backup can restore it
+// on another device.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStorage: TokenStorage = {
   getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),

@@ -4,7 +4,7 @@ import { tokenStorage } from '@/services/tokenStorage';
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
-    AFTER_FIRST_UNLOCK: 'afterFirstUnlock',
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
     getItemAsync: async (key: string) => items.get(key) ?? null,
     setItemAsync: jest.fn(async (key, value) => items.set(key, value)),
     deleteItemAsync: async (key: string) => items.delete(key),
@@ -25,10 +25,10 @@ test('a deleted token is gone', async () => {
   expect(await tokenStorage.getToken()).toBeNull();
 });
 
-test('the token stays readable while the phone is locked', async () => {
+test('the token stays readable while the phone is locked, on this device only', async () => {
   await tokenStorage.setToken('token-1');
 
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith(expect.any(String), 'token-1', {
-    keychainAccessible: 'afterFirstUnlock',
+    keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
   });
 });
