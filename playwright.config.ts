@@ -4,6 +4,7 @@ import { findChromiumPath } from './e2e/support/chromium';
 const VIEWPORTS = {
   '320': { width: 320, height: 640 },
   '390': { width: 390, height: 844 },
+  foldable: { width: 690, height: 830 },
   tablet: { width: 1180, height: 820 },
 };
 const SCREENSHOT_LANGUAGES = ['en', 'de', 'ar'];
@@ -12,7 +13,7 @@ const screenshotProjects = Object.entries(VIEWPORTS).flatMap(([size, viewport]) 
   SCREENSHOT_LANGUAGES.map((locale) => ({
     name: `screenshots-${size}-${locale}`,
     testDir: 'e2e/screenshots',
-    use: { viewport, locale, deviceScaleFactor: size === 'tablet' ? 1 : 2 },
+    use: { viewport, locale, deviceScaleFactor: viewport.width >= 600 ? 1 : 2 },
   }))
 );
 

@@ -4,6 +4,7 @@ import { browserShareService } from '@/dev/standIns/browserShareService';
 import BrowserCaseMap from '@/dev/standIns/browserCaseMap';
 import { browserTokenStorage } from '@/dev/standIns/browserTokenStorage';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
+import StaticPager from '@/dev/standIns/staticPager';
 import { ChoiceDialog } from '@/dev/standIns/choiceDialog';
 import { createFakeBilling } from '@/dev/standIns/fakeBilling';
 import { confirmPurchaseInDialog } from '@/dev/standIns/purchaseConfirmation';
@@ -26,6 +27,7 @@ void loadBrowserFileStorage().then((fileStorage) =>
         : createFakeBilling('app_store', confirmPurchaseInDialog),
       platformSignIn: testLoginSignIn,
       CaseMap: BrowserCaseMap,
+      Pager: StaticPager,
       screenReader: createFixedScreenReader(false),
       shareService: browserShareService,
       tokenStorage: browserTokenStorage,

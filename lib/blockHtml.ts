@@ -28,15 +28,20 @@ export function getBlockHtml({ kind, html }: Pick<Block, 'kind' | 'html'>): stri
   return `<div class="${kind}">${wrapTextRuns(content)}</div>`;
 }
 
+const TEXT_SCALES: Partial<Record<Block['kind'], number>> = { heading: 1.1, file_note: 0.83 };
+
+export function getBlockTextSize(kind: Block['kind'], { fontSize, lineHeight }: PageStyle) {
+  const scale = TEXT_SCALES[kind] ?? 1;
+  return { fontSize: Math.round(fontSize * scale), lineHeight: Math.round(lineHeight * scale) };
+}
+
 /** Returns the render engine's styles for the HTML of `getBlockHtml`. */
-export function getBlockStyles({ language, colors: pageColors, fontSize, lineHeight }: PageStyle) {
+export function getBlockStyles(pageStyle: PageStyle) {
+  const { language, colors: pageColors } = pageStyle;
+
   function getTypeStyle(typeface: Typeface) {
     const { fontFamily, fontWeight } = getFontStyle(typeface, language);
     return fontFamily ? { fontFamily } : { fontWeight };
-  }
-
-  function getSizeStyle(scale: number) {
-    return { fontSize: Math.round(fontSize * scale), lineHeight: Math.round(lineHeight * scale) };
   }
 
   const tagsStyles: MixedStyleRecord = {
@@ -45,9 +50,17 @@ export function getBlockStyles({ language, colors: pageColors, fontSize, lineHei
     u: { textDecorationLine: 'underline' },
   };
   const classesStyles: MixedStyleRecord = {
-    heading: { ...getTypeStyle('serifBold'), ...getSizeStyle(1.1), color: colors.text },
-    file_note: { ...getTypeStyle('mono'), ...getSizeStyle(0.83) },
+    heading: {
+      ...getTypeStyle('serifBold'),
+      ...getBlockTextSize('heading', pageStyle),
+      color: colors.text,
+    },
+    file_note: { ...getTypeStyle('mono'), ...getBlockTextSize('file_note', pageStyle) },
   };
-  const baseStyle = { ...getTypeStyle('serif'), ...getSizeStyle(1), color: pageColors.text };
+  const baseStyle = {
+    ...getTypeStyle('serif'),
+    ...getBlockTextSize('paragraph', pageStyle),
+    color: pageColors.text,
+  };
   return { baseStyle, tagsStyles, classesStyles };
 }

@@ -2,6 +2,7 @@ import { createAudioPlayer } from '@/services/audioPlayer';
 import { openEventSocket } from '@/services/eventSocket';
 import CaseMap from '@/services/caseMap';
 import { fileStorage } from '@/services/fileStorage';
+import Pager from '@/services/pager';
 import { screenReader } from '@/services/screenReader';
 import { shareService } from '@/services/shareService';
 import { tokenStorage } from '@/services/tokenStorage';
@@ -12,6 +13,7 @@ export const deviceServices = {
   fileStorage,
   openEventSocket,
   CaseMap,
+  Pager,
   screenReader,
   shareService,
   tokenStorage,

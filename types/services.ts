@@ -11,6 +11,7 @@ import type { AudioPlayer } from '@/types/audioPlayer';
 import type { Billing } from '@/types/billing';
 import type { CaseMapProps } from '@/types/caseMap';
 import type { FileStorage } from '@/types/fileStorage';
+import type { PagerProps } from '@/types/pager';
 
 export type TokenStorage = {
   getToken: () => Promise<string | null>;
@@ -65,6 +66,7 @@ export type Services = {
   httpAdapter?: AxiosAdapter;
   fileStorage: FileStorage;
   openEventSocket: OpenEventSocket;
+  Pager: ComponentType<PagerProps>;
   platformSignIn: PlatformSignIn;
   screenReader: ScreenReader;
   shareService: ShareService;

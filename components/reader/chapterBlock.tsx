@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import BlockText from '@/components/reader/blockText';
 import FileNote from '@/components/reader/fileNote';
@@ -19,16 +19,23 @@ function ChapterBlock({
   blockIndex,
   pageStyle,
   visibleBlocks,
+  onTextLayout,
 }: {
   chapter: Chapter;
   blockIndex: number;
   pageStyle: PageStyle;
   visibleBlocks: SharedValue<BlockRange>;
+  /** Receives the layout of the text, whose `y` is its distance from the top of the block. */
+  onTextLayout?: (event: LayoutChangeEvent) => void;
 }) {
   const block = chapter.body[blockIndex];
   if (!block) return null;
   const { language, colors, fontSize, lineHeight } = pageStyle;
-  const text = <BlockText block={block} />;
+  const text = (
+    <View testID="block-text" onLayout={onTextLayout}>
+      <BlockText block={block} />
+    </View>
+  );
 
   switch (block.kind) {
     case 'paragraph':

@@ -9,7 +9,7 @@ export default function ChapterHeading({
   chapter,
   isTranslationMissing,
 }: {
-  chapter: Chapter;
+  chapter: Pick<Chapter, 'index' | 'title' | 'language'>;
   isTranslationMissing: boolean;
 }) {
   const { t } = useTranslation();

@@ -10,10 +10,17 @@ import { useCaseFileAction } from '@/hooks/caseFile/useCaseFileAction';
 import type { CaseDetail } from '@/types/api';
 
 /** What follows the last chapter. */
-export default function ClosingSection({ caseDetail }: { caseDetail: CaseDetail }) {
+export default function ClosingSection({
+  caseDetail,
+  onOpenCaseFile,
+}: {
+  caseDetail: CaseDetail;
+  /** Replaces the navigation to the Case File screen. */
+  onOpenCaseFile?: () => void;
+}) {
   const { t } = useTranslation();
   const { verdictQuestion, sources, credits, language } = caseDetail;
-  const caseFileAction = useCaseFileAction(caseDetail.id);
+  const caseFileAction = useCaseFileAction(caseDetail.id, onOpenCaseFile);
   return (
     <View className="gap-6">
       <Ornament />

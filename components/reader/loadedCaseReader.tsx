@@ -7,6 +7,7 @@ import ChapterListSheet from '@/components/reader/chapterListSheet';
 import ContinuePrompt from '@/components/reader/continuePrompt';
 import ReadingSettingsSheet from '@/components/reader/readingSettingsSheet';
 import ScrollReader from '@/components/reader/scrollReader';
+import SpreadReader from '@/components/spread/spreadReader';
 import { useCaseFileAction } from '@/hooks/caseFile/useCaseFileAction';
 import { useListenAction } from '@/hooks/player/useListenAction';
 import { useContinueOffer } from '@/hooks/reader/useContinueOffer';
@@ -14,9 +15,11 @@ import { useKeepAwakeWhileFocused } from '@/hooks/reader/useKeepAwakeWhileFocuse
 import { useNextChapterPrefetch } from '@/hooks/reader/useNextChapterPrefetch';
 import type { PositionController } from '@/hooks/reader/useReadingPosition';
 import { useSaveAction } from '@/hooks/shelf/useSaveAction';
+import { useCaseFilePane } from '@/hooks/spread/useCaseFilePane';
+import { useSpreadGeometry } from '@/hooks/spread/useSpreadGeometry';
 import { openVerdict } from '@/lib/navigation';
 import type { CaseDetail } from '@/types/api';
-import type { ReaderAction } from '@/types/reader';
+import type { ReaderAction, ReaderLayoutProps } from '@/types/reader';
 
 /** The parts of the reader that do not depend on the page layout: its actions and sheets. */
 export default function LoadedCaseReader({
@@ -31,11 +34,13 @@ export default function LoadedCaseReader({
   const [openSheet, setOpenSheet] = useState<'chapters' | 'settings' | null>(null);
   const { offeredPosition, declineOffer } = useContinueOffer(caseDetail.id, chapterIndex);
   const saveAction = useSaveAction(caseDetail.id);
+  const geometry = useSpreadGeometry();
+  const caseFilePane = useCaseFilePane(geometry);
   useNextChapterPrefetch(caseDetail.chapters, chapterIndex);
   useKeepAwakeWhileFocused();
 
   const listenAction = useListenAction(caseDetail, position);
-  const caseFileAction = useCaseFileAction(caseDetail.id);
+  const caseFileAction = useCaseFileAction(caseDetail.id, caseFilePane.open);
   const chaptersAction: ReaderAction = {
     icon: List,
     label: t('reader.chapters'),
@@ -60,26 +65,29 @@ export default function LoadedCaseReader({
   const chapterSummary = caseDetail.chapters[chapterIndex];
   if (!chapterSummary) throw new Error(`Case ${caseDetail.id} has no chapter ${chapterIndex}.`);
 
+  const layoutProps: ReaderLayoutProps = {
+    caseDetail,
+    chapterSummary,
+    position,
+    topBarActions: [saveAction],
+    titleActions: [listenAction, saveAction, caseFileAction, chaptersAction, settingsAction],
+    barActions: [chaptersAction, listenAction, caseFileAction, verdictAction, settingsAction],
+    prompt: offeredPosition && (
+      <ContinuePrompt
+        chapterIndex={offeredPosition.chapterIndex}
+        onAccept={() => jumpTo(offeredPosition)}
+        onDecline={declineOffer}
+      />
+    ),
+  };
+
   return (
     <>
-      <ScrollReader
-        key={chapterSummary.id}
-        caseDetail={caseDetail}
-        chapterSummary={chapterSummary}
-        position={position}
-        topBarActions={[saveAction]}
-        titleActions={[listenAction, saveAction, caseFileAction, chaptersAction, settingsAction]}
-        barActions={[chaptersAction, listenAction, caseFileAction, verdictAction, settingsAction]}
-        prompt={
-          offeredPosition && (
-            <ContinuePrompt
-              chapterIndex={offeredPosition.chapterIndex}
-              onAccept={() => jumpTo(offeredPosition)}
-              onDecline={declineOffer}
-            />
-          )
-        }
-      />
+      {geometry ? (
+        <SpreadReader {...layoutProps} geometry={geometry} caseFilePane={caseFilePane} />
+      ) : (
+        <ScrollReader key={chapterSummary.id} {...layoutProps} />
+      )}
       <ChapterListSheet
         isOpen={openSheet === 'chapters'}
         caseDetail={caseDetail}

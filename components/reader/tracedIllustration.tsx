@@ -15,9 +15,12 @@ const MAX_WINDOW_HEIGHT_RATIO = 0.62;
  */
 export default function TracedIllustration({
   illustration,
+  maxHeight,
   isInView,
 }: {
   illustration: Illustration;
+  /** Defaults to a share of the window's height. */
+  maxHeight?: number;
   isInView: DerivedValue<boolean>;
 }) {
   const imageUri = useMediaUri(illustration.imageUrl);
@@ -26,7 +29,8 @@ export default function TracedIllustration({
   const [isImageLoaded, setIsImageLoaded] = useState(false);
   const isImageShown = strokeData ? isComplete && isImageLoaded : isComplete || isError;
   const aspectRatio = illustration.width / illustration.height;
-  const maxWidth = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO * aspectRatio;
+  const windowHeight = useWindowDimensions().height;
+  const maxWidth = (maxHeight ?? windowHeight * MAX_WINDOW_HEIGHT_RATIO) * aspectRatio;
 
   return (
     <View className="w-full self-center" style={{ maxWidth }}>

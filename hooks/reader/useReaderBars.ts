@@ -9,10 +9,10 @@ const COVER_SCROLL_DISTANCE = 200;
 
 /**
  * Hides the bars when the reader scrolls on, and shows them on a tap and at both ends of the page.
- * They never hide from a screen reader, whose users cannot tap the page.
+ * They never hide while `isPinned`, or from a screen reader, whose users cannot tap the page.
  */
-export function useReaderBars(hasCover: boolean) {
-  const isScreenReaderOn = useIsScreenReaderOn();
+export function useReaderBars({ hasCover = false, isPinned = false }) {
+  const isAlwaysShown = useIsScreenReaderOn() || isPinned;
   const [isHidden, setIsHidden] = useState(false);
   const [isNearTop, setIsNearTop] = useState(true);
   const isOverCover = hasCover && isNearTop;
@@ -31,9 +31,10 @@ export function useReaderBars(hasCover: boolean) {
 
   return {
     isOverCover,
-    isTopBarShown: isScreenReaderOn || !isHidden,
-    isBottomBarShown: isScreenReaderOn || (!isHidden && !isOverCover),
+    isTopBarShown: isAlwaysShown || !isHidden,
+    isBottomBarShown: isAlwaysShown || (!isHidden && !isOverCover),
     toggleBars: () => setIsHidden((wasHidden) => !wasHidden),
+    hideBars: () => setIsHidden(true),
     handleScroll,
   };
 }

@@ -13,6 +13,7 @@ import reader from './reader.json';
 import settings from './settings.json';
 import shelf from './shelf.json';
 import signIn from './signIn.json';
+import spread from './spread.json';
 import subscription from './subscription.json';
 import sync from './sync.json';
 import unlock from './unlock.json';
@@ -34,6 +35,7 @@ export const ar = {
   settings,
   shelf,
   signIn,
+  spread,
   subscription,
   sync,
   unlock,

@@ -1,6 +1,16 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, Dimensions, type AppStateStatus } from 'react-native';
+
+export const PHONE_WINDOW = { width: 390, height: 844 };
+export const TABLET_WINDOW = { width: 1180, height: 820 };
+
+export type WindowSize = { width: number; height: number; fontScale?: number };
+
+export function setWindowSize(size: WindowSize): void {
+  const dimensions = { scale: 2, fontScale: 1, ...size };
+  act(() => Dimensions.set({ window: dimensions, screen: dimensions }));
+}
 
 /** Runs the timers that are due within `durationMs`, and the promises that they settle. */
 export async function advanceTime(durationMs = 0): Promise<void> {

@@ -5,7 +5,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { SERVER_TIME } from '@/dev/standIns/api/caseData';
 import { ServicesProvider } from '@/providers/services';
-import { advanceTime } from '@/tests/support/device';
+import { advanceTime, PHONE_WINDOW, setWindowSize, type WindowSize } from '@/tests/support/device';
 import { createTestServices, storeSession } from '@/tests/support/testServices';
 import type { Services } from '@/types/services';
 
@@ -21,6 +21,7 @@ type RenderAppOptions = {
   /** Routes to add, by file name without extension, to test a hook under the real providers. */
   extraRoutes?: Record<string, ComponentType>;
   deviceTime?: string;
+  windowSize?: WindowSize;
 };
 
 /** renderRouter's `appDir` with `overrides` mistakes `+native-intent` for a route. */
@@ -39,8 +40,10 @@ export async function renderApp({
   services: serviceOverrides,
   extraRoutes = {},
   deviceTime = SERVER_TIME,
+  windowSize = PHONE_WINDOW,
 }: RenderAppOptions = {}) {
   jest.useFakeTimers({ now: new Date(deviceTime) });
+  setWindowSize(windowSize);
   const services = { ...createTestServices(api), ...serviceOverrides };
   if (isSignedIn) await storeSession(services);
 
@@ -64,7 +67,14 @@ export async function renderApp({
       view.unmount();
       await advanceTime();
       const nextDeviceTime = new Date().toISOString();
-      await renderApp({ url: nextUrl, api, services, extraRoutes, deviceTime: nextDeviceTime });
+      await renderApp({
+        url: nextUrl,
+        api,
+        services,
+        extraRoutes,
+        deviceTime: nextDeviceTime,
+        windowSize,
+      });
     },
   };
 }

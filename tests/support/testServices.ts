@@ -5,6 +5,7 @@ import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
 import { createMemoryFileStorage } from '@/dev/standIns/memoryFileStorage';
 import { createMemoryTokenStorage } from '@/dev/standIns/memoryTokenStorage';
 import { SilentAudioPlayer } from '@/dev/standIns/silentAudioPlayer';
+import StaticPager from '@/dev/standIns/staticPager';
 import { createStateSaver, loadState } from '@/store/persistence';
 import { signedIn } from '@/store/sessionSlice';
 import { createAppStore } from '@/store/store';
@@ -22,6 +23,7 @@ export function createTestServices(api: ApiStandIn): Services {
     httpAdapter: api.adapter,
     fileStorage: createMemoryFileStorage({ fetchFile: api.fetchFile }),
     openEventSocket: api.events.openSocket,
+    Pager: StaticPager,
     platformSignIn: { apple: requestFixedCredential, google: requestFixedCredential },
     screenReader: createFixedScreenReader(false),
     shareService: { shareView: jest.fn(), shareText: jest.fn() },

@@ -1,0 +1,54 @@
+import { useIsFocused } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import CaseFileBody from '@/components/caseFile/caseFileBody';
+import IconButton from '@/components/iconButton';
+import Text from '@/components/text';
+import { usePageMargins } from '@/hooks/spread/usePageMargins';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useLanguage } from '@/hooks/useLanguage';
+import { getWritingDirection } from '@/lib/languages';
+
+/** With the padding of the file's own content, this clears the pane's half of the center gutter. */
+const PANE_MARGIN = 6;
+
+/** The case file in place of the trailing page. */
+export default function CaseFilePane({
+  caseId,
+  isBottomBarShown,
+  onClose,
+}: {
+  caseId: string;
+  isBottomBarShown: boolean;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const margins = usePageMargins();
+  const direction = getWritingDirection(useLanguage());
+  useHardwareBack(useIsFocused(), onClose);
+
+  return (
+    <View className="flex-1 flex-row" style={{ paddingTop: margins.top }}>
+      <View className="w-px bg-border" style={{ marginBottom: margins.top }} />
+      <View
+        role="complementary"
+        aria-label={t('caseFile.title')}
+        onAccessibilityEscape={onClose}
+        className="flex-1"
+        style={{
+          direction,
+          paddingHorizontal: PANE_MARGIN,
+          paddingBottom: isBottomBarShown ? margins.bottom : 0,
+        }}>
+        <View className="flex-row items-center justify-between px-2.5">
+          <Text role="heading" variant="heading" className="shrink px-2.5">
+            {t('caseFile.title')}
+          </Text>
+          <IconButton icon={X} label={t('spread.closeCaseFile')} onPress={onClose} />
+        </View>
+        <CaseFileBody caseId={caseId} />
+      </View>
+    </View>
+  );
+}
