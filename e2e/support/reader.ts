@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { ApiDriver } from '@/e2e/support/apiDriver';
+import { hasSpread, waitForSpread } from '@/e2e/support/spread';
 import { TOP_BAR_HEIGHT } from '@/lib/readerLayout';
 
 export async function openCaseBySlug(
@@ -12,8 +13,9 @@ export async function openCaseBySlug(
   await page.goto(`/case/${id}${chapterIndex === undefined ? '' : `?chapter=${chapterIndex}`}`);
 }
 
-/** The chapter is transparent until it has been measured and scrolled to its position. */
+/** A scrolling chapter is transparent until it has been measured and scrolled to its position. */
 export async function waitForChapter(page: Page): Promise<void> {
+  if (hasSpread(page)) return waitForSpread(page);
   await expect(page.getByTestId('chapter-scroll')).toHaveCSS('opacity', '1');
 }
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ApiDriver } from '@/e2e/support/apiDriver';
 import { getBlock, revealBars, scrollToReadingLine } from '@/e2e/support/reader';
 import type { TestAccount } from '@/e2e/support/signIn';
+import { hasSpread } from '@/e2e/support/spread';
 import type { CaseDetail, Chapter } from '@/types/api';
 
 function getHeaders({ token }: TestAccount) {
@@ -47,7 +48,9 @@ export async function highlightParagraphByApi(
 
 /** The preview has no long press, so this uses the bar's action, labeled `actionLabel`. */
 export async function startSelection(page: Page, actionLabel: string): Promise<void> {
-  await scrollToReadingLine(page, getBlock(page, 0));
-  await revealBars(page);
+  if (!hasSpread(page)) {
+    await scrollToReadingLine(page, getBlock(page, 0));
+    await revealBars(page);
+  }
   await page.getByRole('button', { name: actionLabel }).click();
 }
