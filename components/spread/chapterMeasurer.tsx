@@ -8,10 +8,8 @@ import { getBlockTextSize } from '@/lib/blockHtml';
 import { getWritingDirection } from '@/lib/languages';
 import type { PageStyle } from '@/lib/pageStyle';
 import { EMPTY_BLOCK_RANGE } from '@/lib/scrollPosition';
-import type { BlockMetrics } from '@/lib/spread/pagination';
+import type { BlockMetrics, ChapterMetrics } from '@/lib/spread/pagination';
 import type { Block, Chapter } from '@/types/api';
-
-export type ChapterMetrics = { headerHeight: number; blocks: BlockMetrics[] };
 
 /** Each platform scales and rounds a line's height in its own way, so a sample text measures it. */
 export const SAMPLE_LINE_COUNT = 20;

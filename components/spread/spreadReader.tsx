@@ -36,7 +36,11 @@ export default function SpreadReader({
   const { language, isFallback } = caseDetail;
   const pageStyle = usePageStyle(language);
   const { chapter, isLocked, hasFailed, retry } = useReadableChapter(chapterSummary);
-  const bars = useReaderBars({ isPinned: isLocked || hasFailed });
+  const isAtStart = position.getOffset() === 0;
+  const bars = useReaderBars({
+    hasCover: isAtStart && position.chapterIndex === 0 && !!chapter,
+    isPinned: isLocked || hasFailed,
+  });
   const textSelection = useTextSelection(chapter, bars.toggleBars);
 
   const margins = usePageMargins();
@@ -54,7 +58,7 @@ export default function SpreadReader({
     <ChapterHeading chapter={{ ...chapterSummary, language }} isTranslationMissing={isFallback} />
   );
   // A turn into this chapter has shown its heading, which stays while the text is measured.
-  const isAtHeading = position.chapterIndex > 0 && position.getOffset() === 0;
+  const isAtHeading = isAtStart && position.chapterIndex > 0;
 
   function renderPage(page: Page, isInView: boolean) {
     switch (page.kind) {

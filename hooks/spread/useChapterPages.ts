@@ -1,10 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { ChapterMetrics } from '@/components/spread/chapterMeasurer';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { PageStyle } from '@/lib/pageStyle';
 import { createPages } from '@/lib/spread/pages';
-import { paginateBlocks } from '@/lib/spread/pagination';
+import { paginateBlocks, type ChapterMetrics } from '@/lib/spread/pagination';
 import type { CaseDetail, Chapter } from '@/types/api';
 
 /**

@@ -10,6 +10,8 @@ export type BlockMetrics = {
   lineCount: number;
 };
 
+export type ChapterMetrics = { headerHeight: number; blocks: BlockMetrics[] };
+
 /** The part of a block that one page shows: `height` dp of it, from `clipTop` down. */
 export type Fragment = {
   blockIndex: number;
