@@ -7,6 +7,7 @@ import {
   seekToFraction,
   startListening,
 } from '@/e2e/support/player';
+import { startTrial } from '@/e2e/support/premium';
 import { getBlock } from '@/e2e/support/reader';
 import { signInByApi } from '@/e2e/support/signIn';
 
@@ -86,5 +87,16 @@ test('downloaded audio plays without the server', async ({ page, api, t }) => {
   await page.getByRole('dialog').getByRole('radio').last().click();
 
   await expect(page.getByText('Chapter 5 of 5')).toBeVisible();
+  await expectAudioPlaying(page, t);
+});
+
+test('a purchase opens the audio of an older case', async ({ page, api, t }) => {
+  await signInByApi(page, api);
+  await startListening(page, api, t, 'mary-celeste');
+  await startTrial(page, t, 'Confirm purchase');
+  await pressButton(page, t('premium.continue'));
+
+  await pressButton(page, t('player.listen'));
+
   await expectAudioPlaying(page, t);
 });
