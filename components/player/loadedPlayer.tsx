@@ -23,6 +23,7 @@ import { mergeClassNames } from '@/lib/classNames';
 import { getChapterTitle, type Playback } from '@/store/playbackSlice';
 
 const COVER_ASPECT_RATIO = 4 / 5;
+const LANDSCAPE_COVER_HEIGHT_RATIO = 0.6;
 
 /** The cover takes the height that the controls leave. Below its minimum, the screen scrolls. */
 export default function LoadedPlayer({ playback }: { playback: Playback }) {
@@ -60,8 +61,9 @@ export default function LoadedPlayer({ playback }: { playback: Playback }) {
         <View
           className={mergeClassNames(
             'items-center',
-            isLandscape ? 'h-4/5 w-1/3' : 'max-h-[560px] min-h-24 w-full grow'
-          )}>
+            isLandscape ? 'w-1/3' : 'max-h-[560px] min-h-24 w-full grow'
+          )}
+          style={isLandscape && { height: height * LANDSCAPE_COVER_HEIGHT_RATIO }}>
           <View
             className="absolute h-full max-w-full overflow-hidden rounded-2xl border border-border bg-surface"
             style={{ aspectRatio: COVER_ASPECT_RATIO }}>
