@@ -71,6 +71,7 @@ module.exports = ({ config }) => ({
       { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
     ],
     'expo-font',
+    // `supportsRTL` must stay unset: on iOS it resets the in-app direction at each launch.
     ['expo-localization', { supportedLocales: ['en', 'ar', 'ja', 'ru', 'de'] }],
     ['expo-navigation-bar', { style: 'light', enforceContrast: false }],
     ['expo-notifications', { icon: './assets/notificationIcon.png' }],

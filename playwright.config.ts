@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { findChromiumPath } from './e2e/support/chromium';
+import { LANGUAGES } from './lib/languages';
 
 const VIEWPORTS = {
   '320': { width: 320, height: 640 },
@@ -7,10 +8,9 @@ const VIEWPORTS = {
   foldable: { width: 690, height: 830 },
   tablet: { width: 1180, height: 820 },
 };
-const SCREENSHOT_LANGUAGES = ['en', 'de', 'ar'];
 
 const screenshotProjects = Object.entries(VIEWPORTS).flatMap(([size, viewport]) =>
-  SCREENSHOT_LANGUAGES.map((locale) => ({
+  LANGUAGES.map((locale) => ({
     name: `screenshots-${size}-${locale}`,
     testDir: 'e2e/screenshots',
     use: { viewport, locale, deviceScaleFactor: viewport.width >= 600 ? 1 : 2 },

@@ -6,6 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import DirectionSwitchOverlay from '@/components/directionSwitchOverlay';
 import AccountGateSheet from '@/components/gate/accountGateSheet';
 import OfflineStrip from '@/components/offlineStrip';
 import MiniPlayerLayout from '@/components/player/miniPlayerLayout';
@@ -70,6 +71,7 @@ function RootNavigator() {
             </OfflineStrip>
             <AccountGateSheet />
           </BottomSheetModalProvider>
+          <DirectionSwitchOverlay />
         </PlaybackProvider>
       </AccountGateProvider>
       <ToastHost />

@@ -1,13 +1,19 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps } from 'react-native';
 import { useLanguage } from '@/hooks/useLanguage';
+import { mergeClassNames } from '@/lib/classNames';
 import { colors, type ColorName } from '@/lib/colors';
 import type { Language } from '@/lib/languages';
 import { getTextStyle, TEXT_VARIANTS, type TextVariant } from '@/lib/typography';
+
+// Android aligns text with the start of its layout. iOS does so only for an explicit `left`, which
+// React Native mirrors in a right-to-left layout.
+const ALIGN_START_CLASS_NAME = Platform.OS === 'ios' && 'text-left';
 
 export default function Text({
   variant = 'body',
   color = TEXT_VARIANTS[variant].color,
   language,
+  className,
   style,
   ...textProps
 }: TextProps & {
@@ -21,6 +27,7 @@ export default function Text({
   return (
     <NativeText
       accessibilityLanguage={textLanguage}
+      className={mergeClassNames(ALIGN_START_CLASS_NAME, className)}
       style={[getTextStyle(variant, textLanguage), { color: colors[color] }, style]}
       {...textProps}
     />

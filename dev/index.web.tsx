@@ -1,5 +1,6 @@
 import { getDevApiUrl } from '@/dev/apiUrl';
 import { loadBrowserFileStorage } from '@/dev/standIns/browserFileStorage';
+import { installBrowserLayoutDirection } from '@/dev/standIns/browserLayoutDirection';
 import { browserShareService } from '@/dev/standIns/browserShareService';
 import BrowserCaseMap from '@/dev/standIns/browserCaseMap';
 import { browserTokenStorage } from '@/dev/standIns/browserTokenStorage';
@@ -20,6 +21,7 @@ void loadBrowserFileStorage().then((fileStorage) =>
       apiUrl: localStorage.getItem('preview.apiUrl') ?? getDevApiUrl(location.hostname),
       audioPlayer: createAudioPlayer(),
       fileStorage,
+      layoutDirection: installBrowserLayoutDirection(),
       openEventSocket,
       // With this key set, the Paywall looks as it does in the release.
       billing: localStorage.getItem('preview.withoutBilling')

@@ -1,10 +1,29 @@
-const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+import { convertToWesternDigits } from '@/lib/numbers';
 
-function normalizeSearchText(text: string): string {
-  return text.normalize('NFKD').replace(COMBINING_MARK_PATTERN, '').toLowerCase();
+/** Accents (those of ё too), Arabic vowel marks, the hamza and madda on an alef, and the tatweel. */
+const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f\u0640\u064b-\u065f\u0670]/g;
+const KATAKANA_PATTERN = /[ァ-ヶ]/g;
+const KATAKANA_TO_HIRAGANA_OFFSET = 'あ'.charCodeAt(0) - 'ア'.charCodeAt(0);
+/** Letters with no decomposition that people type as another letter. */
+const LETTER_REPLACEMENTS: Record<string, string> = { ß: 'ss', ٱ: 'ا', ى: 'ي', ة: 'ه' };
+const REPLACED_LETTER_PATTERN = new RegExp(Object.keys(LETTER_REPLACEMENTS).join('|'), 'g');
+
+function convertToHiragana(katakana: string): string {
+  return String.fromCharCode(katakana.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET);
 }
 
-/** Keeps the items whose title has every word of `query`, whatever its case and accents. */
+/** NFKD also unifies widths. NFC then rejoins kana and their voicing marks, so か differs from が. */
+function normalizeSearchText(text: string): string {
+  return convertToWesternDigits(text)
+    .normalize('NFKD')
+    .replace(IGNORED_CHARACTER_PATTERN, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(KATAKANA_PATTERN, convertToHiragana);
+}
+
+/** Keeps the items whose title has every word of `query`, in any variant of its spelling. */
 export function filterByTitle<Item extends { title: string }>(
   items: Item[],
   query: string

@@ -3,6 +3,7 @@ import { openEventSocket } from '@/services/eventSocket';
 import CaseMap from '@/services/caseMap';
 import { fileStorage } from '@/services/fileStorage';
 import Pager from '@/services/pager';
+import { layoutDirection } from '@/services/layoutDirection';
 import { screenReader } from '@/services/screenReader';
 import { shareService } from '@/services/shareService';
 import { tokenStorage } from '@/services/tokenStorage';
@@ -11,6 +12,7 @@ import { tokenStorage } from '@/services/tokenStorage';
 export const deviceServices = {
   audioPlayer: createAudioPlayer(),
   fileStorage,
+  layoutDirection,
   openEventSocket,
   CaseMap,
   Pager,

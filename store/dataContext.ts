@@ -10,6 +10,6 @@ export type DataContext = {
   apiUrl: string;
   queryCache: QueryCache;
   fileStorage: FileStorage;
-  /** Resolves when the current state is in storage, or after the reader was told that it is not. */
-  saveState: () => Promise<void>;
+  /** Resolves with whether the current state is in storage. If it is not, the reader was told. */
+  saveState: () => Promise<boolean>;
 };

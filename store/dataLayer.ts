@@ -52,11 +52,12 @@ export async function loadDataLayer(services: DataServices): Promise<DataLayer> 
 
   store.subscribe(() => void saveState());
   subscribeSynchronizer(store, synchronizer);
+  subscribeInterfaceLanguage(store);
   return { ...context, synchronizer, eventConnection };
 }
 
 /** The state stays in memory and is saved with the next change. Each outage shows one message. */
-function reportSaveFailures(saveState: () => Promise<void>): () => Promise<void> {
+function reportSaveFailures(saveState: () => Promise<void>): () => Promise<boolean> {
   let isFailing = false;
   return async () => {
     try {
@@ -66,6 +67,7 @@ function reportSaveFailures(saveState: () => Promise<void>): () => Promise<void>
       if (!isFailing) showToast(i18n.t('sync.storageFull'), 'danger');
       isFailing = true;
     }
+    return !isFailing;
   };
 }
 
@@ -78,4 +80,10 @@ function subscribeSynchronizer(store: AppStore, synchronizer: Synchronizer): voi
     (state) => state.connectivity.isServerReachable,
     (isReachable) => (isReachable ? synchronizer.synchronizeNow() : synchronizer.synchronizeLater())
   );
+}
+
+function subscribeInterfaceLanguage(store: AppStore): void {
+  const applyLanguage = () => void i18n.changeLanguage(store.getState().preferences.language);
+  applyLanguage();
+  subscribeToValue(store, (state) => state.preferences.language, applyLanguage);
 }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { getDeviceLanguage } from '@/lib/deviceLanguage';
 import { DEFAULT_PREFERENCES } from '@/lib/preferences';
 import { createChunkedWriter, readChunkedItem } from '@/store/chunkedStorage';
 import { createClockState } from '@/store/clockSlice';
@@ -112,7 +113,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     // The iOS keychain outlives an uninstall, so a token without a `userId` is not a session.
     session: userId ? { userId, token } : { userId: null, token: null },
     clock: createClockState(Date.now() + (clockOffsetMs ?? 0)),
-    preferences: preferences ?? DEFAULT_PREFERENCES,
+    preferences: preferences ?? { ...DEFAULT_PREFERENCES, language: getDeviceLanguage() },
     progress: progress ?? { stored: {}, guest: {} },
     votes: votes ?? {},
     shelf: shelf ?? { items: {}, isFetched: false },

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { View } from 'react-native';
 import type { ComponentType } from 'react';
+import type { WritingDirection } from '@/lib/languages';
 import type {
   IdentityProvider,
   PlatformSignInRequest,
@@ -22,6 +23,13 @@ export type TokenStorage = {
 export type ScreenReader = {
   /** Calls `listener` with the current state and at each change. Returns the unsubscribe function. */
   watchEnabled: (listener: (isEnabled: boolean) => void) => () => void;
+};
+
+export type LayoutDirection = {
+  /** Returns the direction that the app started with, which only a reload changes. */
+  getDirection: () => WritingDirection;
+  /** Sets the direction of every later start, and reloads the app. */
+  reloadWithDirection: (direction: WritingDirection) => Promise<void>;
 };
 
 export type EventSocket = {
@@ -65,6 +73,7 @@ export type Services = {
   /** Answers requests instead of the network. */
   httpAdapter?: AxiosAdapter;
   fileStorage: FileStorage;
+  layoutDirection: LayoutDirection;
   openEventSocket: OpenEventSocket;
   Pager: ComponentType<PagerProps>;
   platformSignIn: PlatformSignIn;

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import Screen from '@/components/screen';
 import AccountCard from '@/components/settings/accountCard';
 import DownloadsRow from '@/components/settings/downloadsRow';
+import LanguageRow from '@/components/settings/languageRow';
 import SignOutRow from '@/components/settings/signOutRow';
 import SubscriptionRow from '@/components/settings/subscriptionRow';
 import TextSizeRow from '@/components/settings/textSizeRow';
@@ -23,6 +24,7 @@ export default function SettingsScreen() {
         <View className="w-full grow self-center" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
           <AccountCard />
           <View className="border-b border-border py-2.5">
+            <LanguageRow />
             <TextSizeRow />
           </View>
           <View className="border-b border-border py-2.5">

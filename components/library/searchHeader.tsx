@@ -5,7 +5,7 @@ import { TextInput } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import HeaderBar from '@/components/headerBar';
 import IconButton from '@/components/iconButton';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useIsRightToLeft, useLanguage } from '@/hooks/useLanguage';
 import { colors } from '@/lib/colors';
 import { getFontStyle } from '@/lib/typography';
 
@@ -22,6 +22,8 @@ export default function SearchHeader({
 }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  // Unlike a text's, an input's alignment is not mirrored by the layout.
+  const textAlign = useIsRightToLeft() ? 'right' : 'left';
   return (
     <HeaderBar isScrolled={isScrolled}>
       <IconButton
@@ -44,7 +46,7 @@ export default function SearchHeader({
         enterKeyHint="search"
         keyboardAppearance="dark"
         className="min-h-11 min-w-0 flex-1 text-text outline-none"
-        style={[getFontStyle('sans', language), { fontSize: 18 }]}
+        style={[getFontStyle('sans', language), { fontSize: 18, textAlign }]}
       />
       {query !== '' && (
         <IconButton icon={X} label={t('library.clearSearch')} onPress={() => onChangeQuery('')} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import OptionSheet from '@/components/player/optionSheet';
+import OptionSheet from '@/components/optionSheet';
 import { formatDuration, SLEEP_TIMER_MINUTES, type SleepTimer } from '@/lib/playback';
 import { usePlaybackController } from '@/providers/playback';
 import type { Playback } from '@/store/playbackSlice';

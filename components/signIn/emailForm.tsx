@@ -57,7 +57,12 @@ export default function EmailForm({
         // An address is in Latin letters, whatever the language of the interface.
         style={[
           getFontStyle('sans', 'en'),
-          { fontSize: TEXT_VARIANTS.body.fontSize, color: colors.text, writingDirection: 'ltr' },
+          {
+            fontSize: TEXT_VARIANTS.body.fontSize,
+            color: colors.text,
+            writingDirection: 'ltr',
+            textAlign: 'left',
+          },
         ]}
       />
       <FieldError message={codeRequest.fieldError} />

@@ -72,6 +72,11 @@ export async function signInByApi(
   email?: string
 ): Promise<TestAccount> {
   const session = await createSession(api, email);
+  // The account's language replaces the device's.
+  await api.request.patch('/me', {
+    headers: { Authorization: `Bearer ${session.token}` },
+    data: { language: test.info().project.use.locale },
+  });
   await page.addInitScript(({ token, userId }) => {
     // The script runs at every page load, and must not undo a later sign-out.
     if (location.protocol !== 'http:' || localStorage.getItem('store.userId')) return;

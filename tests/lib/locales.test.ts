@@ -59,6 +59,16 @@ describe.each(LANGUAGES)('the strings of %s', (language) => {
   });
 });
 
+// Android takes a text's direction from its first letter outside the isolated values.
+test('an Arabic string with a placeholder starts with an Arabic letter or a right-to-left mark', () => {
+  const leftToRightKeys = Object.entries(getStrings('ar'))
+    .filter(([, text]) => getPlaceholders(text).size > 0)
+    .filter(([, text]) => !/^[^a-z]*[ء-ي\u200f]/i.test(text.replace(/{{.+?}}/g, '')))
+    .map(([key]) => key);
+
+  expect(leftToRightKeys).toEqual([]);
+});
+
 describe('interpolation', () => {
   test.each([
     ['ru', 1, '1 глава'],

@@ -3,6 +3,7 @@ import type { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { createFakeBilling } from '@/dev/standIns/fakeBilling';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
 import { createMemoryFileStorage } from '@/dev/standIns/memoryFileStorage';
+import { createMemoryLayoutDirection } from '@/dev/standIns/memoryLayoutDirection';
 import { createMemoryTokenStorage } from '@/dev/standIns/memoryTokenStorage';
 import { SilentAudioPlayer } from '@/dev/standIns/silentAudioPlayer';
 import StaticPager from '@/dev/standIns/staticPager';
@@ -22,6 +23,7 @@ export function createTestServices(api: ApiStandIn): Services {
     billing: createFakeBilling('app_store', async () => 'success'),
     httpAdapter: api.adapter,
     fileStorage: createMemoryFileStorage({ fetchFile: api.fetchFile }),
+    layoutDirection: createMemoryLayoutDirection('ltr'),
     openEventSocket: api.events.openSocket,
     Pager: StaticPager,
     platformSignIn: { apple: requestFixedCredential, google: requestFixedCredential },

@@ -6,7 +6,14 @@ import Text from '@/components/text';
 import { mergeClassNames } from '@/lib/classNames';
 import type { Language } from '@/lib/languages';
 
-type Option<Value> = { value: Value; label: string; prefix?: string; detail?: string };
+type Option<Value> = {
+  value: Value;
+  label: string;
+  /** Overrides the sheet's `language`. */
+  labelLanguage?: Language;
+  prefix?: string;
+  detail?: string;
+};
 
 /** A sheet with one radio group. Choosing an option closes it. */
 export default function OptionSheet<Value extends string | number | null>({
@@ -38,7 +45,7 @@ export default function OptionSheet<Value extends string | number | null>({
         {title}
       </Text>
       <View role="radiogroup" aria-label={title}>
-        {options.map(({ value, label, prefix, detail }) => {
+        {options.map(({ value, label, labelLanguage = language, prefix, detail }) => {
           const isSelected = value === selectedValue;
           return (
             <Pressable
@@ -46,6 +53,7 @@ export default function OptionSheet<Value extends string | number | null>({
               role="radio"
               aria-label={label}
               aria-checked={isSelected}
+              accessibilityLanguage={labelLanguage}
               onPress={() => selectOption(value)}
               className={mergeClassNames(
                 '-mx-2 min-h-[52px] flex-row items-center gap-4 rounded-card p-3 active:opacity-60',
@@ -57,7 +65,7 @@ export default function OptionSheet<Value extends string | number | null>({
                 </Text>
               )}
               <View className="flex-1 items-start">
-                <Text variant={isSelected ? 'bodyStrong' : 'body'} language={language}>
+                <Text variant={isSelected ? 'bodyStrong' : 'body'} language={labelLanguage}>
                   {label}
                 </Text>
               </View>
