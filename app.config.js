@@ -62,7 +62,6 @@ module.exports = ({ config }) => ({
     googleServicesFile: firebaseFiles?.android,
     blockedPermissions: BLOCKED_PERMISSIONS,
   },
-  extra: { hasCrashlytics: firebaseFiles !== null },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-apple-authentication',

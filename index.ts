@@ -3,15 +3,24 @@ import { deviceServices } from '@/services/deviceServices';
 import { createPlatformSignIn } from '@/services/platformSignIn';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiUrl) {
-  throw new Error('EXPO_PUBLIC_API_URL must be set when the release bundle is built.');
+const linkHost = process.env.EXPO_PUBLIC_LINK_HOST;
+if (!apiUrl || !linkHost) {
+  throw new Error('The release bundle needs EXPO_PUBLIC_API_URL and EXPO_PUBLIC_LINK_HOST.');
 }
+
+// Importing Firebase throws unless it is linked. The bundler removes the branch that is not taken.
+const crashReporter = process.env.EXPO_PUBLIC_GOOGLE_SERVICES_JSON
+  ? // eslint-disable-next-line @typescript-eslint/no-require-imports
+    require('@/services/crashReporter').createCrashReporter()
+  : null;
 
 registerApp({
   ...deviceServices,
   apiUrl,
   // There is no store adapter, so the Paywall says that purchases are unavailable.
   billing: null,
+  crashReporter,
+  linkOrigin: `https://${linkHost}`,
   platformSignIn: createPlatformSignIn({
     apiUrl,
     appleServicesId: process.env.EXPO_PUBLIC_APPLE_SERVICES_ID,

@@ -7,6 +7,7 @@ import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import DirectionSwitchOverlay from '@/components/directionSwitchOverlay';
+import { RootErrorBoundary, ScreenErrorBoundary } from '@/components/errorBoundaries';
 import AccountGateSheet from '@/components/gate/accountGateSheet';
 import OfflineStrip from '@/components/offlineStrip';
 import MiniPlayerLayout from '@/components/player/miniPlayerLayout';
@@ -26,8 +27,13 @@ const NAVIGATION_THEME = {
 /** The tab layout shows the mini player above its tab bar. */
 const ROUTES_WITH_OWN_PLAYER = ['(tabs)', 'player'];
 
-// A screen that a link opens has Home beneath it.
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+  // A screen that a link opens has Home beneath it.
+  anchor: '(tabs)',
+  screenErrorBoundary: ScreenErrorBoundary,
+};
+
+export const ErrorBoundary = RootErrorBoundary;
 
 void SplashScreen.preventAutoHideAsync();
 

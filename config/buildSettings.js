@@ -16,6 +16,7 @@ const RELEASE_VARIABLES = [
     pattern: /^[a-z0-9-]+(\.[a-z0-9-]+)+$/,
     format: 'a lower-case host name with no scheme, port or path',
   },
+  { name: 'BUILD_NUMBER', pattern: /^([1-9]\d*)?$/, format: 'a positive integer, or unset' },
 ];
 
 function assertReleaseVariables(environment) {
@@ -31,11 +32,13 @@ function assertReleaseVariables(environment) {
 }
 
 function readFirebaseFiles(environment) {
-  const android = environment.GOOGLE_SERVICES_JSON;
-  const ios = environment.GOOGLE_SERVICE_INFO_PLIST;
+  const android = environment.EXPO_PUBLIC_GOOGLE_SERVICES_JSON;
+  const ios = environment.EXPO_PUBLIC_GOOGLE_SERVICE_INFO_PLIST;
   if (!android && !ios) return null;
   if (!android || !ios) {
-    throw new Error('GOOGLE_SERVICES_JSON and GOOGLE_SERVICE_INFO_PLIST must be set together.');
+    throw new Error(
+      'EXPO_PUBLIC_GOOGLE_SERVICES_JSON and EXPO_PUBLIC_GOOGLE_SERVICE_INFO_PLIST must be set together.'
+    );
   }
   return { android, ios };
 }

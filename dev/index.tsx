@@ -9,11 +9,14 @@ import { registerApp } from '@/registerApp';
 import { deviceServices } from '@/services/deviceServices';
 
 const metroHostname = new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
+const apiUrl = getDevApiUrl(metroHostname);
 
 registerApp(
   {
     ...deviceServices,
-    apiUrl: getDevApiUrl(metroHostname),
+    apiUrl,
+    crashReporter: null,
+    linkOrigin: apiUrl,
     billing: createFakeBilling(
       Platform.OS === 'ios' ? 'app_store' : 'google_play',
       confirmPurchaseInDialog

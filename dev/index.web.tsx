@@ -14,11 +14,15 @@ import { registerApp } from '@/registerApp';
 import { createAudioPlayer } from '@/services/audioPlayer';
 import { openEventSocket } from '@/services/eventSocket';
 
+// The end-to-end tests store the address of their own server under this key.
+const apiUrl = localStorage.getItem('preview.apiUrl') ?? getDevApiUrl(location.hostname);
+
 void loadBrowserFileStorage().then((fileStorage) =>
   registerApp(
     {
-      // The end-to-end tests store the address of their own server under this key.
-      apiUrl: localStorage.getItem('preview.apiUrl') ?? getDevApiUrl(location.hostname),
+      apiUrl,
+      crashReporter: null,
+      linkOrigin: apiUrl,
       audioPlayer: createAudioPlayer(),
       fileStorage,
       layoutDirection: installBrowserLayoutDirection(),

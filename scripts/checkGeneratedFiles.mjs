@@ -1,11 +1,11 @@
-// Regenerates the API description and types, and fails if that changed them.
+// Regenerates the API description, its types and the license list, and fails if that changed them.
 import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
-const GENERATED_PATHS = ['server/openapi.json', 'api/schema.d.ts'];
+const GENERATED_PATHS = ['server/openapi.json', 'api/schema.d.ts', 'assets/licenses.json'];
 
 const previousContents = GENERATED_PATHS.map((path) => readFileSync(path, 'utf8'));
-execSync('npm run generate:api', { stdio: 'inherit' });
+execSync('npm run generate:api && npm run generate:licenses', { stdio: 'inherit' });
 const stalePaths = GENERATED_PATHS.filter(
   (path, index) => readFileSync(path, 'utf8') !== previousContents[index]
 );

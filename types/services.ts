@@ -30,6 +30,9 @@ export type LayoutDirection = {
   getDirection: () => WritingDirection;
   /** Sets the direction of every later start, and reloads the app. */
   reloadWithDirection: (direction: WritingDirection) => Promise<void>;
+export type CrashReporter = {
+  /** Reports an error that the app caught. Email addresses, tokens and queries are removed. */
+  reportError: (error: unknown) => void;
 };
 
 export type EventSocket = {
@@ -70,10 +73,14 @@ export type Services = {
   /** Null in a build without a store adapter. */
   billing: Billing | null;
   CaseMap: ComponentType<CaseMapProps>;
+  /** Null in a build without Firebase's configuration files. */
+  crashReporter: CrashReporter | null;
   /** Answers requests instead of the network. */
   httpAdapter?: AxiosAdapter;
   fileStorage: FileStorage;
   layoutDirection: LayoutDirection;
+  /** The origin of shared links, with no trailing slash. */
+  linkOrigin: string;
   openEventSocket: OpenEventSocket;
   Pager: ComponentType<PagerProps>;
   platformSignIn: PlatformSignIn;

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Screen from '@/components/screen';
+import AboutRow from '@/components/settings/aboutRow';
 import AccountCard from '@/components/settings/accountCard';
 import DownloadsRow from '@/components/settings/downloadsRow';
 import LanguageRow from '@/components/settings/languageRow';
@@ -33,6 +34,7 @@ export default function SettingsScreen() {
             <UnsentChangesRow />
           </View>
           <View className="py-2.5">
+            <AboutRow />
             <SignOutRow />
           </View>
           <View className="grow items-center justify-end gap-0.5 px-gutter py-6">

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useDerivedValue } from 'react-native-reanimated';
 import Header from '@/components/header';
 import IconButton from '@/components/iconButton';
+import { useShareAction } from '@/hooks/reader/useShareAction';
 import type { CaseDetail, ChapterSummary } from '@/types/api';
 import type { ReaderAction } from '@/types/reader';
 
-/** Over the cover it is transparent and has no titles or actions, which the title section shows. */
+/** Over the cover it is transparent and offers only Share: the title section shows the rest. */
 export default function ReaderTopBar({
   caseDetail,
   chapterSummary,
@@ -19,10 +20,19 @@ export default function ReaderTopBar({
 }) {
   const { t } = useTranslation();
   const isTinted = useDerivedValue(() => !isOverCover);
-  const content = {
+  const shareAction = useShareAction(caseDetail);
+  const visibleActions = isOverCover ? [shareAction] : [...actions, shareAction];
+  const titles = {
     caption: t('reader.caption', { caseTitle: caseDetail.title, number: chapterSummary.index + 1 }),
     title: chapterSummary.title,
-    actions: actions.map((action, index) => <IconButton key={index} {...action} />),
   };
-  return <Header {...(!isOverCover && content)} isScrolled={isTinted} />;
+  return (
+    <Header
+      {...(!isOverCover && titles)}
+      actions={visibleActions.map((action, index) => (
+        <IconButton key={index} {...action} />
+      ))}
+      isScrolled={isTinted}
+    />
+  );
 }

@@ -1,12 +1,15 @@
+import about from './about.json';
 import account from './account.json';
 import caseStrings from './case.json';
 import caseFile from './caseFile.json';
 import common from './common.json';
+import crash from './crash.json';
 import downloads from './downloads.json';
 import gate from './gate.json';
 import highlights from './highlights.json';
 import home from './home.json';
 import library from './library.json';
+import links from './links.json';
 import player from './player.json';
 import premium from './premium.json';
 import reader from './reader.json';
@@ -20,15 +23,18 @@ import unlock from './unlock.json';
 import verdict from './verdict.json';
 
 export const ru = {
+  about,
   account,
   case: caseStrings,
   caseFile,
   common,
+  crash,
   downloads,
   gate,
   highlights,
   home,
   library,
+  links,
   player,
   premium,
   reader,

@@ -21,6 +21,8 @@ export function createTestServices(api: ApiStandIn): Services {
     audioPlayer: new SilentAudioPlayer(),
     CaseMap: () => null,
     billing: createFakeBilling('app_store', async () => 'success'),
+    crashReporter: { reportError: jest.fn() },
+    linkOrigin: 'https://links.test',
     httpAdapter: api.adapter,
     fileStorage: createMemoryFileStorage({ fetchFile: api.fetchFile }),
     layoutDirection: createMemoryLayoutDirection('ltr'),

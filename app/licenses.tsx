@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import licenses from '@/assets/licenses.json';
+import LicenseRow from '@/components/about/licenseRow';
+import Header from '@/components/header';
+import Screen from '@/components/screen';
+import { useHeaderTint } from '@/hooks/useHeaderTint';
+import { MAX_CONTENT_WIDTH } from '@/lib/layout';
+
+export default function LicensesScreen() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { isScrolled, scrollProps } = useHeaderTint();
+  return (
+    <Screen>
+      <Header title={t('about.licenses')} isScrolled={isScrolled} />
+      <FlatList
+        {...scrollProps}
+        data={licenses.packages}
+        keyExtractor={({ name }) => name}
+        initialNumToRender={20}
+        renderItem={({ item: { name, license, paragraphIndexes } }) => (
+          <LicenseRow
+            name={name}
+            license={license}
+            notice={paragraphIndexes.map((index) => licenses.paragraphs[index]).join('\n\n')}
+          />
+        )}
+        contentContainerStyle={{
+          width: '100%',
+          maxWidth: MAX_CONTENT_WIDTH,
+          alignSelf: 'center',
+          paddingBottom: insets.bottom,
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { advanceTime } from '@/tests/support/device';
+import { renderApp } from '@/tests/support/renderApp';
+
+const RENDER_ERROR = new Error('Render failed');
+
+const getButton = (name: string) => screen.getByRole('button', { name });
+
+// React logs each error that a boundary catches.
+beforeEach(() => void jest.spyOn(console, 'error').mockImplementation(() => {}));
+
+describe('a screen that throws', () => {
+  async function renderFailingScreen() {
+    const FailingScreen = jest.fn((): React.ReactNode => {
+      throw RENDER_ERROR;
+    });
+    const app = await renderApp({ url: '/failing', extraRoutes: { failing: FailingScreen } });
+    return { ...app, FailingScreen };
+  }
+
+  it('is reported once', async () => {
+    const { services } = await renderFailingScreen();
+
+    expect(jest.mocked(services.crashReporter!.reportError).mock.calls).toEqual([[RENDER_ERROR]]);
+  });
+
+  it('renders again on retry', async () => {
+    const { user, FailingScreen } = await renderFailingScreen();
+    FailingScreen.mockImplementation(() => <Text>Recovered</Text>);
+
+    await user.press(getButton('Try again'));
+
+    expect(screen.getByText('Recovered')).toBeOnTheScreen();
+  });
+
+  it('leads back to Home', async () => {
+    const { user, getPathname } = await renderFailingScreen();
+
+    await user.press(getButton('Back'));
+
+    expect(getPathname()).toBe('/');
+  });
+});
+
+describe('a data layer that fails to load', () => {
+  beforeEach(() => {
+    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Storage failed'));
+  });
+
+  it('shows the error screen', async () => {
+    await renderApp();
+
+    expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+  });
+
+  it('loads on retry', async () => {
+    const { user } = await renderApp();
+
+    await user.press(getButton('Try again'));
+    await advanceTime();
+
+    expect(await screen.findByText('Library')).toBeOnTheScreen();
+  });
+});

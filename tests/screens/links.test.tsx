@@ -1,0 +1,65 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { OLDER_CASE, WEEKLY_CASE } from '@/dev/standIns/api/caseData';
+import { advanceTime } from '@/tests/support/device';
+import { renderApp } from '@/tests/support/renderApp';
+
+const getButton = (name: string) => screen.getByRole('button', { name });
+
+describe('sharing a case', () => {
+  it('sends its title and https link', async () => {
+    const { user, services } = await renderApp({ url: `/case/${WEEKLY_CASE.id}` });
+
+    await user.press(getButton('Share case'));
+
+    expect(services.shareService.shareText).toHaveBeenCalledWith({
+      text: `${WEEKLY_CASE.title}, on True Crime Story`,
+      url: `https://links.test/case/${WEEKLY_CASE.id}?lang=en`,
+    });
+  });
+
+  it('reports a failure of the share sheet', async () => {
+    const { user, services } = await renderApp({ url: `/case/${WEEKLY_CASE.id}` });
+    jest.mocked(services.shareService.shareText).mockRejectedValue(new Error('No activity'));
+
+    await user.press(getButton('Share case'));
+
+    expect(await screen.findByText(/The link couldn’t be shared/)).toBeOnTheScreen();
+  });
+});
+
+describe('opening a link', () => {
+  it('goes back to Home after a cold start', async () => {
+    const { user, getPathname } = await renderApp({ url: `/case/${OLDER_CASE.id}?lang=de` });
+
+    await user.press(getButton('Back'));
+
+    expect(getPathname()).toBe('/');
+  });
+
+  it('opens its case while another one is open', async () => {
+    await renderApp({ url: `/case/${WEEKLY_CASE.id}` });
+
+    act(() => router.navigate(`/case/${OLDER_CASE.id}?lang=de`));
+    await advanceTime();
+
+    expect(await screen.findByRole('heading', { name: OLDER_CASE.title })).toBeOnTheScreen();
+  });
+
+  it.each(['/case/', '/case/a/b/c', '/case/not%20an%20id', '/case/%E0%A4%A'])(
+    'shows "Case not found" for %s',
+    async (url) => {
+      await renderApp({ url });
+
+      expect(screen.getByText('Case not found')).toBeOnTheScreen();
+    }
+  );
+
+  it('leads from an unmatched route to Home', async () => {
+    const { user, getPathname } = await renderApp({ url: '/unknown' });
+
+    await user.press(getButton('Go to Home'));
+
+    expect(getPathname()).toBe('/');
+  });
+});
