@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
@@ -27,7 +27,7 @@ function CrashState({ error, retry }: ErrorBoundaryProps) {
 export function ScreenErrorBoundary(props: ErrorBoundaryProps) {
   return (
     <Screen>
-      {router.canGoBack() && <Header />}
+      <Header />
       <CrashState {...props} />
     </Screen>
   );

@@ -1,0 +1,16 @@
+import { expect, test } from '@/e2e/support/fixtures';
+import { saveScreenshot } from '@/e2e/support/screenshots';
+
+test('About and the licenses', async ({ page, t }) => {
+  await page.goto('/about');
+  const licensesRow = page.getByRole('button', { name: t('about.licenses') });
+  await expect(licensesRow).toBeVisible();
+  await saveScreenshot(page, 'about');
+
+  await page.getByText(t('about.credits.maps.text')).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'about-credits');
+
+  await licensesRow.click();
+  await page.getByRole('button', { name: 'hammerjs' }).click();
+  await saveScreenshot(page, 'licenses');
+});
