@@ -93,7 +93,10 @@ describe('iOS', () => {
   });
 
   test('supports all four orientations on phones and tablets', () => {
-    for (const key of ['UISupportedInterfaceOrientations', 'UISupportedInterfaceOrientations~ipad']) {
+    for (const key of [
+      'UISupportedInterfaceOrientations',
+      'UISupportedInterfaceOrientations~ipad',
+    ]) {
       assert.equal(getPlistStrings(infoPlist, key).length, 4, key);
     }
   });
@@ -138,7 +141,9 @@ describe('Android', () => {
   const manifest = project.readFile(MANIFEST_PATH);
 
   test('uses the configured application ID', () => {
-    assert.ok(project.readFile('android/app/build.gradle').includes(`applicationId '${APPLICATION_ID}'`));
+    assert.ok(
+      project.readFile('android/app/build.gradle').includes(`applicationId '${APPLICATION_ID}'`)
+    );
   });
 
   test('has a resizable activity in every orientation', () => {
@@ -147,7 +152,9 @@ describe('Android', () => {
   });
 
   test('verifies case links on the link host', () => {
-    const [intentFilter] = manifest.match(/<intent-filter android:autoVerify="true"[^]*?<\/intent-filter>/);
+    const [intentFilter] = manifest.match(
+      /<intent-filter android:autoVerify="true"[^]*?<\/intent-filter>/
+    );
     assert.ok(intentFilter.includes(`android:host="${EXPO_PUBLIC_LINK_HOST}"`));
     assert.ok(intentFilter.includes('android:pathPrefix="/case/"'));
   });
@@ -166,7 +173,10 @@ describe('Android', () => {
 
   test('limits backups to the rules of expo-secure-store', () => {
     assert.match(manifest, /android:fullBackupContent="@xml\/secure_store_backup_rules"/);
-    assert.match(manifest, /android:dataExtractionRules="@xml\/secure_store_data_extraction_rules"/);
+    assert.match(
+      manifest,
+      /android:dataExtractionRules="@xml\/secure_store_data_extraction_rules"/
+    );
   });
 });
 

@@ -30,7 +30,7 @@ export function createTestServices(api: ApiStandIn): Services {
     Pager: StaticPager,
     platformSignIn: { apple: requestFixedCredential, google: requestFixedCredential },
     screenReader: createFixedScreenReader(false),
-    shareService: { shareView: jest.fn(), shareText: jest.fn() },
+    shareService: { shareView: jest.fn(), shareText: jest.fn(async () => {}) },
     tokenStorage: createMemoryTokenStorage(),
   };
 }
