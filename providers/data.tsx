@@ -1,6 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
+import { getDeviceLanguage } from '@/lib/deviceLanguage';
+import { i18n } from '@/lib/i18n';
 import { startSynchronization } from '@/providers/connectivity';
 import { startEventConnection } from '@/providers/eventLifecycle';
 import { useServices } from '@/providers/services';
@@ -18,7 +20,11 @@ export function DataProvider({ children }: { children: ReactNode }) {
   const [loadError, setLoadError] = useState<unknown>(null);
 
   useEffect(() => {
-    loadDataLayer(services).then(setDataLayer, setLoadError);
+    loadDataLayer(services).then(setDataLayer, (error) => {
+      // The stored language is unknown, so the error screen uses the device's.
+      void i18n.changeLanguage(getDeviceLanguage());
+      setLoadError(error);
+    });
   }, [services]);
 
   useEffect(() => (dataLayer ? startSynchronization(dataLayer) : undefined), [dataLayer]);

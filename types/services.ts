@@ -30,6 +30,8 @@ export type LayoutDirection = {
   getDirection: () => WritingDirection;
   /** Sets the direction of every later start, and reloads the app. */
   reloadWithDirection: (direction: WritingDirection) => Promise<void>;
+};
+
 export type CrashReporter = {
   /** Reports an error that the app caught. Email addresses, tokens and queries are removed. */
   reportError: (error: unknown) => void;

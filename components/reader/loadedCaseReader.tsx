@@ -70,7 +70,7 @@ export default function LoadedCaseReader({
     chapterSummary,
     position,
     topBarActions: [saveAction],
-    titleActions: [listenAction, saveAction, caseFileAction, chaptersAction, settingsAction],
+    titleActions: [saveAction, listenAction, caseFileAction, chaptersAction],
     barActions: [chaptersAction, listenAction, caseFileAction, verdictAction, settingsAction],
     prompt: offeredPosition && (
       <ContinuePrompt

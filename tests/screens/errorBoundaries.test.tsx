@@ -1,15 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { advanceTime } from '@/tests/support/device';
+import { advanceTime, setDeviceLanguages } from '@/tests/support/device';
 import { renderApp } from '@/tests/support/renderApp';
+
+jest.mock('expo-localization');
 
 const RENDER_ERROR = new Error('Render failed');
 
 const getButton = (name: string) => screen.getByRole('button', { name });
 
 // React logs each error that a boundary catches.
-beforeEach(() => void jest.spyOn(console, 'error').mockImplementation(() => {}));
+jest.spyOn(console, 'error').mockImplementation(() => {});
+
+beforeEach(() => setDeviceLanguages('en'));
 
 describe('a screen that throws', () => {
   async function renderFailingScreen() {
@@ -53,6 +57,14 @@ describe('a data layer that fails to load', () => {
     await renderApp();
 
     expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+  });
+
+  it('shows it in the language of the device', async () => {
+    setDeviceLanguages('de');
+
+    await renderApp();
+
+    expect(screen.getByText('Etwas ist schiefgelaufen')).toBeOnTheScreen();
   });
 
   it('loads on retry', async () => {

@@ -1,23 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
-import { getLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import { PROFILE } from '@/dev/standIns/api/accountData';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { createMemoryLayoutDirection } from '@/dev/standIns/memoryLayoutDirection';
 import { SilentAudioPlayer } from '@/dev/standIns/silentAudioPlayer';
 import { RELOAD_DELAY_MS } from '@/hooks/useDirectionSwitch';
-import { advanceTime, emitAppStateChange, emitNetworkChange } from '@/tests/support/device';
+import {
+  advanceTime,
+  emitAppStateChange,
+  emitNetworkChange,
+  setDeviceLanguages,
+} from '@/tests/support/device';
 import { createProgress } from '@/tests/support/progress';
 import { renderApp } from '@/tests/support/renderApp';
 import { signInWithEmail } from '@/tests/support/signInSteps';
 
 jest.mock('expo-localization');
-
-function setDeviceLanguages(...languageCodes: string[]) {
-  const locales = languageCodes.map((languageCode) => ({ languageCode }));
-  jest.mocked(getLocales).mockReturnValue(locales as ReturnType<typeof getLocales>);
-}
 
 async function startApp(options: Parameters<typeof renderApp>[0] = {}) {
   const layoutDirection = createMemoryLayoutDirection('ltr');

@@ -1,5 +1,6 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
 import { AppState, Dimensions, type AppStateStatus } from 'react-native';
 
 export const PHONE_WINDOW = { width: 390, height: 844 };
@@ -34,4 +35,10 @@ export async function emitAppStateChange(status: AppStateStatus): Promise<void> 
     }
   });
   await advanceTime();
+}
+
+/** The test file must call `jest.mock('expo-localization')`. */
+export function setDeviceLanguages(...languageCodes: string[]) {
+  const locales = languageCodes.map((languageCode) => ({ languageCode }));
+  jest.mocked(getLocales).mockReturnValue(locales as ReturnType<typeof getLocales>);
 }
