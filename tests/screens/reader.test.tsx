@@ -223,13 +223,13 @@ describe('bars', () => {
 
 describe('reading settings', () => {
   async function openSettings() {
-    const app = await renderReader();
+    const app = await renderReader({ chapter: 1 });
     await app.user.press(getButton('Reading settings'));
     return app;
   }
 
   function getParagraph() {
-    return getTextRun('The first paragraph of chapter 1.');
+    return getTextRun('The first paragraph of chapter 2.');
   }
 
   it('change the text size with a screen reader action', async () => {
