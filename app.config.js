@@ -1,5 +1,6 @@
 const { readBuildSettings } = require('./config/buildSettings');
 const privacyManifests = require('./config/privacyManifest');
+const { createWidgetPlugins } = require('./config/widgets');
 const { version } = require('./package.json');
 
 const { applicationId, buildNumber, linkHost, firebaseFiles } = readBuildSettings(process.env);
@@ -69,6 +70,7 @@ module.exports = ({ config }) => ({
       'expo-audio',
       { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
     ],
+    'expo-background-task',
     'expo-font',
     // `supportsRTL` must stay unset: on iOS it resets the in-app direction at each launch.
     ['expo-localization', { supportedLocales: ['en', 'ar', 'ja', 'ru', 'de'] }],
@@ -84,6 +86,7 @@ module.exports = ({ config }) => ({
     '@maplibre/maplibre-react-native',
     './plugins/withAsyncStorageSize',
     './plugins/withResizableActivity',
+    ...createWidgetPlugins(applicationId),
     ...(firebaseFiles ? CRASHLYTICS_PLUGINS : []),
   ],
 });

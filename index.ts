@@ -1,6 +1,10 @@
 import { registerApp } from '@/registerApp';
+import { registerBackgroundTask } from '@/services/backgroundTask';
 import { deviceServices } from '@/services/deviceServices';
 import { createPlatformSignIn } from '@/services/platformSignIn';
+import { createPushService } from '@/services/pushService';
+import { refreshInBackground } from '@/store/backgroundRefresh';
+import type { Services } from '@/types/services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const linkHost = process.env.EXPO_PUBLIC_LINK_HOST;
@@ -14,7 +18,7 @@ const crashReporter = process.env.EXPO_PUBLIC_GOOGLE_SERVICES_JSON
     require('@/services/crashReporter').createCrashReporter()
   : null;
 
-registerApp({
+const services: Services = {
   ...deviceServices,
   apiUrl,
   // There is no store adapter, so the Paywall says that purchases are unavailable.
@@ -27,4 +31,8 @@ registerApp({
     googleAndroidClientId: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
     googleIosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
   }),
-});
+  pushService: createPushService(),
+};
+
+registerApp(services);
+void registerBackgroundTask(() => refreshInBackground(services));

@@ -4,6 +4,7 @@ module.exports = {
     'app/**/*.tsx',
     'dev/index*.tsx',
     'dev/*.config.js',
+    'services/*.android.tsx',
     'scripts/*.mjs',
     'e2e/**/*.spec.ts',
     'tests/**/*.test.{ts,tsx}',

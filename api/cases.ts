@@ -8,10 +8,14 @@ import type { FileStorage } from '@/types/fileStorage';
 /** Content that is fetched again only after an explicit invalidation. */
 const VERSIONED_CONTENT_OPTIONS = { staleTime: Infinity, refetchOnWindowFocus: true };
 
+export function fetchCases(api: ApiClient, language: Language, signal?: AbortSignal) {
+  return api.get('/cases', { query: { lang: language }, signal });
+}
+
 export function createCasesQuery(api: ApiClient, language: Language) {
   return queryOptions({
     queryKey: ['cases', language],
-    queryFn: ({ signal }) => api.get('/cases', { query: { lang: language }, signal }),
+    queryFn: ({ signal }) => fetchCases(api, language, signal),
   });
 }
 

@@ -11,6 +11,7 @@ import { RootErrorBoundary, ScreenErrorBoundary } from '@/components/errorBounda
 import AccountGateSheet from '@/components/gate/accountGateSheet';
 import OfflineStrip from '@/components/offlineStrip';
 import MiniPlayerLayout from '@/components/player/miniPlayerLayout';
+import SystemUpdates from '@/components/systemUpdates';
 import ToastHost from '@/components/toastHost';
 import { colors } from '@/lib/colors';
 import { FONT_ASSETS } from '@/lib/fonts';
@@ -80,6 +81,7 @@ function RootNavigator() {
           <DirectionSwitchOverlay />
         </PlaybackProvider>
       </AccountGateProvider>
+      <SystemUpdates />
       <ToastHost />
       <StatusBar style="light" />
     </ThemeProvider>

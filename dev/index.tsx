@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 import { getDevApiUrl } from '@/dev/apiUrl';
 import { ChoiceDialog } from '@/dev/standIns/choiceDialog';
 import { createFakeBilling } from '@/dev/standIns/fakeBilling';
+import { FakePushService } from '@/dev/standIns/fakePushService';
+import { promptForPermissionInDialog } from '@/dev/standIns/permissionPrompt';
 import { confirmPurchaseInDialog } from '@/dev/standIns/purchaseConfirmation';
 import { testLoginSignIn } from '@/dev/standIns/testLoginSignIn';
 import { registerApp } from '@/registerApp';
@@ -22,6 +24,7 @@ registerApp(
       confirmPurchaseInDialog
     ),
     platformSignIn: testLoginSignIn,
+    pushService: new FakePushService(promptForPermissionInDialog),
   },
   <ChoiceDialog />
 );

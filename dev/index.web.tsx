@@ -8,6 +8,8 @@ import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
 import StaticPager from '@/dev/standIns/staticPager';
 import { ChoiceDialog } from '@/dev/standIns/choiceDialog';
 import { createFakeBilling } from '@/dev/standIns/fakeBilling';
+import { FakePushService } from '@/dev/standIns/fakePushService';
+import { promptForPermissionInDialog } from '@/dev/standIns/permissionPrompt';
 import { confirmPurchaseInDialog } from '@/dev/standIns/purchaseConfirmation';
 import { testLoginSignIn } from '@/dev/standIns/testLoginSignIn';
 import { registerApp } from '@/registerApp';
@@ -32,11 +34,14 @@ void loadBrowserFileStorage().then((fileStorage) =>
         ? null
         : createFakeBilling('app_store', confirmPurchaseInDialog),
       platformSignIn: testLoginSignIn,
+      pushService: new FakePushService(promptForPermissionInDialog),
       CaseMap: BrowserCaseMap,
       Pager: StaticPager,
       screenReader: createFixedScreenReader(false),
       shareService: browserShareService,
       tokenStorage: browserTokenStorage,
+      // A browser has no widgets.
+      widgetService: { updateWidgets: async () => {} },
     },
     <ChoiceDialog />
   )

@@ -1,4 +1,5 @@
 import {
+  millisecondsInHour,
   millisecondsInMinute,
   millisecondsInWeek,
   minutesInDay,
@@ -15,6 +16,12 @@ export function getCountdown(targetTime: number, now: number): Countdown {
     hours: Math.floor((totalMinutes % minutesInDay) / minutesInHour),
     minutes: totalMinutes % minutesInHour,
   };
+}
+
+/** Rounds up to whole hours, for a display that is not updated every minute. */
+export function getCountdownInHours(targetTime: number, now: number): Countdown {
+  const hourCount = Math.ceil((targetTime - now) / millisecondsInHour);
+  return getCountdown(now + hourCount * millisecondsInHour, now);
 }
 
 /** Releases fall on whole minutes, so a countdown changes exactly when the minute does. */

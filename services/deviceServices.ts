@@ -7,6 +7,7 @@ import { layoutDirection } from '@/services/layoutDirection';
 import { screenReader } from '@/services/screenReader';
 import { shareService } from '@/services/shareService';
 import { tokenStorage } from '@/services/tokenStorage';
+import { createWidgetService } from '@/services/widgetService';
 
 /** The native implementations that the release and the development build share. */
 export const deviceServices = {
@@ -19,4 +20,5 @@ export const deviceServices = {
   screenReader,
   shareService,
   tokenStorage,
+  widgetService: createWidgetService(),
 };

@@ -4,6 +4,7 @@ import { DEFAULT_PREFERENCES } from '@/lib/preferences';
 import { createChunkedWriter, readChunkedItem } from '@/store/chunkedStorage';
 import { createClockState } from '@/store/clockSlice';
 import { DEFAULT_LISTENING } from '@/store/listeningSlice';
+import { DEFAULT_NOTIFICATIONS, NOTIFICATION_PERMISSIONS } from '@/store/notificationsSlice';
 import {
   AudioDownloadSchema,
   CaseDownloadSchema,
@@ -37,6 +38,7 @@ function selectPersistedValues(state: RootState) {
     'store.downloads': state.downloads,
     'store.audioDownloads': state.audioDownloads,
     'store.listening': state.listening,
+    'store.notifications': state.notifications,
     'store.receipts': state.receipts,
     'store.writeQueue': state.writeQueue,
   };
@@ -49,6 +51,10 @@ const ProgressStateSchema = v.object({ stored: ProgressTableSchema, guest: Progr
 const ShelfStateSchema = v.object({
   items: v.record(v.string(), ShelfItemSchema),
   isFetched: v.boolean(),
+});
+const NotificationsStateSchema = v.object({
+  permission: v.picklist(NOTIFICATION_PERMISSIONS),
+  registeredToken: v.nullable(v.string()),
 });
 const QueuedWriteSchema = v.union(
   Object.entries(WRITE_PAYLOAD_SCHEMAS).map(([kind, payloadSchema]) =>
@@ -91,6 +97,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     downloads,
     audioDownloads,
     listening,
+    notifications,
     receipts,
     queueEntries,
   ] = await Promise.all([
@@ -106,6 +113,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     readValue('store.downloads', v.record(v.string(), CaseDownloadSchema)),
     readValue('store.audioDownloads', v.record(v.string(), AudioDownloadSchema)),
     readValue('store.listening', ListeningSchema),
+    readValue('store.notifications', NotificationsStateSchema),
     readValue('store.receipts', v.array(QueuedReceiptSchema)),
     readValue('store.writeQueue', v.array(v.unknown())),
   ]);
@@ -121,6 +129,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     downloads: downloads ?? {},
     audioDownloads: audioDownloads ?? {},
     listening: listening ?? DEFAULT_LISTENING,
+    notifications: notifications ?? DEFAULT_NOTIFICATIONS,
     receipts: receipts ?? [],
     // Entries are validated one by one, so that a corrupt entry does not drop the others.
     writeQueue: (queueEntries ?? []).filter((entry): entry is QueuedWrite =>

@@ -5,6 +5,7 @@ import { connectivitySlice } from '@/store/connectivitySlice';
 import { downloadsSlice } from '@/store/downloadsSlice';
 import { highlightsSlice } from '@/store/highlightsSlice';
 import { listeningSlice } from '@/store/listeningSlice';
+import { notificationsSlice } from '@/store/notificationsSlice';
 import { playbackSlice } from '@/store/playbackSlice';
 import { preferencesSlice } from '@/store/preferencesSlice';
 import { progressSlice } from '@/store/progressSlice';
@@ -21,6 +22,7 @@ const rootReducer = combineSlices(
   downloadsSlice,
   highlightsSlice,
   listeningSlice,
+  notificationsSlice,
   playbackSlice,
   preferencesSlice,
   progressSlice,

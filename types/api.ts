@@ -23,6 +23,7 @@ export type PlatformSignInRequest = Schemas['PlatformSignInRequest'];
 export type Profile = Schemas['Profile'];
 export type ReadingProgress = Schemas['ReadingProgress'];
 export type ReceiptResult = Schemas['ReceiptResult'];
+export type DeviceRegistration = Schemas['DeviceRegistration'];
 export type Schedule = Schemas['Schedule'];
 export type ServerEvent = Schemas['ServerEvent'];
 export type ShelfItem = Schemas['ShelfItem'];

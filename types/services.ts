@@ -12,6 +12,8 @@ import type { AudioPlayer } from '@/types/audioPlayer';
 import type { Billing } from '@/types/billing';
 import type { CaseMapProps } from '@/types/caseMap';
 import type { FileStorage } from '@/types/fileStorage';
+import type { PushService } from '@/types/pushService';
+import type { WidgetService } from '@/types/widgets';
 import type { PagerProps } from '@/types/pager';
 
 export type TokenStorage = {
@@ -86,7 +88,9 @@ export type Services = {
   openEventSocket: OpenEventSocket;
   Pager: ComponentType<PagerProps>;
   platformSignIn: PlatformSignIn;
+  pushService: PushService;
   screenReader: ScreenReader;
   shareService: ShareService;
   tokenStorage: TokenStorage;
+  widgetService: WidgetService;
 };

@@ -5,6 +5,7 @@ import ContinueReadingCard from '@/components/home/continueReadingCard';
 import FeaturedCase from '@/components/home/featuredCase';
 import HomeSkeleton from '@/components/home/homeSkeleton';
 import NextCaseCard from '@/components/home/nextCaseCard';
+import NotificationBell from '@/components/home/notificationBell';
 import RecentCases from '@/components/home/recentCases';
 import Screen from '@/components/screen';
 import TabHeader from '@/components/tabs/tabHeader';
@@ -31,7 +32,12 @@ export default function HomeScreen() {
 
   return (
     <Screen>
-      <TabHeader title={t('common.appName')} variant="heading" isScrolled={isScrolled} />
+      <TabHeader
+        title={t('common.appName')}
+        variant="heading"
+        actions={<NotificationBell />}
+        isScrolled={isScrolled}
+      />
       {casesQuery.isPending && <HomeSkeleton featuredHeight={featuredHeight} />}
       {!casesQuery.isPending && !featuredCase && <NoCasesState onRetry={refresh} />}
       {featuredCase && (

@@ -6,6 +6,7 @@ import AboutRow from '@/components/settings/aboutRow';
 import AccountCard from '@/components/settings/accountCard';
 import DownloadsRow from '@/components/settings/downloadsRow';
 import LanguageRow from '@/components/settings/languageRow';
+import NotificationsRow from '@/components/settings/notificationsRow';
 import SignOutRow from '@/components/settings/signOutRow';
 import SubscriptionRow from '@/components/settings/subscriptionRow';
 import TextSizeRow from '@/components/settings/textSizeRow';
@@ -27,6 +28,7 @@ export default function SettingsScreen() {
           <View className="border-b border-border py-2.5">
             <LanguageRow />
             <TextSizeRow />
+            <NotificationsRow />
           </View>
           <View className="border-b border-border py-2.5">
             <SubscriptionRow />

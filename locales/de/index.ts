@@ -10,6 +10,7 @@ import highlights from './highlights.json';
 import home from './home.json';
 import library from './library.json';
 import links from './links.json';
+import notifications from './notifications.json';
 import player from './player.json';
 import premium from './premium.json';
 import reader from './reader.json';
@@ -21,6 +22,7 @@ import subscription from './subscription.json';
 import sync from './sync.json';
 import unlock from './unlock.json';
 import verdict from './verdict.json';
+import widget from './widget.json';
 
 export const de = {
   about,
@@ -35,6 +37,7 @@ export const de = {
   home,
   library,
   links,
+  notifications,
   player,
   premium,
   reader,
@@ -46,4 +49,5 @@ export const de = {
   sync,
   unlock,
   verdict,
+  widget,
 };

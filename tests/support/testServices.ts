@@ -1,6 +1,7 @@
 import { SIGN_IN_RESULT } from '@/dev/standIns/api/accountData';
 import type { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { createFakeBilling } from '@/dev/standIns/fakeBilling';
+import { FakePushService } from '@/dev/standIns/fakePushService';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
 import { createMemoryFileStorage } from '@/dev/standIns/memoryFileStorage';
 import { createMemoryLayoutDirection } from '@/dev/standIns/memoryLayoutDirection';
@@ -29,9 +30,11 @@ export function createTestServices(api: ApiStandIn): Services {
     openEventSocket: api.events.openSocket,
     Pager: StaticPager,
     platformSignIn: { apple: requestFixedCredential, google: requestFixedCredential },
+    pushService: new FakePushService(async () => true),
     screenReader: createFixedScreenReader(false),
     shareService: { shareView: jest.fn(), shareText: jest.fn(async () => {}) },
     tokenStorage: createMemoryTokenStorage(),
+    widgetService: { updateWidgets: jest.fn() },
   };
 }
 

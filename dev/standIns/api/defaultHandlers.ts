@@ -42,6 +42,9 @@ export const DEFAULT_HANDLERS: RouteHandlers = {
   'DELETE /me': () => undefined,
   'PATCH /me': ({ body }) => Object.assign({ ...PROFILE }, body),
 
+  'PUT /devices': () => undefined,
+  'DELETE /devices/{token}': () => undefined,
+
   'GET /votes': () => ({ items: [] }),
   'PUT /votes/{case_id}': ({ path, body }) => ({ ...body, caseId: String(path.case_id) }),
 
