@@ -36,7 +36,8 @@ export default function CaseReader({
   if (caseDetail) return <LoadedCaseReader caseDetail={caseDetail} position={position} />;
 
   function renderState() {
-    if (hasErrorCode(error, 'case_not_found')) return <CaseNotFound />;
+    // An id with a slash matches no route of the API.
+    if (hasErrorCode(error, 'case_not_found', 'not_found')) return <CaseNotFound />;
     if (error) return <ErrorState isOffline={isOffline} onRetry={refetch} />;
     return <ChapterSkeleton />;
   }
