@@ -5,6 +5,7 @@ module.exports = {
     'dev/index*.tsx',
     'dev/*.config.js',
     'services/*.android.tsx',
+    'plugins/*.js',
     'scripts/*.mjs',
     'e2e/**/*.spec.ts',
     'tests/**/*.test.{ts,tsx}',
@@ -13,6 +14,12 @@ module.exports = {
   ignore: ['server/**'],
   ignoreExportsUsedInFile: true,
   ignoreBinaries: ['poetry'],
+  ignoreDependencies: [
+    // app.config.js names this plugin only when the Firebase files are given.
+    'expo-build-properties',
+    // knip expects it unless updates are disabled, but without the package there are none.
+    'expo-updates',
+  ],
   // Expo and Jest install these presets themselves.
   ignoreUnresolved: ['babel-preset-expo', 'babel-jest'],
 };
