@@ -9,6 +9,10 @@ const TOUCH_HEIGHT = 44;
 const TRACK_STYLE = { height: 4, borderRadius: 2 };
 const NO_HIT_SLOP = { top: 0, bottom: 0 };
 const THEME = { minimumTrackTintColor: colors.accent, maximumTrackTintColor: colors.borderStrong };
+const MIRRORED_THEME = {
+  minimumTrackTintColor: colors.borderStrong,
+  maximumTrackTintColor: colors.accent,
+};
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A slider over the integers from `minimum` to `maximum`. It fills the width of its parent. */
@@ -38,7 +42,9 @@ export default function Slider({
   const isRightToLeft = useIsRightToLeft();
   const [isSliding, setIsSliding] = useState(false);
   const range = maximum - minimum;
-  const fraction = range > 0 ? (value - minimum) / range : 0;
+  // The track always runs left to right, as touch coordinates do. Mirroring inverts the fraction.
+  const mirrorFraction = (fraction: number) => (isRightToLeft ? 1 - fraction : fraction);
+  const fraction = mirrorFraction(range > 0 ? (value - minimum) / range : 0);
   const thumbFraction = useSharedValue(fraction);
   const minimumFraction = useSharedValue(0);
   const maximumFraction = useSharedValue(1);
@@ -48,7 +54,7 @@ export default function Slider({
   }, [fraction, isSliding, thumbFraction]);
 
   function getValueAt(trackFraction: number): number {
-    return Math.round(minimum + trackFraction * range);
+    return Math.round(minimum + mirrorFraction(trackFraction) * range);
   }
 
   function handleSlidingComplete(trackFraction: number) {
@@ -72,12 +78,7 @@ export default function Slider({
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
-      // One transform mirrors the track, the thumb and the touch coordinates together.
-      style={{
-        height: TOUCH_HEIGHT,
-        direction: 'ltr',
-        transform: [{ scaleX: isRightToLeft ? -1 : 1 }],
-      }}>
+      style={{ height: TOUCH_HEIGHT, direction: 'ltr' }}>
       <AwesomeSlider
         isRTL={false}
         progress={thumbFraction}
@@ -87,7 +88,7 @@ export default function Slider({
         containerStyle={TRACK_STYLE}
         panHitSlop={NO_HIT_SLOP}
         thumbWidth={16}
-        theme={THEME}
+        theme={isRightToLeft ? MIRRORED_THEME : THEME}
         renderBubble={() => null}
         onSlidingStart={() => setIsSliding(true)}
         onValueChange={(trackFraction) => onSlide?.(getValueAt(trackFraction))}

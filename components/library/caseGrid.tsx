@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 import CaseCard from '@/components/case/caseCard';
 import { getColumnCount, GRID_GAP, GRID_PADDING } from '@/lib/caseGrid';
 import { GUTTER } from '@/lib/layout';
@@ -13,6 +13,12 @@ function renderCell({ item }: { item: CaseSummary }) {
   );
 }
 
+/** FlashList positions a cell with `left`. With `start`, the columns follow the layout direction. */
+function CellContainer({ style, ...viewProps }: ViewProps & { style: ViewStyle }) {
+  const { left, ...cellStyle } = style;
+  return <View {...viewProps} style={{ ...cellStyle, start: left }} />;
+}
+
 export default function CaseGrid({
   cases,
   ...listProps
@@ -22,6 +28,7 @@ export default function CaseGrid({
     <FlashList
       data={cases}
       renderItem={renderCell}
+      CellRendererComponent={CellContainer}
       keyExtractor={({ id }) => id}
       numColumns={getColumnCount(width)}
       // Search results and a new release must appear at the top, not above the first visible card.

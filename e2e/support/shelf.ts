@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { ApiDriver } from '@/e2e/support/apiDriver';
 import { getBlock, revealBars, scrollToReadingLine } from '@/e2e/support/reader';
@@ -29,7 +29,8 @@ export async function highlightParagraphByApi(
   slug: string
 ): Promise<string> {
   const { id } = await api.getCase(slug);
-  const caseDetail: CaseDetail = await (await api.request.get(`/cases/${id}`)).json();
+  const params = { lang: test.info().project.use.locale ?? 'en' };
+  const caseDetail: CaseDetail = await (await api.request.get(`/cases/${id}`, { params })).json();
   const chapterId = caseDetail.chapters[1]!.id;
   const headers = getHeaders(account);
   const chapter: Chapter = await (
