@@ -1,6 +1,6 @@
 import { getDevApiUrl } from '@/dev/apiUrl';
 import { loadBrowserFileStorage } from '@/dev/standIns/browserFileStorage';
-import { installBrowserLayoutDirection } from '@/dev/standIns/browserLayoutDirection';
+import { browserLayoutDirection, DirectionRoot } from '@/dev/standIns/browserLayoutDirection';
 import { browserShareService } from '@/dev/standIns/browserShareService';
 import BrowserCaseMap from '@/dev/standIns/browserCaseMap';
 import { browserTokenStorage } from '@/dev/standIns/browserTokenStorage';
@@ -27,7 +27,7 @@ void loadBrowserFileStorage().then((fileStorage) =>
       linkOrigin: apiUrl,
       audioPlayer: createAudioPlayer(),
       fileStorage,
-      layoutDirection: installBrowserLayoutDirection(),
+      layoutDirection: browserLayoutDirection,
       openEventSocket,
       // With this key set, the Paywall looks as it does in the release.
       billing: localStorage.getItem('preview.withoutBilling')
@@ -43,6 +43,7 @@ void loadBrowserFileStorage().then((fileStorage) =>
       // A browser has no widgets.
       widgetService: { updateWidgets: async () => {} },
     },
-    <ChoiceDialog />
+    <ChoiceDialog />,
+    DirectionRoot
   )
 );

@@ -6,12 +6,14 @@ import Text from '@/components/text';
 
 export default function SettingsRow({
   icon,
+  isIconDirectional,
   label,
   description,
   isOn,
   onPress,
 }: {
   icon: LucideIcon;
+  isIconDirectional?: boolean;
   label: string;
   description?: string;
   /** Makes the row a switch. */
@@ -26,7 +28,7 @@ export default function SettingsRow({
       aria-checked={isOn}
       onPress={onPress}
       className="min-h-14 flex-row items-center gap-5 px-gutter py-3 active:bg-surface">
-      <Icon icon={icon} color="accent" />
+      <Icon icon={icon} color="accent" isDirectional={isIconDirectional} />
       <View className="flex-1 items-start">
         <Text>{label}</Text>
         {!!description && <Text variant="caption">{description}</Text>}

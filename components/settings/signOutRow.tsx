@@ -41,6 +41,7 @@ export default function SignOutRow() {
       {(isSignedIn || isSessionExpired) && (
         <SettingsRow
           icon={LogOut}
+          isIconDirectional
           label={t('settings.signOut.label')}
           onPress={() => setIsSheetOpen(true)}
         />
