@@ -31,9 +31,10 @@ def save_illustration(
 
     if not storage.get_illustration_path(strokes_name).exists():
         storage.save_illustration_file(strokes_name, strokes_json)
-    for width, name in image_names.items():
-        if not storage.get_illustration_path(name).exists():
-            storage.save_illustration_file(name, _render_image(strokes, width))
+    if not all(storage.get_illustration_path(name).exists() for name in image_names.values()):
+        with _render_image(strokes) as image:
+            for width, name in image_names.items():
+                storage.save_illustration_file(name, _encode_image(image, width))
 
     return Illustration(
         strokes_url=f"{ILLUSTRATION_URL_PREFIX}/{strokes_name}",
@@ -46,12 +47,18 @@ def save_illustration(
     )
 
 
-def _render_image(strokes: StrokeData, width: int) -> bytes:
+def _render_image(strokes: StrokeData) -> Image.Image:
     # Rendered from the strokes, never from the upload: resvg reads local files that an SVG names.
-    png = resvg_py.svg_to_bytes(_build_svg(strokes), width=width, skip_system_fonts=True)
+    png = resvg_py.svg_to_bytes(_build_svg(strokes), width=IMAGE_WIDTH, skip_system_fonts=True)
+    return Image.open(io.BytesIO(png))
+
+
+def _encode_image(image: Image.Image, width: int) -> bytes:
+    size = (width, round(image.height * width / image.width))
+    quantized_image = image.resize(size, Image.Resampling.BOX).quantize(PALETTE_SIZE)
     output = io.BytesIO()
-    with Image.open(io.BytesIO(png)) as image:
-        image.quantize(PALETTE_SIZE).convert("RGBA").save(output, "WEBP", lossless=True)
+    # With `lossless`, `quality` is the effort: 25 halves the default's time for 6% more bytes.
+    quantized_image.convert("RGBA").save(output, "WEBP", lossless=True, quality=25)
     return output.getvalue()
 
 
