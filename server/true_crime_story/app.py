@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from true_crime_story import health
+from true_crime_story.access.reader import ReaderLoader
 from true_crime_story.accounts.router import router as accounts_router
 from true_crime_story.audio.router import router as audio_router
 from true_crime_story.back_office.app import create_back_office
@@ -34,20 +35,22 @@ from true_crime_story.settings import Settings
 from true_crime_story.shelf.router import router as shelf_router
 from true_crime_story.subscriptions.router import router as subscriptions_router
 from true_crime_story.unlocks.router import router as unlocks_router
+from true_crime_story.votes.counts import ResultsLoader
 from true_crime_story.votes.router import router as votes_router
 
 MAX_BODY_BYTES = 64 * 1024
 
+# A request is matched against them in order, so those that a release loads come first.
 ROUTERS = [
+    cases_router,
+    votes_router,
+    progress_router,
     health.router,
     accounts_router,
     profile_router,
-    cases_router,
     media_router,
     audio_router,
-    votes_router,
     events_router,
-    progress_router,
     shelf_router,
     highlights_router,
     unlocks_router,
@@ -64,7 +67,9 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     event_hub = EventHub(database, catalog, services.clock)
 
     @asynccontextmanager
-    async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+    async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        app.state.reader_loader = ReaderLoader(database, services.clock)
+        app.state.results_loader = ResultsLoader(database)
         with schedule_jobs(database, services):
             async with run_polling(
                 catalog.refresh_cases, event_hub.publish_catalog_changes, event_hub.publish_results

@@ -10,6 +10,7 @@ from psycopg.errors import ForeignKeyViolation
 from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
 
+from true_crime_story.database import OUTAGE_ERRORS
 from true_crime_story.errors import ApiError, ErrorCode, ErrorResponse
 
 logger = logging.getLogger(__name__)
@@ -51,14 +52,14 @@ def add_error_handlers(app: FastAPI) -> None:
         code = FRAMEWORK_ERROR_CODES.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return create_error_response(code, error.detail, error.headers)
 
-    @app.exception_handler(sqlalchemy_errors.OperationalError)
-    @app.exception_handler(sqlalchemy_errors.InterfaceError)
-    @app.exception_handler(sqlalchemy_errors.TimeoutError)
     async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
         logger.error("Database unavailable: %s", error)
         return create_error_response(
             ErrorCode.DATABASE_UNAVAILABLE, "The database is unavailable.", {"Retry-After": "1"}
         )
+
+    for error_class in OUTAGE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_outage)
 
     @app.exception_handler(sqlalchemy_errors.IntegrityError)
     async def handle_write_for_deleted_user(

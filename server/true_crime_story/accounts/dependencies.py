@@ -1,13 +1,14 @@
 """The current reader, loaded in one autocommit query. A guest costs no query."""
 
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPBearer
 from fastapi.security.utils import get_authorization_scheme_param
 
-from true_crime_story.access.reader import Reader, load_reader
+from true_crime_story.access.reader import Reader, ReaderLoader
 from true_crime_story.accounts.rate_limits import enforce_hourly_limit
 from true_crime_story.accounts.tokens import decode_token
 from true_crime_story.dependencies import (
@@ -15,7 +16,6 @@ from true_crime_story.dependencies import (
     Now,
     WriteSession,
     get_current_time,
-    get_database,
     get_settings,
 )
 from true_crime_story.errors import ApiError, ErrorCode
@@ -32,15 +32,17 @@ def get_bearer_token(request: Request) -> str:
     return token
 
 
+async def load_reader(connection: HTTPConnection, token_id: UUID) -> Reader:
+    reader_loader: ReaderLoader = connection.app.state.reader_loader
+    return await reader_loader.load_reader(token_id)
+
+
 async def authenticate_token(connection: HTTPConnection, token: str) -> Reader:
     """Return the owner of `token`, for a request or a WebSocket, or raise `session_expired`."""
     settings = await get_settings(connection)
     now = await get_current_time(connection)
     claims = decode_token(token, secret=settings.session_secret, now=now)
-    reader = await load_reader(await get_database(connection), token_id=claims.token_id, now=now)
-    if reader is None:
-        raise ApiError(ErrorCode.SESSION_EXPIRED, "The session token was revoked.")
-    return reader
+    return await load_reader(connection, claims.token_id)
 
 
 async def get_optional_reader(request: Request) -> Reader | None:

@@ -20,6 +20,7 @@ from true_crime_story.back_office.routers import (
     uploads,
     verdict,
 )
+from true_crime_story.database import OUTAGE_ERRORS
 from true_crime_story.errors import ApiError
 from true_crime_story.pages.rendering import PackageStaticFiles
 from true_crime_story.publishing import limits
@@ -70,6 +71,12 @@ def _add_error_pages(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(request: Request, _error: Exception) -> Response:
         return render_error(request, 404 if request.method == "GET" else 400)
+
+    async def handle_database_outage(request: Request, _error: Exception) -> Response:
+        return render_error(request, 503)
+
+    for error_class in OUTAGE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_outage)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, _error: Exception) -> Response:

@@ -1,12 +1,12 @@
 """A case as the catalog holds it: serialized once, so that a request only selects bytes."""
 
-import gzip
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
 from true_crime_story.access.service import can_read_chapter
 from true_crime_story.cases import models, schemas
+from true_crime_story.cases.responses import compress_json
 from true_crime_story.language import Language
 from true_crime_story.media.schemas import Illustration
 from true_crime_story.schemas import Schema
@@ -38,13 +38,17 @@ class CatalogTranslation:
     title: str
     summary_json: bytes
     guest_detail_json: bytes
-    account_detail_json: bytes
+
+    @property
+    def account_detail_json(self) -> bytes:
+        """Derived, to halve the memory. No text can match: JSON escapes its quotation marks."""
+        return self.guest_detail_json.replace(b'"isLocked":true', b'"isLocked":false')
 
 
 @dataclass(frozen=True, slots=True)
 class CatalogCaseFile:
-    evidence_only_json: bytes
-    full_json: bytes
+    evidence_only_gzip_json: bytes
+    full_gzip_json: bytes
 
 
 @dataclass(frozen=True, slots=True)
@@ -86,6 +90,10 @@ def _serialize_schema(schema: Schema) -> bytes:
     return schema.model_dump_json().encode()
 
 
+def _compress_schema(schema: Schema) -> bytes:
+    return compress_json(_serialize_schema(schema))
+
+
 def _build_chapter(chapter: models.Chapter, revision: int) -> CatalogChapter:
     body = [schemas.Block.model_validate(block) for block in chapter.body]
     reply = schemas.Chapter(
@@ -110,7 +118,7 @@ def _build_chapter(chapter: models.Chapter, revision: int) -> CatalogChapter:
         language=chapter.language,
         index=chapter.index,
         text_length=chapter.text_length,
-        gzip_json=gzip.compress(_serialize_schema(reply), mtime=0),
+        gzip_json=_compress_schema(reply),
         audio=[
             CatalogAudio(
                 voice_id=audio.voice_id,
@@ -128,15 +136,11 @@ def _build_translation(
     case: models.Case, translation: models.CaseTranslation, release_at: datetime
 ) -> CatalogTranslation:
     detail = _build_guest_detail(case, translation, release_at)
-    open_chapters = [item.model_copy(update={"is_locked": False}) for item in detail.chapters]
     summary_fields = set(schemas.CaseSummaryContent.model_fields)
     return CatalogTranslation(
         title=translation.title,
         summary_json=detail.model_dump_json(include=summary_fields).encode(),
         guest_detail_json=_serialize_schema(detail),
-        account_detail_json=_serialize_schema(
-            detail.model_copy(update={"chapters": open_chapters})
-        ),
     )
 
 
@@ -200,5 +204,6 @@ def _build_case_file(
     )
     evidence_only = full.model_copy(update={"timeline": None, "places": None, "theories": None})
     return CatalogCaseFile(
-        evidence_only_json=_serialize_schema(evidence_only), full_json=_serialize_schema(full)
+        evidence_only_gzip_json=_compress_schema(evidence_only),
+        full_gzip_json=_compress_schema(full),
     )

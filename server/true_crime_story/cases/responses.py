@@ -1,16 +1,27 @@
 """Responses for JSON that is already serialized."""
 
 import functools
-import gzip
 import hashlib
 
 from fastapi import Request, Response
+from zlib_ng import zlib_ng
 
 JSON_MEDIA_TYPE = "application/json"
 # Replies depend on the reader, so a shared cache must not store them.
 PRIVATE_HEADERS = {"Cache-Control": "private, no-cache", "Vary": "Accept-Encoding, Authorization"}
-COMPRESSED_BODY_CACHE_SIZE = 32
+COMPRESSED_BODY_CACHE_SIZE = 20
 COMPRESSION_LEVEL = 6
+# Adding 16 selects the gzip format.
+GZIP_WINDOW_BITS = zlib_ng.MAX_WBITS + 16
+
+
+def compress_json(body: bytes) -> bytes:
+    # zlib-ng for speed: a subscriber's case list is unique, so each request compresses it.
+    return zlib_ng.compress(body, COMPRESSION_LEVEL, GZIP_WINDOW_BITS)
+
+
+def decompress_json(gzip_body: bytes) -> bytes:
+    return zlib_ng.decompress(gzip_body, GZIP_WINDOW_BITS)
 
 
 def create_json_response(body: bytes) -> Response:
@@ -19,7 +30,7 @@ def create_json_response(body: bytes) -> Response:
 
 def create_gzip_response(request: Request, gzip_body: bytes) -> Response:
     if "gzip" not in request.headers.get("Accept-Encoding", ""):
-        return create_json_response(gzip.decompress(gzip_body))
+        return create_json_response(decompress_json(gzip_body))
     headers = {**PRIVATE_HEADERS, "Content-Encoding": "gzip"}
     return Response(gzip_body, media_type=JSON_MEDIA_TYPE, headers=headers)
 
@@ -38,4 +49,4 @@ def create_conditional_response(request: Request, body: bytes) -> Response:
 
 @functools.lru_cache(COMPRESSED_BODY_CACHE_SIZE)
 def _compress_body(body: bytes) -> bytes:
-    return gzip.compress(body, COMPRESSION_LEVEL, mtime=0)
+    return compress_json(body)

@@ -1,6 +1,7 @@
 """Content routes. They answer from the catalog and open no session.
 
 Path ids are strings, so that a malformed id is answered like an unknown one.
+Guests' routes await their dependencies directly, as each `Depends` adds a tenth to their time.
 """
 
 from fastapi import APIRouter, Request, Response
@@ -9,28 +10,39 @@ from true_crime_story.accounts.dependencies import (
     CURRENT_READER_ERRORS,
     OPTIONAL_READER_ERRORS,
     CurrentReader,
-    OptionalReader,
+    get_optional_reader,
 )
 from true_crime_story.cases import service
-from true_crime_story.cases.dependencies import AppCatalog
+from true_crime_story.cases.dependencies import AppCatalog, get_catalog
 from true_crime_story.cases.responses import (
     create_conditional_response,
     create_gzip_response,
     create_json_response,
 )
 from true_crime_story.cases.schemas import CaseDetail, CaseFile, CaseList, Chapter, Schedule
-from true_crime_story.dependencies import Now
+from true_crime_story.dependencies import Now, get_current_time
 from true_crime_story.errors import ErrorCode, describe_errors
 from true_crime_story.language import Language
 
 router = APIRouter(tags=["cases"])
 
 
+async def _create_serializer(request: Request, language: Language) -> service.CaseSerializer:
+    return service.CaseSerializer(
+        catalog=await get_catalog(request),
+        reader=await get_optional_reader(request),
+        language=language,
+        now=await get_current_time(request),
+    )
+
+
 @router.get("/schedule")
-async def get_schedule(response: Response, catalog: AppCatalog, now: Now) -> Schedule:
+async def get_schedule(request: Request, response: Response) -> Schedule:
     # The app sets its clock by `serverTime`, which a cached copy would put in the past.
     response.headers["Cache-Control"] = "no-store"
-    return service.get_schedule(catalog=catalog, now=now)
+    return service.get_schedule(
+        catalog=await get_catalog(request), now=await get_current_time(request)
+    )
 
 
 @router.get(
@@ -41,15 +53,9 @@ async def get_schedule(response: Response, catalog: AppCatalog, now: Now) -> Sch
         **describe_errors(*OPTIONAL_READER_ERRORS),
     },
 )
-async def list_cases(
-    request: Request,
-    catalog: AppCatalog,
-    reader: OptionalReader,
-    now: Now,
-    lang: Language = Language.EN,
-) -> Response:
+async def list_cases(request: Request, lang: Language = Language.EN) -> Response:
     """List every released case, newest first."""
-    serializer = service.CaseSerializer(catalog=catalog, reader=reader, language=lang, now=now)
+    serializer = await _create_serializer(request, lang)
     return create_conditional_response(request, serializer.serialize_case_list())
 
 
@@ -58,14 +64,8 @@ async def list_cases(
     response_model=CaseDetail,
     responses=describe_errors(*OPTIONAL_READER_ERRORS, ErrorCode.CASE_NOT_FOUND),
 )
-async def get_case(
-    case_id: str,
-    catalog: AppCatalog,
-    reader: OptionalReader,
-    now: Now,
-    lang: Language = Language.EN,
-) -> Response:
-    serializer = service.CaseSerializer(catalog=catalog, reader=reader, language=lang, now=now)
+async def get_case(case_id: str, request: Request, lang: Language = Language.EN) -> Response:
+    serializer = await _create_serializer(request, lang)
     return create_json_response(serializer.serialize_case_detail(case_id))
 
 
@@ -74,12 +74,13 @@ async def get_case(
     response_model=Chapter,
     responses=describe_errors(*CURRENT_READER_ERRORS, ErrorCode.CHAPTER_NOT_FOUND),
 )
-async def get_chapter(
-    chapter_id: str, request: Request, catalog: AppCatalog, reader: OptionalReader, now: Now
-) -> Response:
+async def get_chapter(chapter_id: str, request: Request) -> Response:
     """A guest may read the free chapters."""
     chapter = service.get_readable_chapter(
-        catalog=catalog, reader=reader, chapter_id=chapter_id, now=now
+        catalog=await get_catalog(request),
+        reader=await get_optional_reader(request),
+        chapter_id=chapter_id,
+        now=await get_current_time(request),
     )
     return create_gzip_response(request, chapter.gzip_json)
 

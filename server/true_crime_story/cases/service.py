@@ -10,6 +10,7 @@ from true_crime_story.access.schemas import CaseAccess
 from true_crime_story.access.service import can_read_chapter, get_case_access
 from true_crime_story.cases.catalog import Catalog
 from true_crime_story.cases.entries import CatalogCase, CatalogChapter
+from true_crime_story.cases.responses import decompress_json
 from true_crime_story.cases.schemas import CaseContext, Schedule
 from true_crime_story.errors import ApiError, ErrorCode
 from true_crime_story.language import Language
@@ -69,7 +70,11 @@ class CaseSerializer:
         language = self._select_language(case.case_files)
         case_file = case.case_files[language]
         access = self._get_access(case)
-        content = case_file.full_json if access.has_full_access else case_file.evidence_only_json
+        content = decompress_json(
+            case_file.full_gzip_json
+            if access.has_full_access
+            else case_file.evidence_only_gzip_json
+        )
         return self._add_context(content, case, language, access)
 
     def _select_language(self, available: Mapping[Language, object]) -> Language:

@@ -6,8 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, Request
 from fastapi.security.utils import get_authorization_scheme_param
 
-from true_crime_story.access.reader import load_reader
-from true_crime_story.accounts.dependencies import CURRENT_READER_ERRORS, CurrentReader
+from true_crime_story.accounts.dependencies import CURRENT_READER_ERRORS, CurrentReader, load_reader
 from true_crime_story.accounts.rate_limits import enforce_hourly_limit
 from true_crime_story.database import Database
 from true_crime_story.dependencies import AppDatabase, AppServices, AppSettings, Now, ReadSession
@@ -39,6 +38,7 @@ router = APIRouter(prefix="/subscriptions", tags=["subscriptions"])
 )
 async def submit_receipt(
     body: ReceiptRequest,
+    request: Request,
     reader: CurrentReader,
     read_session: ReadSession,
     database: AppDatabase,
@@ -62,9 +62,7 @@ async def submit_receipt(
         database, verifier, purchase=purchase, claimant_id=reader.user_id, fetched_at=now
     )
 
-    updated_reader = await load_reader(database, token_id=reader.token_id, now=now)
-    if updated_reader is None:
-        raise ApiError(ErrorCode.SESSION_EXPIRED, "The session token was revoked.")
+    updated_reader = await load_reader(request, reader.token_id)
     if owner_id != reader.user_id:
         raise ApiError(
             ErrorCode.PURCHASE_OWNED_BY_ANOTHER_ACCOUNT, "The purchase belongs to another account."

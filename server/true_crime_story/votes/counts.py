@@ -4,12 +4,14 @@ from collections import defaultdict
 from collections.abc import Collection, Mapping
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Integer, Uuid, bindparam, exists, func, select
+from aiodataloader import DataLoader
+from sqlalchemy import ARRAY, Integer, Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from true_crime_story.cases.entries import CatalogCase
 from true_crime_story.cases.models import Case
+from true_crime_story.database import Database
 from true_crime_story.errors import ApiError, ErrorCode
 from true_crime_story.votes.models import Vote, VoteCount
 from true_crime_story.votes.schemas import OptionResult, VoteResults
@@ -35,10 +37,14 @@ COUNT_UPSERT = _count_insert.on_conflict_do_update(
     set_={"vote_count": VoteCount.vote_count + _count_insert.excluded.vote_count},
 )
 
-COUNTS_FOR_VOTER_QUERY = select(VoteCount.option_id, VoteCount.vote_count).where(
-    VoteCount.case_id == bindparam("case_id"),
-    exists().where(Vote.user_id == bindparam("user_id"), Vote.case_id == bindparam("case_id")),
+VOTERS_COUNTS_QUERY = (
+    select(Vote.user_id, Vote.case_id, VoteCount.option_id, VoteCount.vote_count)
+    .join(VoteCount, VoteCount.case_id == Vote.case_id)
+    .where(Vote.user_id == any_(bindparam("user_ids")), Vote.case_id == any_(bindparam("case_ids")))
 )
+
+# A user id and a case id.
+VoteKey = tuple[UUID, UUID]
 
 
 async def change_vote_counts(
@@ -60,16 +66,31 @@ async def change_vote_counts(
     )
 
 
-async def load_results_for_voter(
-    connection: AsyncConnection, *, user_id: UUID, case: CatalogCase
-) -> VoteResults:
-    rows = await connection.execute(
-        COUNTS_FOR_VOTER_QUERY, {"user_id": user_id, "case_id": case.id}
-    )
-    counts_by_option_id = dict(rows.all())
-    if not counts_by_option_id:
-        raise ApiError(ErrorCode.VOTE_REQUIRED, "Results are shown only after voting.")
-    return _build_results(case, counts_by_option_id)
+class ResultsLoader:
+    """Requests that arrive together share one query. Create it inside the event loop."""
+
+    def __init__(self, database: Database) -> None:
+        self._database = database
+        self._batch_loader = DataLoader(self._load_counts, cache=False)
+
+    async def load_results_for_voter(self, *, user_id: UUID, case: CatalogCase) -> VoteResults:
+        counts_by_option_id = await self._batch_loader.load((user_id, case.id))
+        if not counts_by_option_id:
+            raise ApiError(ErrorCode.VOTE_REQUIRED, "Results are shown only after voting.")
+        return _build_results(case, counts_by_option_id)
+
+    async def _load_counts(self, keys: list[VoteKey]) -> list[dict[UUID, int]]:
+        """Return the counts by option id for each key. They are empty for a user without a vote."""
+        parameters = {
+            "user_ids": [user_id for user_id, _ in keys],
+            "case_ids": list({case_id for _, case_id in keys}),
+        }
+        async with self._database.connect_autocommit() as connection:
+            rows = await connection.execute(VOTERS_COUNTS_QUERY, parameters)
+        counts_by_key: dict[VoteKey, dict[UUID, int]] = defaultdict(dict)
+        for user_id, case_id, option_id, vote_count in rows:
+            counts_by_key[user_id, case_id][option_id] = vote_count
+        return [counts_by_key[key] for key in keys]
 
 
 async def load_results(

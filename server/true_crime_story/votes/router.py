@@ -1,11 +1,11 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from true_crime_story.accounts.dependencies import CURRENT_READER_ERRORS, CurrentReader
 from true_crime_story.cases.dependencies import AppCatalog
 from true_crime_story.dependencies import AppDatabase, Now, WriteSession
 from true_crime_story.errors import ErrorCode, describe_errors
 from true_crime_story.votes import service
-from true_crime_story.votes.counts import load_results_for_voter
+from true_crime_story.votes.counts import ResultsLoader
 from true_crime_story.votes.schemas import Vote, VoteList, VoteResults, VoteUpdate
 
 router = APIRouter(prefix="/votes", tags=["votes"])
@@ -48,8 +48,8 @@ async def save_vote(
     ),
 )
 async def get_vote_results(
-    case_id: str, reader: CurrentReader, catalog: AppCatalog, database: AppDatabase, now: Now
+    case_id: str, request: Request, reader: CurrentReader, catalog: AppCatalog, now: Now
 ) -> VoteResults:
     case = catalog.get_released_case(case_id, now)
-    async with database.connect_autocommit() as connection:
-        return await load_results_for_voter(connection, user_id=reader.user_id, case=case)
+    results_loader: ResultsLoader = request.app.state.results_loader
+    return await results_loader.load_results_for_voter(user_id=reader.user_id, case=case)
