@@ -17,7 +17,7 @@ from true_crime_story.settings import Settings
 TEST_RUN_SIGN_IN_LIMIT = 1_000_000
 
 
-def create_dev_app(settings: Settings, *, with_test_controls: bool = False) -> FastAPI:
+def create_app_with_stand_ins(settings: Settings, *, with_test_controls: bool) -> FastAPI:
     clock, mailer = AdjustableClock(), ConsoleMailer()
     services = Services(
         clock=clock,
@@ -33,6 +33,11 @@ def create_dev_app(settings: Settings, *, with_test_controls: bool = False) -> F
     app = create_app(settings, services)
     if with_test_controls:
         app.include_router(create_controls_router(clock, mailer))
+    return app
+
+
+def create_dev_app(settings: Settings, *, with_test_controls: bool = False) -> FastAPI:
+    app = create_app_with_stand_ins(settings, with_test_controls=with_test_controls)
     # The browser preview runs on another port. Phones send no Origin header.
     app.add_middleware(
         CORSMiddleware,

@@ -1,5 +1,6 @@
 """Fixtures for every test: the application on a throwaway database built by the migrations."""
 
+import gc
 import os
 import secrets
 from functools import partial
@@ -16,6 +17,7 @@ from dev.databases import (
 from dev.identity_verifier import DevIdentityVerifier
 from dev.mailer import ConsoleMailer
 from dev.receipt_verifier import create_dev_receipt_verifiers
+from dev.server_process import run_server_process
 from tests.support.accounts import create_account
 from tests.support.cases import import_test_case
 from tests.support.clock import FakeClock
@@ -25,6 +27,11 @@ from true_crime_story.migrations.metadata import load_metadata
 from true_crime_story.migrations.runner import upgrade_database
 from true_crime_story.services import Services
 from true_crime_story.settings import Settings
+
+
+def pytest_collection_finish():
+    # Otherwise each full collection scans every imported module again.
+    gc.freeze()
 
 
 @pytest.fixture(scope="session")
@@ -121,3 +128,10 @@ def publish_case(app, tmp_path):
 @pytest.fixture
 async def case(publish_case):
     return await publish_case()
+
+
+@pytest.fixture
+def server_process(settings, services, case):
+    """The application in another process, whose clock stays at the test's start time."""
+    with run_server_process(partial(create_app, settings, services)) as server:
+        yield server

@@ -1,4 +1,6 @@
 import asyncio
+import itertools
+import secrets
 
 import pytest
 from fastapi import WebSocket
@@ -167,6 +169,25 @@ async def test_client_whose_send_stalls_is_dropped(
     with pytest.raises(ConnectionClosed):
         await events.receive_event()
     assert socket_app.state.event_hub.subscribers == set()
+
+
+async def test_client_that_stops_reading_delays_no_other(
+    socket_app, open_events, publish_case, run_poll
+):
+    stalled_events = await open_events()
+    [stalled_subscriber] = socket_app.state.event_hub.subscribers
+    events = await open_events()
+    stalled_events.connection.transport.pause_reading()
+    # 64 MB that compression cannot shrink to fit the socket buffers.
+    for message in itertools.repeat(secrets.token_hex(250_000), 128):
+        stalled_subscriber.messages.put_nowait(message)
+
+    await publish_case(files=CORRECTED_FILES)
+    await run_poll()
+
+    assert (await events.receive_event())["type"] == "case_revised"
+    assert not stalled_subscriber.messages.empty()
+    stalled_events.connection.transport.abort()
 
 
 async def test_openapi_document_describes_the_messages(app):
