@@ -198,3 +198,12 @@ describe('Crashlytics', () => {
     }
   });
 });
+
+test('a release bundle fails without its settings', () => {
+  const env = { ...process.env, EXPO_NO_DOTENV: '1', APPLICATION_ID: '' };
+
+  assert.throws(
+    () => execFileSync('npx', ['expo', 'export'], { env, stdio: 'pipe' }),
+    /The release build is not configured/
+  );
+});
