@@ -14,17 +14,18 @@ const THUMB_STYLE = {
 
 /** Shows the state of a switch. The row around it is the control. */
 export default function SwitchIndicator({ isOn }: { isOn: boolean }) {
-  const positionStyle = useAnimatedStyle(() => ({
-    marginStart: withTiming(isOn ? 20 : 0, { duration: ANIMATION_DURATION_MS }),
+  const spacerStyle = useAnimatedStyle(() => ({
+    width: withTiming(isOn ? 20 : 0, { duration: ANIMATION_DURATION_MS }),
   }));
   return (
     <View
       aria-hidden
       className={mergeClassNames(
-        'w-12 rounded-full p-[3px]',
+        'w-12 flex-row rounded-full p-[3px]',
         isOn ? 'bg-accentFill' : 'bg-borderStrong'
       )}>
-      <Animated.View style={[THUMB_STYLE, positionStyle]} />
+      <Animated.View style={spacerStyle} />
+      <View style={THUMB_STYLE} />
     </View>
   );
 }
