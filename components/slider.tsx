@@ -89,6 +89,7 @@ export default function Slider({
         panHitSlop={NO_HIT_SLOP}
         thumbWidth={16}
         theme={isRightToLeft ? MIRRORED_THEME : THEME}
+        renderThumb={() => <View className="size-[16px] rounded-full bg-accent" />}
         renderBubble={() => null}
         onSlidingStart={() => setIsSliding(true)}
         onValueChange={(trackFraction) => onSlide?.(getValueAt(trackFraction))}
