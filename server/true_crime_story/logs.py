@@ -1,4 +1,4 @@
-"""Logs as one JSON object a line, with no sign-in code, token or email address."""
+"""Logs as one JSON object a line, with no sign-in code, token, email or client address."""
 
 import json
 import logging
@@ -46,6 +46,8 @@ def configure_logging() -> None:
             "loggers": {
                 "true_crime_story": {"level": "INFO"},
                 "uvicorn": {"handlers": [], "propagate": True},
+                # At INFO it prints the client address of every WebSocket connection.
+                "uvicorn.error": {"level": "WARNING"},
                 # It prints query strings, which hold the signatures of audio URLs.
                 "uvicorn.access": {"handlers": [], "propagate": False},
             },
