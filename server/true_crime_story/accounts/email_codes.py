@@ -1,6 +1,8 @@
 """One-time sign-in codes."""
 
 import secrets
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime, timedelta
 
 from pydantic import SecretStr
@@ -11,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from true_crime_story.accounts.hashing import compute_keyed_hash
 from true_crime_story.accounts.models import EmailCode
 from true_crime_story.accounts.rate_limits import enforce_hourly_limit
+from true_crime_story.database import Database
 from true_crime_story.errors import ApiError, ErrorCode
 
 CODE_LENGTH = 6
@@ -42,8 +45,20 @@ async def issue_code(session: AsyncSession, *, email: str, secret: SecretStr, no
     return code
 
 
-async def count_attempt(session: AsyncSession, *, email: str, now: datetime) -> None:
-    """Spend one attempt on the code of `email`. Commit this before calling `consume_code`."""
+@asynccontextmanager
+async def begin_verified_transaction(
+    database: Database, *, email: str, code: str, secret: SecretStr, now: datetime
+) -> AsyncIterator[AsyncSession]:
+    """Yield the transaction that consumes `code`, or raise `invalid_code` or `code_expired`."""
+    # Its own transaction, so that the rollback after a wrong code cannot undo the count.
+    async with database.begin_transaction() as session:
+        await _count_attempt(session, email=email, now=now)
+    async with database.begin_transaction() as session:
+        await _consume_code(session, email=email, code=code, secret=secret)
+        yield session
+
+
+async def _count_attempt(session: AsyncSession, *, email: str, now: datetime) -> None:
     counted_email = await session.scalar(
         update(EmailCode)
         .where(
@@ -61,7 +76,7 @@ async def count_attempt(session: AsyncSession, *, email: str, now: datetime) -> 
         )
 
 
-async def consume_code(session: AsyncSession, *, email: str, code: str, secret: SecretStr) -> None:
+async def _consume_code(session: AsyncSession, *, email: str, code: str, secret: SecretStr) -> None:
     consumed_email = await session.scalar(
         delete(EmailCode)
         .where(EmailCode.email == email, EmailCode.code_hash == _hash_code(email, code, secret))

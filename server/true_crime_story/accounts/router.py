@@ -64,11 +64,9 @@ async def verify_email_code(
 ) -> SignInResult:
     """Exchange a code for a session token, and create the account on its first sign-in."""
     secret = settings.session_secret
-    # Its own transaction, so that the rollback after a wrong code cannot undo the count.
-    async with database.begin_transaction() as session:
-        await email_codes.count_attempt(session, email=body.email, now=now)
-    async with database.begin_transaction() as session:
-        await email_codes.consume_code(session, email=body.email, code=body.code, secret=secret)
+    async with email_codes.begin_verified_transaction(
+        database, email=body.email, code=body.code, secret=secret, now=now
+    ) as session:
         account = await service.get_or_create_account(session, email=body.email, now=now)
         return await service.start_session(session, account=account, secret=secret, now=now)
 

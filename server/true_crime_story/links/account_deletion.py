@@ -72,13 +72,13 @@ async def confirm_deletion(
 ) -> HTMLResponse:
     try:
         address = _parse_email(email)
-        # Its own transaction, so that the rollback after a wrong code cannot undo the count.
-        async with database.begin_transaction() as session:
-            await email_codes.count_attempt(session, email=address, now=now)
-        async with database.begin_transaction() as session:
-            await email_codes.consume_code(
-                session, email=address, code=normalize_code(code), secret=settings.session_secret
-            )
+        async with email_codes.begin_verified_transaction(
+            database,
+            email=address,
+            code=normalize_code(code),
+            secret=settings.session_secret,
+            now=now,
+        ) as session:
             user_id = await session.scalar(
                 select(User.id).where(User.email == address).with_for_update()
             )

@@ -64,13 +64,9 @@ async def verify_code(
 
     secret = settings.session_secret
     try:
-        # Its own transaction, so that the rollback after a wrong code cannot undo the count.
-        async with database.begin_transaction() as session:
-            await email_codes.count_attempt(session, email=email, now=now)
-        async with database.begin_transaction() as session:
-            await email_codes.consume_code(
-                session, email=email, code=normalize_code(code), secret=secret
-            )
+        async with email_codes.begin_verified_transaction(
+            database, email=email, code=normalize_code(code), secret=secret, now=now
+        ) as session:
             user_id = await editors.find_editor_id(session, email=email)
             if user_id is None:
                 return render_error("not_editor")
