@@ -6,10 +6,11 @@ from contextlib import contextmanager
 from datetime import UTC
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, update
 
 from true_crime_story.accounts.models import EmailCode, RateLimit, SessionToken, SignInNonce
 from true_crime_story.accounts.platform_sign_in import revoke_orphaned_apple_tokens
+from true_crime_story.advisory_locks import try_acquire_lock
 from true_crime_story.back_office.models import EditorSession, PendingUpload
 from true_crime_story.cases.models import Case, CaseStatus
 from true_crime_story.clock import Clock
@@ -20,7 +21,6 @@ from true_crime_story.services import Services
 
 logger = logging.getLogger(__name__)
 
-MAINTENANCE_LOCK_ID = 1
 EXPIRING_MODELS = (
     Device,
     EditorSession,
@@ -36,7 +36,7 @@ async def run_maintenance(database: Database, clock: Clock) -> None:
     """Mark due cases as released and purge expired rows, unless another process is doing so."""
     now = clock.get_current_time()
     async with database.begin_transaction() as session:
-        if not await session.scalar(select(func.pg_try_advisory_xact_lock(MAINTENANCE_LOCK_ID))):
+        if not await try_acquire_lock(session, "maintenance"):
             return
         released_slugs = await session.scalars(
             update(Case)

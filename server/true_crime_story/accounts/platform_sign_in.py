@@ -5,13 +5,14 @@ import logging
 import secrets
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from true_crime_story.accounts.identity import AppleGrant, IdentityVerifier, VerifiedIdentity
 from true_crime_story.accounts.models import AppleRefreshToken, Identity, SignInNonce
 from true_crime_story.accounts.schemas import Nonce
 from true_crime_story.accounts.service import Account, get_or_create_account
+from true_crime_story.advisory_locks import acquire_lock
 from true_crime_story.database import Database
 from true_crime_story.errors import ApiError, ErrorCode
 
@@ -47,7 +48,7 @@ async def link_identity(
 ) -> Account:
     """Return the account of a known identity, else that of its proved email, else a new one."""
     # Two simultaneous first sign-ins must not create two accounts, and no row exists to lock.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(identity.subject))))
+    await acquire_lock(session, f"identity:{identity.subject}")
 
     if known_identity := await session.get(Identity, (identity.provider, identity.subject)):
         account = Account(known_identity.user_id, is_new=False)

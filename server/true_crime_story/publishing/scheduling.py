@@ -2,13 +2,12 @@
 
 from datetime import datetime
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from true_crime_story.advisory_locks import acquire_lock
 from true_crime_story.cases.models import Case, CaseStatus
 from true_crime_story.clock import get_week_start
-
-PUBLISHING_LOCK_NAME = "publishing"
 
 
 class InvalidScheduleError(Exception):
@@ -17,7 +16,7 @@ class InvalidScheduleError(Exception):
 
 async def lock_publishing(session: AsyncSession) -> None:
     """Serialize imports and schedule changes, across processes, until the transaction ends."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(PUBLISHING_LOCK_NAME))))
+    await acquire_lock(session, "publishing")
 
 
 def is_released(case: Case, now: datetime) -> bool:

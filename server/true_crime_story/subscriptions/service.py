@@ -3,11 +3,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from true_crime_story.access.reader import GRANTS_PREMIUM
 from true_crime_story.accounts.models import User
+from true_crime_story.advisory_locks import acquire_lock
 from true_crime_story.subscriptions.models import Subscription, SubscriptionStatus
 from true_crime_story.subscriptions.purchases import Purchase
 from true_crime_story.subscriptions.schemas import SubscriptionDetails
@@ -57,7 +58,7 @@ async def save_purchase(
     owner, the owner of the replaced purchase, and `claimant_id`.
     """
     # Simultaneous first claims must not both succeed, and no row exists to lock.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(purchase.purchase_id))))
+    await acquire_lock(session, f"purchase:{purchase.purchase_id}")
     stored = await _find_subscription(session, purchase, purchase.purchase_id)
     if stored and stored.fetched_at > fetched_at:
         return stored.user_id
