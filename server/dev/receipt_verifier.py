@@ -81,6 +81,10 @@ class DevReceiptVerifier:
         """The body is a receipt, so `curl` can change a purchase as a store would."""
         return await self.verify_receipt(body.decode(errors="replace"))
 
+    async def fetch_purchase(self, purchase_id: str) -> Purchase | None:
+        """A purchase's state is only in its receipt, so nothing renews by itself."""
+        return None
+
     async def acknowledge_purchase(self, purchase: Purchase) -> None:
         """Never called, because no purchase of this verifier needs acknowledgement."""
 

@@ -1,4 +1,4 @@
-"""Timed maintenance. No answer of the API depends on when these jobs run."""
+"""Timed maintenance. Releases, weeks and expiry follow the clock, not these jobs."""
 
 import logging
 from collections.abc import Iterator
@@ -18,6 +18,7 @@ from true_crime_story.database import Database
 from true_crime_story.devices.models import Device
 from true_crime_story.devices.service import delete_excess_guest_devices
 from true_crime_story.services import Services
+from true_crime_story.subscriptions.refresh import refresh_overdue_subscriptions
 
 logger = logging.getLogger(__name__)
 
@@ -57,6 +58,12 @@ def schedule_jobs(database: Database, services: Services) -> Iterator[None]:
     scheduler.add_job(run_maintenance, "interval", [database, services.clock], minutes=1)
     scheduler.add_job(
         revoke_orphaned_apple_tokens, "interval", [database, services.identity_verifier], hours=1
+    )
+    scheduler.add_job(
+        refresh_overdue_subscriptions,
+        "interval",
+        [database, services.receipt_verifiers, services.clock],
+        minutes=10,
     )
     scheduler.start()
     try:

@@ -12,6 +12,7 @@ from tests.support.identity_provider import FIRST_KEY
 from tests.support.store_server import APP_IDENTIFIER, GOOGLE_PURCHASES_PATH
 
 PERIOD_END = WEEK_START + timedelta(days=30)
+RENEWED_PERIOD_END = PERIOD_END + timedelta(days=30)
 
 APPLE_CHAIN = CertificateChain()
 APPLE_APP_ID = 1234
@@ -59,6 +60,9 @@ class MockAppStore:
         self._server.responses_by_path[path] = (200, {"data": [{"lastTransactions": [item]}]})
         return item["signedTransactionInfo"]
 
+    def renew_purchase(self, **transaction_fields):
+        self.set_purchase(expiresDate=get_milliseconds(RENEWED_PERIOD_END), **transaction_fields)
+
     async def send_notification(self, notification_type="DID_RENEW", *, chain=APPLE_CHAIN, **data):
         defaults = {
             "bundleId": APP_IDENTIFIER,
@@ -96,6 +100,9 @@ class MockGooglePlay:
         path = f"{GOOGLE_PURCHASES_PATH}/subscriptionsv2/tokens/{token}"
         self._server.responses_by_path[path] = (200, purchase)
         return token
+
+    def renew_purchase(self):
+        self.set_purchase(item={"expiryTime": RENEWED_PERIOD_END.isoformat()})
 
     async def send_notification(self, content=None, *, key=FIRST_KEY, **claims):
         """Push `content`, a renewal by default, with a token whose `claims` are overridden."""

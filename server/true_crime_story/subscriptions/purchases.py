@@ -46,4 +46,7 @@ class ReceiptVerifier(Protocol):
     async def verify_notification(self, body: bytes, *, bearer_token: str) -> Purchase | None:
         """Return None for an authentic notification that concerns no paid subscription."""
 
+    async def fetch_purchase(self, purchase_id: str) -> Purchase | None:
+        """Return None if the store knows no paid subscription with `purchase_id`."""
+
     async def acknowledge_purchase(self, purchase: Purchase) -> None: ...

@@ -106,3 +106,8 @@ def app_store(store_server, client):
 @pytest.fixture
 def google_play(store_server, client, clock):
     return stores.MockGooglePlay(store_server, client, clock)
+
+
+@pytest.fixture(params=["app_store", "google_play"])
+def store(request, app_store, google_play):
+    return {"app_store": app_store, "google_play": google_play}[request.param]

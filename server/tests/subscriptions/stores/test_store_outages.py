@@ -1,17 +1,10 @@
 import asyncio
 
-import pytest
-
 from tests.support.errors import get_error
 from tests.support.receipts import has_premium, post_receipt
 from true_crime_story import http_client
 from true_crime_story.database import POOL_SIZE
 from true_crime_story.subscriptions.stores.verifiers import create_receipt_verifiers
-
-
-@pytest.fixture(params=["app_store", "google_play"])
-def store(request, app_store, google_play):
-    return {"app_store": app_store, "google_play": google_play}[request.param]
 
 
 async def test_notification_fails_during_an_outage_and_keeps_premium(

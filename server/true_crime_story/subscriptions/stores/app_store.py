@@ -102,6 +102,9 @@ class AppStoreVerifier:
             raise ApiError(ErrorCode.INVALID_REQUEST, "signedPayload is missing.") from error
         return await self._runner.run_call(lambda: self._resolve_notification(signed_payload))
 
+    async def fetch_purchase(self, purchase_id: str) -> Purchase | None:
+        return await self._runner.run_call(lambda: self._resolve_purchase_id(purchase_id))
+
     async def acknowledge_purchase(self, purchase: Purchase) -> None:
         """Never called: the app finishes an App Store transaction on the device."""
 
@@ -122,11 +125,16 @@ class AppStoreVerifier:
         if purchase_id is None or transaction.productId not in self._plans_by_product_id:
             return None
         item = _fetch_last_transaction(clients.api, purchase_id)
-        try:
-            return self._decode_purchase(clients.verifier, purchase_id, item)
-        except VerificationException as error:
-            detail = f"The App Store's status was refused with {error.status.name}."
-            raise ApiError(ErrorCode.PROVIDER_UNAVAILABLE, detail) from error
+        if item is None:
+            raise ApiError(ErrorCode.INVALID_RECEIPT, "The transaction is unknown.")
+        return self._decode_purchase(clients.verifier, purchase_id, item)
+
+    def _resolve_purchase_id(self, purchase_id: str) -> Purchase | None:
+        """An id does not name its environment, so each is asked in turn."""
+        for clients in self._environments:
+            if item := _fetch_last_transaction(clients.api, purchase_id):
+                return self._decode_purchase(clients.verifier, purchase_id, item)
+        return None
 
     def _decode_in_any_environment(
         self, decode: Callable[[SignedDataVerifier, str], Payload], signed_data: str
@@ -146,10 +154,14 @@ class AppStoreVerifier:
     def _decode_purchase(
         self, verifier: SignedDataVerifier, purchase_id: str, item: LastTransactionsItem
     ) -> Purchase | None:
-        transaction = verifier.verify_and_decode_signed_transaction(
-            item.signedTransactionInfo or ""
-        )
-        renewal = verifier.verify_and_decode_renewal_info(item.signedRenewalInfo or "")
+        try:
+            transaction = verifier.verify_and_decode_signed_transaction(
+                item.signedTransactionInfo or ""
+            )
+            renewal = verifier.verify_and_decode_renewal_info(item.signedRenewalInfo or "")
+        except VerificationException as error:
+            detail = f"The App Store's status was refused with {error.status.name}."
+            raise ApiError(ErrorCode.PROVIDER_UNAVAILABLE, detail) from error
         if transaction.productId is None or transaction.productId not in self._plans_by_product_id:
             return None
 
@@ -180,17 +192,19 @@ class AppStoreVerifier:
         )
 
 
-def _fetch_last_transaction(api: AppStoreServerAPIClient, purchase_id: str) -> LastTransactionsItem:
-    unknown_transaction = ApiError(ErrorCode.INVALID_RECEIPT, "The transaction is unknown.")
+def _fetch_last_transaction(
+    api: AppStoreServerAPIClient, purchase_id: str
+) -> LastTransactionsItem | None:
+    """Return None if the environment of `api` does not know `purchase_id`."""
     try:
         response = api.get_all_subscription_statuses(purchase_id)
     except APIException as error:
         if error.api_error in UNKNOWN_TRANSACTION_ERRORS:
-            raise unknown_transaction from error
+            return None
         detail = f"The App Store answered {error.http_status_code}, code {error.raw_api_error}."
         raise ApiError(ErrorCode.PROVIDER_UNAVAILABLE, detail) from error
     for group in response.data or []:
         for item in group.lastTransactions or []:
             if item.originalTransactionId == purchase_id:
                 return item
-    raise unknown_transaction
+    return None

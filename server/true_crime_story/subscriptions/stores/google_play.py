@@ -94,12 +94,18 @@ class GooglePlayVerifier:
         token = notification.get_subscription_token()
         if token is None or notification.package_name != self._settings.package_name:
             return None
-        subscription = await self._fetch_subscription(token)
-        purchase = self._create_purchase(token, subscription) if subscription else None
-        has_expired = purchase is not None and purchase.status is SubscriptionStatus.EXPIRED
-        if purchase and has_expired and notification.reports_refund():
+        purchase = await self.fetch_purchase(token)
+        if (
+            purchase
+            and purchase.status is SubscriptionStatus.EXPIRED
+            and notification.reports_refund()
+        ):
             return replace(purchase, status=SubscriptionStatus.CANCELED)
         return purchase
+
+    async def fetch_purchase(self, purchase_id: str) -> Purchase | None:
+        subscription = await self._fetch_subscription(purchase_id)
+        return self._create_purchase(purchase_id, subscription) if subscription else None
 
     async def acknowledge_purchase(self, purchase: Purchase) -> None:
         path = f"/subscriptions/{purchase.product_id}/tokens/{purchase.purchase_id}:acknowledge"
