@@ -41,6 +41,23 @@ async def test_upload_can_be_confirmed_on_another_process(editor, editor_on_seco
     assert (page.status_code, page.url.path) == (200, "/editor/cases/dark-light")
 
 
+async def test_upload_page_links_to_an_unconfirmed_upload(editor):
+    review_page = await upload_files(editor, CLEAN_FILES)
+
+    page = await editor.get("/editor/uploads")
+
+    assert f'href="{review_page.url.path}"' in page.text
+
+
+async def test_upload_page_omits_an_expired_upload(editor, clock):
+    review_page = await upload_files(editor, CLEAN_FILES)
+    clock.advance(days=3)
+
+    page = await editor.get("/editor/uploads")
+
+    assert review_page.url.path not in page.text
+
+
 async def test_second_confirmation_finds_the_upload_closed(editor):
     review_page = await upload_files(editor, CLEAN_FILES)
     await confirm_upload(editor, review_page)

@@ -1,5 +1,6 @@
 """An upload is received, reviewed and fixed, and then confirmed or discarded."""
 
+from datetime import datetime
 from functools import partial
 from typing import Annotated
 from uuid import UUID
@@ -12,6 +13,7 @@ from starlette.datastructures import UploadFile
 
 from true_crime_story.back_office.corrections import read_editable_text
 from true_crime_story.back_office.dependencies import CurrentEditor, Storage, load_case
+from true_crime_story.back_office.editors import Editor
 from true_crime_story.back_office.models import PendingUpload
 from true_crime_story.back_office.pending_uploads import UploadStore
 from true_crime_story.back_office.rendering import URL_PREFIX, redirect_to, render_page
@@ -72,8 +74,10 @@ async def lock_cases(session: WriteSession) -> None:
 
 
 @router.get("")
-async def show_upload_form(request: Request, session: ReadSession, slug: str = "") -> Response:
-    return await _render_upload_form(request, session, slug, problems=[])
+async def show_upload_form(
+    request: Request, editor: CurrentEditor, session: ReadSession, now: Now, slug: str = ""
+) -> Response:
+    return await _render_upload_form(request, session, editor, slug, now, problems=[])
 
 
 @router.post("", max_body_size=MAX_UPLOAD_BODY_SIZE)
@@ -107,7 +111,9 @@ async def receive_upload(
         try:
             upload = await anyio.to_thread.run_sync(create_upload)
         except InvalidCaseError as error:
-            return await _render_upload_form(request, session, slug, error.problems)
+            return await _render_upload_form(
+                request, session, editor, slug, now, problems=error.problems
+            )
     session.add(upload)
     return redirect_to(f"/uploads/{upload.id}")
 
@@ -214,7 +220,13 @@ async def discard_upload(
 
 
 async def _render_upload_form(
-    request: Request, session: AsyncSession, slug: str, problems: list[Problem]
+    request: Request,
+    session: AsyncSession,
+    editor: Editor,
+    slug: str,
+    now: datetime,
+    *,
+    problems: list[Problem],
 ) -> Response:
     titles = await session.execute(
         select(Case.slug, CaseTranslation.title)
@@ -222,11 +234,17 @@ async def _render_upload_form(
         .where(CaseTranslation.language == Language.EN)
         .order_by(Case.release_at.desc(), Case.slug)
     )
+    pending_uploads = await session.scalars(
+        select(PendingUpload)
+        .where(PendingUpload.user_id == editor.user_id, PendingUpload.expires_at > now)
+        .order_by(PendingUpload.expires_at.desc())
+    )
     return render_page(
         request,
         "upload.html",
         status_code=422 if problems else 200,
         titles_by_slug=dict(titles.all()),
         selected_slug=slug,
+        pending_uploads=pending_uploads.all(),
         problems=problems,
     )

@@ -1,4 +1,5 @@
 {% extends "layout.html" %}
+{% from "macros.html" import render_local_time %}
 {% set section = "upload" %}
 {% set max_size = limits.format_size(limits.MAX_ARCHIVE_SIZE) %}
 {% block title %}Upload{% endblock %}
@@ -8,6 +9,19 @@
       <h1>Upload</h1>
       <p class="muted">You’ll see every problem and every change before anything is saved.</p>
     </header>
+    {% if pending_uploads %}
+      <section class="card stack">
+        <h2>Not saved yet</h2>
+        <ul class="divided">
+          {% for upload in pending_uploads %}
+            <li class="row spread">
+              <a href="/editor/uploads/{{ upload.id }}">{{ upload.file_name }}</a>
+              <span class="small muted">Kept until {{ render_local_time(upload.expires_at, "full") }}</span>
+            </li>
+          {% endfor %}
+        </ul>
+      </section>
+    {% endif %}
     <div class="columns">
       <form class="card stack" method="post" action="/editor/uploads" enctype="multipart/form-data" data-upload
         data-max-size="{{ limits.MAX_ARCHIVE_SIZE }}"
