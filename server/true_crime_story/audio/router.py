@@ -10,7 +10,7 @@ from true_crime_story.audio.signed_urls import AUDIO_URL_PREFIX, verify_audio_ur
 from true_crime_story.cases.dependencies import AppCatalog
 from true_crime_story.dependencies import AppSettings, Now
 from true_crime_story.errors import ErrorCode, describe_errors
-from true_crime_story.media.storage import MediaStorage
+from true_crime_story.media.dependencies import AppStorage
 
 AUDIO_FILE_PATH = AUDIO_URL_PREFIX + "/{file_name}"
 AUDIO_CONTENT: dict[str, object] = {media_type: {} for media_type in service.SUFFIXES_BY_MEDIA_TYPE}
@@ -29,6 +29,7 @@ async def get_chapter_audio(
     response: Response,
     catalog: AppCatalog,
     reader: CurrentReader,
+    storage: AppStorage,
     settings: AppSettings,
     now: Now,
 ) -> ChapterAudio:
@@ -36,7 +37,7 @@ async def get_chapter_audio(
     response.headers["Cache-Control"] = "no-store"
     return service.get_chapter_audio(
         catalog=catalog,
-        storage=MediaStorage(settings.media_directory),
+        storage=storage,
         reader=reader,
         chapter_id=chapter_id,
         secret=settings.session_secret,
@@ -57,7 +58,12 @@ async def get_chapter_audio(
     },
 )
 async def get_audio_file(
-    file_name: str, expires: int, signature: str, settings: AppSettings, now: Now
+    file_name: str,
+    expires: int,
+    signature: str,
+    storage: AppStorage,
+    settings: AppSettings,
+    now: Now,
 ) -> FileResponse:
     """Serve a URL from `GET /chapters/{chapter_id}/audio`."""
     verify_audio_url(
@@ -66,7 +72,7 @@ async def get_audio_file(
     signed_name = PurePosixPath(file_name)
     content_hash = signed_name.stem
     return FileResponse(
-        MediaStorage(settings.media_directory).get_source_path(content_hash),
+        storage.get_source_path(content_hash),
         media_type=service.MEDIA_TYPES_BY_SUFFIX[signed_name.suffix],
         # A shared cache would serve the file after the URL has expired.
         headers={"Cache-Control": "private", "ETag": f'"{content_hash}"'},

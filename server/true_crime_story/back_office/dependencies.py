@@ -8,7 +8,6 @@ from true_crime_story.back_office.editors import Editor, compute_csrf_token, fin
 from true_crime_story.cases.catalog import CASE_LOAD_OPTIONS
 from true_crime_story.cases.models import Case
 from true_crime_story.dependencies import AppDatabase, AppSettings, Now
-from true_crime_story.media.storage import MediaStorage
 from true_crime_story.publishing.case_rows import get_case_id
 from true_crime_story.publishing.scheduling import lock_publishing
 
@@ -46,10 +45,6 @@ async def verify_csrf_token(request: Request, settings: AppSettings) -> None:
         raise HTTPException(403)
 
 
-async def get_storage(settings: AppSettings) -> MediaStorage:
-    return MediaStorage(settings.media_directory)
-
-
 async def load_case(session: AsyncSession, slug: str) -> Case:
     case = await session.get(Case, get_case_id(slug), options=CASE_LOAD_OPTIONS)
     if case is None:
@@ -64,4 +59,3 @@ async def lock_case(session: AsyncSession, slug: str) -> Case:
 
 
 CurrentEditor = Annotated[Editor, Depends(require_editor)]
-Storage = Annotated[MediaStorage, Depends(get_storage)]

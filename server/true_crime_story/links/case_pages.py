@@ -19,7 +19,7 @@ from true_crime_story.links.preview_images import (
     render_preview_image,
 )
 from true_crime_story.links.rendering import Renderer
-from true_crime_story.media.storage import MediaStorage
+from true_crime_story.media.dependencies import AppStorage
 
 # Some messengers send HEAD before they fetch a link.
 READ_METHODS = ["GET", "HEAD"]
@@ -59,11 +59,11 @@ async def redirect_to_latest_case(renderer: Renderer, catalog: AppCatalog, now: 
 
 @router.api_route("/media/previews/{case_id}.jpg", methods=READ_METHODS)
 async def get_preview_image(
-    case_id: str, renderer: Renderer, catalog: AppCatalog, settings: AppSettings, now: Now
+    case_id: str, renderer: Renderer, catalog: AppCatalog, storage: AppStorage, now: Now
 ) -> Response:
     detail = _get_guest_detail(catalog.get_released_case(case_id, now), renderer.language)
     cover_name = PurePosixPath(detail.cover.image_url).name
-    cover_path = MediaStorage(settings.media_directory).get_illustration_path(cover_name)
+    cover_path = storage.get_illustration_path(cover_name)
     image = await anyio.to_thread.run_sync(render_preview_image, cover_path)
     headers = {"Cache-Control": "public, max-age=86400"}
     return Response(image, media_type="image/jpeg", headers=headers)

@@ -3,10 +3,10 @@ import re
 from fastapi import APIRouter
 from fastapi.responses import FileResponse
 
-from true_crime_story.dependencies import AppSettings
 from true_crime_story.errors import ApiError, ErrorCode, describe_errors
+from true_crime_story.media.dependencies import AppStorage
 from true_crime_story.media.schemas import StrokeData
-from true_crime_story.media.storage import ILLUSTRATION_URL_PREFIX, MediaStorage
+from true_crime_story.media.storage import ILLUSTRATION_URL_PREFIX
 
 router = APIRouter(tags=["media"])
 
@@ -20,9 +20,9 @@ IMMUTABLE_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}
     response_model=StrokeData,
     responses={200: {"content": {"image/webp": {}}}, **describe_errors(ErrorCode.NOT_FOUND)},
 )
-async def get_illustration_file(file_name: str, settings: AppSettings) -> FileResponse:
+async def get_illustration_file(file_name: str, storage: AppStorage) -> FileResponse:
     """Serve stroke data or a raster image. Only a reader who was sent the name can know it."""
-    path = MediaStorage(settings.media_directory).get_illustration_path(file_name)
+    path = storage.get_illustration_path(file_name)
     if not FILE_NAME_PATTERN.fullmatch(file_name) or not path.is_file():
         raise ApiError(ErrorCode.NOT_FOUND, "No illustration file has this name.")
     return FileResponse(

@@ -13,9 +13,10 @@ from fastapi.responses import StreamingResponse
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from true_crime_story.back_office import overview
-from true_crime_story.back_office.dependencies import Storage, load_case, lock_case
+from true_crime_story.back_office.dependencies import load_case, lock_case
 from true_crime_story.back_office.rendering import NO_STORE_HEADERS, redirect_to, render_page
 from true_crime_story.dependencies import Now, ReadSession, WriteSession
+from true_crime_story.media.dependencies import AppStorage
 from true_crime_story.publishing.importer import load_source_files
 from true_crime_story.publishing.source_files import SourceFiles, open_source_files
 
@@ -47,7 +48,7 @@ async def delete_draft(request: Request, slug: str, session: WriteSession, now: 
 
 
 @router.get("/cases/{slug}/download")
-async def download_case(slug: str, session: ReadSession, storage: Storage) -> Response:
+async def download_case(slug: str, session: ReadSession, storage: AppStorage) -> Response:
     case = await load_case(session, slug)
     files = await load_source_files(session, storage=storage, case_id=case.id)
     return await _create_archive_response(case.slug, files)

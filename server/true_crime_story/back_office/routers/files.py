@@ -5,11 +5,12 @@ from typing import Annotated
 from fastapi import APIRouter, Form, HTTPException, Request, Response
 
 from true_crime_story.back_office.corrections import correct_case, read_editable_text
-from true_crime_story.back_office.dependencies import CurrentEditor, Storage, load_case, lock_case
+from true_crime_story.back_office.dependencies import CurrentEditor, load_case, lock_case
 from true_crime_story.back_office.overview import get_english_translation
 from true_crime_story.back_office.rendering import URL_PREFIX, redirect_to, render_page
 from true_crime_story.cases.models import Case
 from true_crime_story.dependencies import Now, ReadSession, WriteSession
+from true_crime_story.media.dependencies import AppStorage
 from true_crime_story.media.storage import hash_file
 from true_crime_story.publishing.case_layout import CHAPTER_PATTERN, TRANSLATION_PATTERN
 from true_crime_story.publishing.importer import load_source_files
@@ -20,7 +21,7 @@ router = APIRouter(prefix="/cases/{slug}/files")
 
 @router.get("/{path:path}")
 async def show_file(
-    request: Request, slug: str, path: str, session: ReadSession, storage: Storage
+    request: Request, slug: str, path: str, session: ReadSession, storage: AppStorage
 ) -> Response:
     case = await load_case(session, slug)
     files = await load_source_files(session, storage=storage, case_id=case.id)
@@ -37,7 +38,7 @@ async def save_file(
     path: str,
     editor: CurrentEditor,
     session: WriteSession,
-    storage: Storage,
+    storage: AppStorage,
     now: Now,
     base_hash: Annotated[str, Form()],
     text: Annotated[str, Form()] = "",

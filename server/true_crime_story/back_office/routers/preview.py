@@ -5,12 +5,13 @@ from typing import Any
 from fastapi import APIRouter, HTTPException, Request, Response
 from fastapi.responses import FileResponse
 
-from true_crime_story.back_office.dependencies import Storage, load_case
+from true_crime_story.back_office.dependencies import load_case
 from true_crime_story.back_office.overview import find_translation, get_english_translation
 from true_crime_story.back_office.rendering import NO_STORE_HEADERS, render_page
 from true_crime_story.cases.models import Case, Chapter
 from true_crime_story.dependencies import ReadSession
 from true_crime_story.language import Language
+from true_crime_story.media.dependencies import AppStorage
 from true_crime_story.publishing.case_layout import classify_files
 from true_crime_story.publishing.importer import load_source_files
 
@@ -42,7 +43,7 @@ async def preview_chapter(
     language: Language,
     number: int,
     session: ReadSession,
-    storage: Storage,
+    storage: AppStorage,
 ) -> Response:
     case = await load_case(session, slug)
     chapter_context = {}
@@ -63,7 +64,7 @@ async def preview_audio(
     number: int,
     voice_id: str,
     session: ReadSession,
-    storage: Storage,
+    storage: AppStorage,
 ) -> Response:
     chapter = _get_chapter(await load_case(session, slug), language, number)
     for audio in chapter.audio:

@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import UploadFile
 
 from true_crime_story.back_office.corrections import read_editable_text
-from true_crime_story.back_office.dependencies import CurrentEditor, Storage, load_case
+from true_crime_story.back_office.dependencies import CurrentEditor, load_case
 from true_crime_story.back_office.editors import Editor
 from true_crime_story.back_office.models import PendingUpload
 from true_crime_story.back_office.pending_uploads import UploadStore
@@ -21,6 +21,7 @@ from true_crime_story.back_office.upload_review import group_problems, resolve_f
 from true_crime_story.cases.models import Case, CaseTranslation
 from true_crime_story.dependencies import AppSettings, Now, ReadSession, WriteSession
 from true_crime_story.language import Language
+from true_crime_story.media.dependencies import AppStorage
 from true_crime_story.publishing import limits
 from true_crime_story.publishing.case_rows import get_case_id
 from true_crime_story.publishing.importer import import_case, load_source_files
@@ -57,7 +58,7 @@ Upload = Annotated[PendingUpload, Depends(lock_upload)]
 
 
 async def load_case_files(
-    upload: Upload, store: Store, session: WriteSession, storage: Storage
+    upload: Upload, store: Store, session: WriteSession, storage: AppStorage
 ) -> SourceFiles:
     uploaded_files = store.list_files(upload)
     return await resolve_files(
@@ -85,7 +86,7 @@ async def receive_upload(
     request: Request,
     editor: CurrentEditor,
     session: WriteSession,
-    storage: Storage,
+    storage: AppStorage,
     store: Store,
     now: Now,
 ) -> Response:
@@ -124,7 +125,7 @@ async def show_review(
     upload: Upload,
     files: CaseFiles,
     session: WriteSession,
-    storage: Storage,
+    storage: AppStorage,
     now: Now,
 ) -> Response:
     try:
@@ -182,7 +183,7 @@ async def confirm_upload(
     files: CaseFiles,
     store: Store,
     session: WriteSession,
-    storage: Storage,
+    storage: AppStorage,
     now: Now,
     slug: Annotated[str, Form()],
     revision: Annotated[int, Form()],

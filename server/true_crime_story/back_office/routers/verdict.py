@@ -5,12 +5,13 @@ from fastapi import APIRouter, Form, Request, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from true_crime_story.back_office.corrections import correct_case
-from true_crime_story.back_office.dependencies import CurrentEditor, Storage, load_case, lock_case
+from true_crime_story.back_office.dependencies import CurrentEditor, load_case, lock_case
 from true_crime_story.back_office.overview import get_english_translation, load_vote_counts
 from true_crime_story.back_office.rendering import redirect_to, render_page
 from true_crime_story.back_office.verdict_form import VerdictForm
 from true_crime_story.cases.models import Case
 from true_crime_story.dependencies import Now, ReadSession, WriteSession
+from true_crime_story.media.dependencies import AppStorage
 from true_crime_story.publishing.importer import load_source_files
 from true_crime_story.publishing.problems import InvalidCaseError
 
@@ -44,7 +45,7 @@ async def save_verdict(
     slug: str,
     editor: CurrentEditor,
     session: WriteSession,
-    storage: Storage,
+    storage: AppStorage,
     now: Now,
     revision: Annotated[int, Form()],
 ) -> Response:
