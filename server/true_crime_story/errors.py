@@ -67,8 +67,8 @@ def describe_errors(*codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
     for code in codes:
         codes_by_status[code.status_code].append(code)
     return {
-        status_code: {"model": ErrorResponse, "description": ", ".join(status_codes)}
-        for status_code, status_codes in codes_by_status.items()
+        status_code: {"model": ErrorResponse, "description": ", ".join(error_codes)}
+        for status_code, error_codes in codes_by_status.items()
     }
 
 

@@ -1,4 +1,4 @@
-"""Requests to outside services."""
+"""Requests to external services."""
 
 import ssl
 from collections.abc import Callable, Mapping

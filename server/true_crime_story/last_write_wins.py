@@ -49,13 +49,13 @@ def build_upsert(model: type[Base], **conditions: ReplaceCondition) -> Executabl
 async def execute_upsert(
     session: AsyncSession, statement: Executable, *, values: Mapping[str, Any], now: datetime
 ) -> Row[Any]:
-    """Write `values`, which holds every column, and return the stored row, whoever won."""
+    """Write `values`, which holds every column, and return the row that is stored afterwards."""
     check_updated_at(values["updated_at"], now=now)
     return (await session.execute(statement, values)).one()
 
 
 def check_updated_at(updated_at: datetime, *, now: datetime) -> None:
-    """Refuse a stamp from the future, which would win over every correctly stamped write."""
+    """Refuse an `updated_at` in the future, which would win over every later write."""
     if updated_at > now + MAX_CLOCK_SKEW:
         raise ApiError(
             ErrorCode.UPDATED_AT_IN_FUTURE,

@@ -1,4 +1,4 @@
-"""The one loop by which a process learns of what other processes wrote."""
+"""The loop that polls PostgreSQL for the writes of other processes."""
 
 import asyncio
 import logging

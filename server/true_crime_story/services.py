@@ -10,7 +10,7 @@ from true_crime_story.subscriptions.purchases import ReceiptVerifier
 
 @dataclass(frozen=True, kw_only=True)
 class Services:
-    """The outside world, which each entry point hands to `create_app`."""
+    """The clock and the external services, which each entry point hands to `create_app`."""
 
     clock: Clock
     mailer: Mailer

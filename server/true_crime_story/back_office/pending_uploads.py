@@ -21,7 +21,7 @@ UPLOAD_LIFETIME = timedelta(days=3)
 ARCHIVE_NAME = "upload.zip"
 
 
-class UploadStore:
+class UploadStorage:
     """Its methods copy and delete files, so run them in a worker thread."""
 
     def __init__(self, media_directory: Path) -> None:

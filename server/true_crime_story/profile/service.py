@@ -9,7 +9,7 @@ from true_crime_story.accounts.models import EmailCode, User
 from true_crime_story.errors import ApiError, ErrorCode
 from true_crime_story.profile.schemas import Profile, ProfileUpdate
 from true_crime_story.subscriptions.service import load_subscription_details
-from true_crime_story.unlocks.service import get_weekly_unlock
+from true_crime_story.unlocks.service import load_weekly_unlock
 from true_crime_story.votes.service import delete_votes
 
 
@@ -26,7 +26,7 @@ async def load_profile(session: AsyncSession, *, reader: Reader, now: datetime) 
         premium_until=reader.premium_until,
         trial_used=user.trial_used,
         subscription=await load_subscription_details(session, user_id=user.id, now=now),
-        weekly_unlock=await get_weekly_unlock(session, user_id=user.id, now=now),
+        weekly_unlock=await load_weekly_unlock(session, user_id=user.id, now=now),
     )
 
 

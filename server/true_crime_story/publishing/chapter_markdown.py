@@ -91,7 +91,7 @@ def _count_utf16_units(text: str) -> int:
 
 
 def _estimate_reading_minutes(text: str, language: Language) -> int:
-    if language == "ja":
+    if language == Language.JA:
         return math.ceil(len(text) / JAPANESE_CHARACTERS_PER_MINUTE)
     return math.ceil(len(text.split()) / WORDS_PER_MINUTE)
 
@@ -111,7 +111,7 @@ class _ChapterParser:
         self.problems: list[Problem] = []
         self._path = path
         # Japanese has no spaces between words, so a wrapped line must not add one.
-        self._soft_break = "" if language == "ja" else " "
+        self._soft_break = "" if language == Language.JA else " "
         self._text_start = 0
         self._line = 1
 

@@ -4,6 +4,7 @@ from collections.abc import Collection, Iterator
 from typing import Any
 
 from true_crime_story.language import Language
+from true_crime_story.publishing import limits
 from true_crime_story.publishing.case_layout import (
     CaseLayout,
     LanguageLayout,
@@ -39,7 +40,7 @@ def find_manifest_problems(case: CaseDocument, chapter_count: int) -> Iterator[P
     if 0 < chapter_count < case.content.free_chapter_count:
         message = f"The value exceeds the number of chapters, {chapter_count}."
         yield case.create_problem(("free_chapter_count",), message)
-    if len(case.content.verdict_options) == 1:
+    if 0 < len(case.content.verdict_options) < limits.MIN_VERDICT_OPTION_COUNT:
         yield case.create_problem(("verdict_options",), "Give at least two options.")
     yield from _find_repeated_keys(case, "places", [place.key for place in case.content.places])
     yield from _find_repeated_keys(case, "verdict_options", case.content.verdict_options)
@@ -59,7 +60,7 @@ def find_translation_problems(
 def find_reference_problems(
     translation: TranslationDocument, case: CaseManifest, language: Language
 ) -> Iterator[Problem]:
-    """English must be whole. Another language may omit its case file and its verdict labels."""
+    """English must be complete. Another language may omit its case file and its verdict labels."""
     content = translation.content
     is_english = language == Language.EN
     place_keys = [place.key for place in case.places]

@@ -1,4 +1,4 @@
-"""The one way in for cases, from the command line, the back office and the seed."""
+"""The only writer of case content, for the command line, the back office and the seed."""
 
 from dataclasses import dataclass
 from datetime import datetime

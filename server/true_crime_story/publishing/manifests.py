@@ -22,7 +22,7 @@ def normalize_partial_date(value: str) -> str:
 
 Key = Annotated[str, Field(pattern=r"^[a-z0-9]+(?:[-_][a-z0-9]+)*$", max_length=80)]
 ShortText = Annotated[str, Field(min_length=1, max_length=limits.MAX_SHORT_TEXT_LENGTH)]
-LongText = Annotated[str, Field(min_length=1, max_length=3000)]
+LongText = Annotated[str, Field(min_length=1, max_length=limits.MAX_LONG_TEXT_LENGTH)]
 PartialDate = Annotated[str, AfterValidator(normalize_partial_date)]
 
 

@@ -1,4 +1,4 @@
-"""Stores what the stores report: one owner per purchase, and one trial per account."""
+"""Saves the purchases that the stores report: one owner per purchase, and one trial per account."""
 
 from datetime import datetime
 from uuid import UUID
@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from true_crime_story.access.reader import GRANTS_PREMIUM
 from true_crime_story.accounts.models import User
 from true_crime_story.advisory_locks import acquire_lock
-from true_crime_story.subscriptions.models import Subscription, SubscriptionStatus
+from true_crime_story.subscriptions.models import Store, Subscription, SubscriptionStatus
 from true_crime_story.subscriptions.purchases import Purchase
 from true_crime_story.subscriptions.schemas import SubscriptionDetails
 
@@ -19,11 +19,11 @@ RUNNING_STATUSES = (SubscriptionStatus.TRIALING, SubscriptionStatus.ACTIVE)
 async def load_subscription_details(
     session: AsyncSession, *, user_id: UUID, now: datetime
 ) -> SubscriptionDetails | None:
-    gives_premium = GRANTS_PREMIUM & (Subscription.current_period_end > now)
+    grants_premium_now = GRANTS_PREMIUM & (Subscription.current_period_end > now)
     subscription = await session.scalar(
         select(Subscription)
         .where(Subscription.user_id == user_id)
-        .order_by(gives_premium.desc(), Subscription.current_period_end.desc())
+        .order_by(grants_premium_now.desc(), Subscription.current_period_end.desc())
         .limit(1)
     )
     if subscription is None:
@@ -59,11 +59,11 @@ async def save_purchase(
     """
     # Simultaneous first claims must not both succeed, and no row exists to lock.
     await acquire_lock(session, f"purchase:{purchase.purchase_id}")
-    stored = await _find_subscription(session, purchase, purchase.purchase_id)
+    stored = await _find_subscription(session, purchase.store, purchase.purchase_id)
     if stored and stored.fetched_at > fetched_at:
         return stored.user_id
 
-    replaced = await _find_subscription(session, purchase, purchase.replaced_purchase_id)
+    replaced = await _find_subscription(session, purchase.store, purchase.replaced_purchase_id)
     owner = await _lock_first_user(
         session,
         purchase.buyer_id,
@@ -100,10 +100,9 @@ async def save_purchase(
 
 
 async def _find_subscription(
-    session: AsyncSession, purchase: Purchase, purchase_id: str | None
+    session: AsyncSession, store: Store, purchase_id: str | None
 ) -> Subscription | None:
-    """Return the row of `purchase_id` in the store of `purchase`."""
-    return await session.get(Subscription, (purchase.store, purchase_id)) if purchase_id else None
+    return await session.get(Subscription, (store, purchase_id)) if purchase_id else None
 
 
 async def _lock_first_user(session: AsyncSession, *user_ids: UUID | None) -> User | None:

@@ -13,7 +13,9 @@ from true_crime_story.unlocks.models import Unlock
 from true_crime_story.unlocks.schemas import UnlockResult, WeeklyUnlock
 
 
-async def get_weekly_unlock(session: AsyncSession, *, user_id: UUID, now: datetime) -> WeeklyUnlock:
+async def load_weekly_unlock(
+    session: AsyncSession, *, user_id: UUID, now: datetime
+) -> WeeklyUnlock:
     case_id = await session.scalar(
         select(Unlock.case_id).where(
             Unlock.user_id == user_id, Unlock.week_start == get_week_start(now).date()
@@ -50,5 +52,5 @@ async def unlock_case(
             raise already_open
         raise ApiError(ErrorCode.WEEKLY_UNLOCK_USED, "This week's unlock is already used.")
 
-    weekly_unlock = await get_weekly_unlock(session, user_id=reader.user_id, now=now)
+    weekly_unlock = await load_weekly_unlock(session, user_id=reader.user_id, now=now)
     return UnlockResult(case_id=case_id, access=UNLOCKED_ACCESS, weekly_unlock=weekly_unlock)

@@ -15,7 +15,7 @@ from true_crime_story.back_office.corrections import read_editable_text
 from true_crime_story.back_office.dependencies import CurrentEditor, load_case
 from true_crime_story.back_office.editors import Editor
 from true_crime_story.back_office.models import PendingUpload
-from true_crime_story.back_office.pending_uploads import UploadStore
+from true_crime_story.back_office.pending_uploads import UploadStorage
 from true_crime_story.back_office.rendering import URL_PREFIX, redirect_to, render_page
 from true_crime_story.back_office.upload_review import group_problems, resolve_files, review_files
 from true_crime_story.cases.models import Case, CaseTranslation
@@ -37,11 +37,11 @@ MAX_FILE_NAME_LENGTH = 120
 router = APIRouter(prefix="/uploads")
 
 
-async def get_upload_store(settings: AppSettings) -> UploadStore:
-    return UploadStore(settings.media_directory)
+async def get_upload_storage(settings: AppSettings) -> UploadStorage:
+    return UploadStorage(settings.media_directory)
 
 
-Store = Annotated[UploadStore, Depends(get_upload_store)]
+AppUploadStorage = Annotated[UploadStorage, Depends(get_upload_storage)]
 
 
 async def lock_upload(
@@ -58,9 +58,9 @@ Upload = Annotated[PendingUpload, Depends(lock_upload)]
 
 
 async def load_case_files(
-    upload: Upload, store: Store, session: WriteSession, storage: AppStorage
+    upload: Upload, upload_storage: AppUploadStorage, session: WriteSession, storage: AppStorage
 ) -> SourceFiles:
-    uploaded_files = store.list_files(upload)
+    uploaded_files = upload_storage.list_files(upload)
     return await resolve_files(
         session, storage=storage, upload=upload, uploaded_files=uploaded_files
     )
@@ -87,7 +87,7 @@ async def receive_upload(
     editor: CurrentEditor,
     session: WriteSession,
     storage: AppStorage,
-    store: Store,
+    upload_storage: AppUploadStorage,
     now: Now,
 ) -> Response:
     # Not declared as parameters, which FastAPI would read before it checks the editor.
@@ -101,7 +101,7 @@ async def receive_upload(
             target_files = await load_source_files(session, storage=storage, case_id=case.id)
         file_name = "".join(filter(str.isprintable, archive.filename or ""))
         create_upload = partial(
-            store.create_upload,
+            upload_storage.create_upload,
             archive.file,
             file_name=file_name[:MAX_FILE_NAME_LENGTH],
             user_id=editor.user_id,
@@ -161,11 +161,15 @@ async def show_upload_file(
 
 @router.post("/{upload_id}/files/{path:path}")
 async def save_upload_file(
-    upload: Upload, files: CaseFiles, store: Store, path: str, text: Annotated[str, Form()] = ""
+    upload: Upload,
+    files: CaseFiles,
+    upload_storage: AppUploadStorage,
+    path: str,
+    text: Annotated[str, Form()] = "",
 ) -> Response:
     if read_editable_text(files, path) is None:
         raise HTTPException(404)
-    await anyio.to_thread.run_sync(store.save_texts, upload, {path: text})
+    await anyio.to_thread.run_sync(upload_storage.save_texts, upload, {path: text})
     return redirect_to(f"/uploads/{upload.id}")
 
 
@@ -181,7 +185,7 @@ async def confirm_upload(
     background_tasks: BackgroundTasks,
     upload: Upload,
     files: CaseFiles,
-    store: Store,
+    upload_storage: AppUploadStorage,
     session: WriteSession,
     storage: AppStorage,
     now: Now,
@@ -207,16 +211,19 @@ async def confirm_upload(
         )
     )
     await session.delete(upload)
-    background_tasks.add_task(store.delete_files, upload)
+    background_tasks.add_task(upload_storage.delete_files, upload)
     return redirect_to(f"/cases/{slug}", notice="imported")
 
 
 @router.post("/{upload_id}/discard")
 async def discard_upload(
-    background_tasks: BackgroundTasks, upload: Upload, store: Store, session: WriteSession
+    background_tasks: BackgroundTasks,
+    upload: Upload,
+    upload_storage: AppUploadStorage,
+    session: WriteSession,
 ) -> Response:
     await session.delete(upload)
-    background_tasks.add_task(store.delete_files, upload)
+    background_tasks.add_task(upload_storage.delete_files, upload)
     return redirect_to("/uploads", notice="discarded")
 
 
