@@ -8,9 +8,12 @@ import { ANIMATION_DURATION_MS } from '@/lib/layout';
 /** The row under the status bar that every header fills. It tints while `isScrolled` is true. */
 export default function HeaderBar({
   isScrolled,
+  maxWidth,
   children,
 }: {
   isScrolled?: SharedValue<boolean>;
+  /** Aligns the row with a centered column of this width. */
+  maxWidth?: number;
   children: ReactNode;
 }) {
   const insets = useSafeAreaInsets();
@@ -22,7 +25,11 @@ export default function HeaderBar({
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.chrome }, tintStyle]}
       />
-      <View className="min-h-[60px] flex-row items-center gap-1 px-2.5 py-1">{children}</View>
+      <View
+        className="min-h-[60px] w-full flex-row items-center gap-1 self-center px-2.5 py-1"
+        style={{ maxWidth }}>
+        {children}
+      </View>
     </View>
   );
 }

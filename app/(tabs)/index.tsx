@@ -3,6 +3,7 @@ import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-nat
 import NoCasesState from '@/components/case/noCasesState';
 import ContinueReadingCard from '@/components/home/continueReadingCard';
 import FeaturedCase from '@/components/home/featuredCase';
+import HomeColumns from '@/components/home/homeColumns';
 import HomeSkeleton from '@/components/home/homeSkeleton';
 import NextCaseCard from '@/components/home/nextCaseCard';
 import NotificationBell from '@/components/home/notificationBell';
@@ -11,15 +12,18 @@ import Screen from '@/components/screen';
 import TabHeader from '@/components/tabs/tabHeader';
 import { useCases } from '@/hooks/useCases';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useSchedule } from '@/hooks/useSchedule';
 
 const RECENT_CASE_COUNT = 8;
+const MIN_RECENT_CELL_WIDTH = 150;
 const MAX_FEATURED_HEIGHT = 460;
 
 export default function HomeScreen() {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const isTablet = useIsTablet();
   const casesQuery = useCases();
   const { refetch: refetchSchedule } = useSchedule();
   const { isScrolled, scrollProps } = useHeaderTint();
@@ -29,6 +33,26 @@ export default function HomeScreen() {
   const cases = casesQuery.data?.items ?? [];
   const [featuredCase, ...olderCases] = cases;
   const featuredHeight = Math.min(width * 0.92, MAX_FEATURED_HEIGHT);
+  const scrollViewProps = {
+    ...scrollProps,
+    refreshControl: <RefreshControl {...refreshProps} />,
+    showsVerticalScrollIndicator: false,
+  };
+  const content = (
+    <View className="gap-4 pb-6">
+      <View className="gap-3 px-gutter">
+        {featuredCase && !isTablet && (
+          <FeaturedCase caseSummary={featuredCase} minHeight={featuredHeight} />
+        )}
+        <NextCaseCard />
+        <ContinueReadingCard cases={cases} />
+      </View>
+      <RecentCases
+        cases={olderCases.slice(0, RECENT_CASE_COUNT)}
+        gridColumnCount={isTablet ? Math.floor(width / 2 / MIN_RECENT_CELL_WIDTH) : undefined}
+      />
+    </View>
+  );
 
   return (
     <Screen>
@@ -40,20 +64,14 @@ export default function HomeScreen() {
       />
       {casesQuery.isPending && <HomeSkeleton featuredHeight={featuredHeight} />}
       {!casesQuery.isPending && !featuredCase && <NoCasesState onRetry={refresh} />}
-      {featuredCase && (
-        <ScrollView
-          {...scrollProps}
-          refreshControl={<RefreshControl {...refreshProps} />}
-          showsVerticalScrollIndicator={false}
-          contentContainerClassName="gap-4 pb-6">
-          <View className="gap-3 px-gutter">
-            <FeaturedCase caseSummary={featuredCase} minHeight={featuredHeight} />
-            <NextCaseCard />
-            <ContinueReadingCard cases={cases} />
-          </View>
-          <RecentCases cases={olderCases.slice(0, RECENT_CASE_COUNT)} />
-        </ScrollView>
-      )}
+      {featuredCase &&
+        (isTablet ? (
+          <HomeColumns featuredCase={featuredCase} {...scrollViewProps}>
+            {content}
+          </HomeColumns>
+        ) : (
+          <ScrollView {...scrollViewProps}>{content}</ScrollView>
+        ))}
     </Screen>
   );
 }

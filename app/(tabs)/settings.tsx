@@ -21,7 +21,11 @@ export default function SettingsScreen() {
   const { isScrolled, scrollProps } = useHeaderTint();
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.settings')} isScrolled={isScrolled} />
+      <TabHeader
+        title={t('common.tabs.settings')}
+        isScrolled={isScrolled}
+        maxWidth={MAX_CONTENT_WIDTH}
+      />
       <ScrollView {...scrollProps} contentContainerClassName="grow">
         <View className="w-full grow self-center" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
           <AccountCard />

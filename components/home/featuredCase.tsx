@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type DimensionValue } from 'react-native';
 import BackdropFade from '@/components/backdropFade';
 import Badge from '@/components/badge';
 import CaseOverline from '@/components/case/caseOverline';
@@ -16,7 +16,7 @@ export default function FeaturedCase({
   minHeight,
 }: {
   caseSummary: CaseSummary;
-  minHeight: number;
+  minHeight: DimensionValue;
 }) {
   const { t } = useTranslation();
   const { id, title, language, cover, access, chapterCount, readingMinutes } = caseSummary;

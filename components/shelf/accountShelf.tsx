@@ -63,6 +63,7 @@ export default function AccountShelf() {
     <>
       <TabHeader
         title={t('common.tabs.shelf')}
+        maxWidth={MAX_CONTENT_WIDTH}
         actions={
           <IconButton
             icon={RefreshCw}

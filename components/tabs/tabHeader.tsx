@@ -9,14 +9,16 @@ export default function TabHeader({
   variant = 'title',
   actions,
   isScrolled,
+  maxWidth,
 }: {
   title: string;
   variant?: 'title' | 'heading';
   actions?: ReactNode;
   isScrolled?: SharedValue<boolean>;
+  maxWidth?: number;
 }) {
   return (
-    <HeaderBar isScrolled={isScrolled}>
+    <HeaderBar isScrolled={isScrolled} maxWidth={maxWidth}>
       <View className="flex-1 items-start ps-2.5">
         <Text role="heading" variant={variant} numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {title}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import {
   GUEST_CASES,
@@ -8,13 +8,21 @@ import {
   SERVER_TIME,
   WEEKLY_CASE,
 } from '@/dev/standIns/api/caseData';
-import { advanceTime } from '@/tests/support/device';
+import { advanceTime, TABLET_WINDOW } from '@/tests/support/device';
 import { renderApp } from '@/tests/support/renderApp';
 
 test('features the weekly case', async () => {
   await renderApp();
 
   expect(screen.getByRole('button', { name: /^This week\. The Dark Light/ })).toBeOnTheScreen();
+});
+
+test('shows the featured case once, beside the recent cases, on a tablet', async () => {
+  await renderApp({ windowSize: TABLET_WINDOW });
+
+  const columns = within(screen.getByTestId('home-columns'));
+  expect(columns.getAllByRole('button', { name: /The Dark Light/ })).toHaveLength(1);
+  expect(columns.getByRole('button', { name: /^The Mary Celeste/ })).toBeOnTheScreen();
 });
 
 test('features the latest case in a week without a release', async () => {
