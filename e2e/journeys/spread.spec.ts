@@ -1,17 +1,17 @@
-import type { Page } from '@playwright/test';
 import type { ApiDriver } from '@/e2e/support/apiDriver';
 import { expect, test } from '@/e2e/support/fixtures';
 import { openCaseBySlug, waitForChapter } from '@/e2e/support/reader';
 import { signInByApi } from '@/e2e/support/signIn';
 import {
+  getLastPageLabel,
+  getPageLabels,
   getPageNumbers,
   getVisibleText,
   hasSpread,
   swipePage,
   turnPage,
-  waitForSpread,
 } from '@/e2e/support/spread';
-import { LANGUAGES, type Language } from '@/lib/languages';
+import type { Language } from '@/lib/languages';
 import { MAX_TEXT_SIZE, MIN_TEXT_SIZE } from '@/lib/preferences';
 import type { CaseDetail, Chapter } from '@/types/api';
 
@@ -30,46 +30,36 @@ async function getSecondChapterText(api: ApiDriver, language: Language): Promise
   return chapter.body.map(({ text }) => text.replace(/\s/g, '')).join('');
 }
 
-async function isLastPageInView(page: Page): Promise<boolean> {
-  const [number, total] = (await getPageNumbers(page).last().innerText()).split(' / ');
-  return number === total;
-}
+const LAYOUTS = [
+  { language: 'en', viewport: TABLET, textSize: 18 },
+  { language: 'ar', viewport: TABLET, textSize: MAX_TEXT_SIZE },
+  { language: 'ar', viewport: FOLDABLE, textSize: MIN_TEXT_SIZE },
+  { language: 'de', viewport: FOLDABLE, textSize: MAX_TEXT_SIZE },
+  { language: 'ja', viewport: FOLDABLE, textSize: 21 },
+  { language: 'ru', viewport: TABLET, textSize: MIN_TEXT_SIZE },
+] as const;
 
-for (const language of LANGUAGES) {
-  test.describe(`in ${language}`, () => {
-    test.use({ locale: language });
+for (const { language, viewport, textSize } of LAYOUTS) {
+  test.describe(`in ${language} at ${viewport.width} dp and text size ${textSize}`, () => {
+    test.use({ locale: language, viewport });
 
     test('no line is cut, lost or repeated', async ({ page, api, t }) => {
-      const expectedText = await getSecondChapterText(api, language);
+      const { token } = await signInByApi(page, api);
+      await api.request.patch('/me', {
+        headers: { Authorization: `Bearer ${token}` },
+        data: { language, textSize },
+      });
+      await openCaseBySlug(page, api, SLUG, 1);
+      const firstText = page.getByTestId('fragment-0').locator('span').first();
+      await expect(firstText).toHaveCSS('font-size', `${textSize}px`);
 
-      for (const [viewport, textSize] of [
-        [TABLET, MAX_TEXT_SIZE],
-        [FOLDABLE, MIN_TEXT_SIZE],
-      ] as const) {
-        await page.setViewportSize(viewport);
-        await openCaseBySlug(page, api, SLUG, 1);
-        await page.getByRole('button', { name: t('reader.settings.title') }).click();
-        const isLarger = textSize === MAX_TEXT_SIZE;
-        const sizeButton = page.getByRole('button', {
-          name: t(isLarger ? 'reader.settings.largerText' : 'reader.settings.smallerText'),
-        });
-        await expect(sizeButton).toBeEnabled();
-        while (await sizeButton.isEnabled()) await sizeButton.click();
-        await page.mouse.click(viewport.width / 2, 10);
-        await expect(page.getByRole('dialog')).toBeHidden();
-        await waitForSpread(page);
-        while (!(await getPageNumbers(page).first().innerText()).startsWith('1 ')) {
-          await page.getByRole('button', { name: t('spread.previousPage') }).click();
-        }
-
-        let text = await getVisibleText(page);
-        while (!(await isLastPageInView(page))) {
-          await turnPage(page, t);
-          text += await getVisibleText(page);
-        }
-
-        expect(text).toBe(expectedText);
+      let text = await getVisibleText(page);
+      while (!(await getLastPageLabel(page).isVisible())) {
+        await turnPage(page, t);
+        text += await getVisibleText(page);
       }
+
+      expect(text).toBe(await getSecondChapterText(api, language));
     });
   });
 }
@@ -112,27 +102,31 @@ test('the case file opens beside the story, which then turns by one page', async
 
   await page.getByRole('button', { name: 'Case file' }).click();
   await page.getByRole('complementary').getByRole('tab', { name: 'Timeline' }).click();
-  await expect(getPageNumbers(page)).toHaveText([/^1 /]);
+  await expect.poll(() => getPageNumbers(page)).toEqual([1]);
 
   await turnPage(page, t);
-  await expect(getPageNumbers(page)).toHaveText([/^2 /]);
+  await expect.poll(() => getPageNumbers(page)).toEqual([2]);
 
   await page.getByRole('button', { name: 'Close the case file' }).click();
-  await expect(getPageNumbers(page)).toHaveText([/^1 /, /^2 /]);
+  await expect.poll(() => getPageNumbers(page)).toEqual([1, 2]);
 });
 
-test.describe('in Arabic', () => {
-  test.use({ locale: 'ar' });
+test('after a switch to Arabic, pages start on the right and turn from the left', async ({
+  page,
+  api,
+}) => {
+  await page.goto('/settings');
+  await page.getByRole('button', { name: /^Language/ }).click();
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  await expect(page.getByRole('heading', { name: 'الإعدادات' })).toBeVisible();
 
-  test('pages are ordered from the right and turn from the left', async ({ page, api }) => {
-    await openCaseBySlug(page, api, SLUG, 1);
-    await expect(getPageNumbers(page)).toHaveText([/^1 /, /^2 /]);
-    expect((await getPageNumbers(page).first().boundingBox())!.x).toBeGreaterThan(TABLET.width / 2);
+  await openCaseBySlug(page, api, SLUG, 1);
+  await expect.poll(() => getPageNumbers(page)).toEqual([1, 2]);
+  expect((await getPageLabels(page).first().boundingBox())!.x).toBeGreaterThan(TABLET.width / 2);
 
-    await page.mouse.click(10, TABLET.height / 2);
-    await expect(getPageNumbers(page).first()).toHaveText(/^3 /);
+  await page.mouse.click(10, TABLET.height / 2);
+  await expect.poll(() => getPageNumbers(page)).toContain(3);
 
-    await swipePage(page, -200);
-    await expect(getPageNumbers(page).first()).toHaveText(/^1 /);
-  });
+  await swipePage(page, -200);
+  await expect.poll(() => getPageNumbers(page)).toEqual([1, 2]);
 });

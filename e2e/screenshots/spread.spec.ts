@@ -2,7 +2,13 @@ import { expect, test } from '@/e2e/support/fixtures';
 import { openCaseBySlug } from '@/e2e/support/reader';
 import { saveScreenshot } from '@/e2e/support/screenshots';
 import { signInByApi } from '@/e2e/support/signIn';
-import { hasSpread, turnPage, turnToElement, waitForSpread } from '@/e2e/support/spread';
+import {
+  getLastPageLabel,
+  hasSpread,
+  turnPage,
+  turnToElement,
+  waitForSpread,
+} from '@/e2e/support/spread';
 
 const SLUG = 'flannan-isles';
 
@@ -17,7 +23,7 @@ test('the first chapter', async ({ page, api, t }) => {
   await saveScreenshot(page, 'spread-first-pages');
   await turnPage(page, t);
   await saveScreenshot(page, 'spread-next-pages');
-  await turnToElement(page, t, page.getByText(/^(\d+) \/ \1$/));
+  await turnToElement(page, t, getLastPageLabel(page));
   await saveScreenshot(page, 'spread-chapter-end');
 });
 

@@ -13,8 +13,18 @@ export async function waitForSpread(page: Page): Promise<void> {
   await expect(page.getByTestId('pager')).toBeVisible();
 }
 
-export function getPageNumbers(page: Page): Locator {
-  return page.getByText(/^\d+ \/ \d+$/);
+/** In Arabic, each number of a label such as "2 / 5" is between two bidirectional isolates. */
+export function getPageLabels(page: Page): Locator {
+  return page.getByText(/^\W?\d+\W? \/ \W?\d+\W?$/);
+}
+
+export function getLastPageLabel(page: Page): Locator {
+  return page.getByText(/^(\W?\d+\W?) \/ \1$/);
+}
+
+export async function getPageNumbers(page: Page): Promise<number[]> {
+  const labels = await getPageLabels(page).allInnerTexts();
+  return labels.map((label) => Number(label.match(/\d+/)));
 }
 
 export async function turnPage(page: Page, t: TFunction): Promise<void> {
