@@ -1,5 +1,6 @@
 import type { ApiDriver } from '@/e2e/support/apiDriver';
 import { expect, test } from '@/e2e/support/fixtures';
+import { chooseArabic } from '@/e2e/support/language';
 import { openCaseBySlug, waitForChapter } from '@/e2e/support/reader';
 import { signInByApi } from '@/e2e/support/signIn';
 import {
@@ -115,10 +116,7 @@ test('after a switch to Arabic, pages start on the right and turn from the left'
   page,
   api,
 }) => {
-  await page.goto('/settings');
-  await page.getByRole('button', { name: /^Language/ }).click();
-  await page.getByRole('radio', { name: 'العربية' }).click();
-  await expect(page.getByRole('heading', { name: 'الإعدادات' })).toBeVisible();
+  await chooseArabic(page);
 
   await openCaseBySlug(page, api, SLUG, 1);
   await expect.poll(() => getPageNumbers(page)).toEqual([1, 2]);
