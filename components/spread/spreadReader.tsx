@@ -1,5 +1,7 @@
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Button from '@/components/button';
 import ChapterHeading from '@/components/reader/chapterHeading';
 import ChapterPlaceholder from '@/components/reader/chapterPlaceholder';
 import ClosingSection from '@/components/reader/closingSection';
@@ -32,6 +34,7 @@ export default function SpreadReader({
   caseFilePane,
   ...layoutProps
 }: ReaderLayoutProps & { geometry: SpreadGeometry; caseFilePane: CaseFilePaneController }) {
+  const { t } = useTranslation();
   const { caseDetail, chapterSummary, position, titleActions } = layoutProps;
   const { language, isFallback } = caseDetail;
   const pageStyle = usePageStyle(language);
@@ -68,6 +71,13 @@ export default function SpreadReader({
         return (
           <CenteredPage>
             <TitleDetails caseDetail={caseDetail} actions={titleActions} />
+            <Button
+              label={t('reader.footer.readChapter', { number: 1 })}
+              className="mt-5"
+              onPress={() =>
+                position.jumpTo({ chapterIndex: 0, offset: 1 / chapterSummary.textLength })
+              }
+            />
           </CenteredPage>
         );
       case 'text':

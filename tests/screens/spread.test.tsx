@@ -67,6 +67,14 @@ describe('the layout', () => {
 });
 
 describe('turning', () => {
+  it('leaves the title page by its button', async () => {
+    const { user } = await renderSpread();
+
+    await user.press(getButton('Read chapter 1'));
+
+    expect(getPageNumbers()).toEqual([1, 2]);
+  });
+
   it('advances two pages on an edge tap', async () => {
     await renderSpread({ chapter: 1 });
 
