@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import { expect, test } from '@/e2e/support/fixtures';
 import { chooseArabic } from '@/e2e/support/language';
 import {
