@@ -15,8 +15,6 @@ module.exports = {
   ignoreExportsUsedInFile: true,
   ignoreBinaries: ['poetry'],
   ignoreDependencies: [
-    // For accessibility checks in the end-to-end tests.
-    '@axe-core/playwright',
     // app.config.js names this plugin only when the Firebase files are given.
     'expo-build-properties',
     // knip expects it unless updates are disabled, but without the package there are none.

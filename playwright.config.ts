@@ -13,7 +13,13 @@ const screenshotProjects = Object.entries(VIEWPORTS).flatMap(([size, viewport]) 
   LANGUAGES.map((locale) => ({
     name: `screenshots-${size}-${locale}`,
     testDir: 'e2e/screenshots',
-    use: { viewport, locale, deviceScaleFactor: viewport.width >= 600 ? 1 : 2 },
+    use: {
+      viewport,
+      locale,
+      // Rendering at 2x is slow without a GPU, so only the README's pictures use it.
+      deviceScaleFactor: size === '390' && locale === 'en' ? 2 : 1,
+      contextOptions: { reducedMotion: 'reduce' as const },
+    },
   }))
 );
 

@@ -13,8 +13,6 @@ import { hasSpread } from '@/e2e/support/spread';
 
 const SLUG = 'flannan-isles';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 test('the first chapter', async ({ page, api }) => {
   test.skip(hasSpread(page), 'The spread has screenshots of its own.');
   await openCaseBySlug(page, api, SLUG);

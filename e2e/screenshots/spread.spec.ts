@@ -12,7 +12,6 @@ import {
 
 const SLUG = 'flannan-isles';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
 test.beforeEach(({ page }) => test.skip(!hasSpread(page), 'A phone has no spread.'));
 
 test('the first chapter', async ({ page, api, t }) => {

@@ -1,26 +1,58 @@
-import { test, type Page } from '@playwright/test';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
 
-const MAX_CAPTURE_COUNT = 12;
+const MARKUP_POLL_INTERVAL_MS = 250;
+const MAX_MARKUP_POLL_COUNT = 12;
+/** Roles and colors are the same in every language, so two projects cover them. */
+const AUDITED_PROJECT_NAMES = ['screenshots-320-en', 'screenshots-390-en'];
 
 export function getScreenshotPath(name: string): string {
   const directory = test.info().project.name.replace('screenshots-', '');
   return `screenshots/${directory}/${name}.png`;
 }
 
-/** Saves `screenshots/<size>-<language>/<name>.png`, once two captures in a row are equal. */
-export async function saveScreenshot(page: Page, name: string): Promise<void> {
-  const path = getScreenshotPath(name);
-  // Images load lazily, so one below the fold or on a covered screen never completes.
+/** Animations write inline styles. The poll count is bounded because playback never settles. */
+async function waitForStableMarkup(page: Page): Promise<void> {
+  await page.evaluate(
+    async ({ intervalMs, maxPollCount }) => {
+      for (let pollCount = 0; pollCount < maxPollCount; pollCount++) {
+        const previousMarkup = document.body.innerHTML;
+        await new Promise((resolve) => setTimeout(resolve, intervalMs));
+        await new Promise(requestAnimationFrame);
+        if (document.body.innerHTML === previousMarkup) return;
+      }
+    },
+    { intervalMs: MARKUP_POLL_INTERVAL_MS, maxPollCount: MAX_MARKUP_POLL_COUNT }
+  );
+}
+
+/** Images load lazily, so one below the fold or on a covered screen never completes. */
+async function waitForVisibleImages(page: Page): Promise<void> {
   await page.waitForFunction(() =>
     Array.from(document.images)
       .filter((image) => image.checkVisibility() && image.getBoundingClientRect().top < innerHeight)
       .every((image) => image.complete)
   );
+}
 
-  let previousCapture = await page.screenshot({ path });
-  for (let captureCount = 1; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
-    const capture = await page.screenshot({ path });
-    if (capture.equals(previousCapture)) return;
-    previousCapture = capture;
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  // Legacy mode opens no second page. It skips cross-origin frames, and the app has none.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+/** Saves `screenshots/<size>-<language>/<name>.png`, and checks the screen's accessibility. */
+export async function saveScreenshot(page: Page, name: string): Promise<void> {
+  await waitForStableMarkup(page);
+  await waitForVisibleImages(page);
+  await page.screenshot({ path: getScreenshotPath(name), animations: 'disabled' });
+
+  if (AUDITED_PROJECT_NAMES.includes(test.info().project.name)) {
+    expect.soft(await findSeriousViolations(page), `Axe violations in ${name}`).toEqual([]);
   }
 }
