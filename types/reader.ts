@@ -11,6 +11,7 @@ export type ReaderAction = {
   onPress: () => void;
   color?: ColorName;
   isFilled?: boolean;
+  isDirectional?: boolean;
 };
 
 /** What the scroll layout and the spread layout both receive. */

@@ -28,6 +28,7 @@ export default function TabsLayout() {
         style={{
           justifyContent: 'center',
           backgroundColor: colors.chrome,
+          paddingHorizontal: 8,
           paddingBottom: insets.bottom,
         }}>
         {TABS.map(({ name, href, icon }) => (

@@ -47,6 +47,7 @@ export default function LoadedPlayer({ playback }: { playback: Playback }) {
         action={
           <IconButton
             icon={List}
+            isDirectional
             label={t('reader.chapters')}
             onPress={() => setOpenSheet('chapters')}
           />

@@ -43,6 +43,7 @@ export default function LoadedCaseReader({
   const caseFileAction = useCaseFileAction(caseDetail.id, caseFilePane.open);
   const chaptersAction: ReaderAction = {
     icon: List,
+    isDirectional: true,
     label: t('reader.chapters'),
     onPress: () => setOpenSheet('chapters'),
   };

@@ -12,10 +12,13 @@ import { useIsSessionExpired } from '@/hooks/useSession';
 function AccountLink({
   href,
   title,
+  titleLineCount,
   description,
 }: {
   href: Href;
   title: string;
+  /** An email address has no spaces to wrap at. */
+  titleLineCount?: number;
   description?: string;
 }) {
   return (
@@ -27,7 +30,9 @@ function AccountLink({
       className="mx-gutter min-h-20 flex-row items-center gap-3.5 rounded-card bg-surface p-4 active:opacity-70">
       <Icon icon={CircleUserRound} size={40} color="textMuted" />
       <View className="flex-1 items-start">
-        <Text className="max-w-full">{title}</Text>
+        <Text className="max-w-full" numberOfLines={titleLineCount} ellipsizeMode="middle">
+          {title}
+        </Text>
         {!!description && <Text variant="caption">{description}</Text>}
       </View>
       <Icon icon={ChevronRight} size={20} color="accent" isDirectional />
@@ -47,6 +52,7 @@ export default function AccountCard() {
       <AccountLink
         href="/account"
         title={profile?.email ?? t('settings.account.signedIn')}
+        titleLineCount={1}
         description={profile && t(`settings.account.${plan}`)}
       />
     );
