@@ -48,6 +48,8 @@ def _serve_app(create_app: Callable[[], FastAPI], listener: socket.socket) -> No
         factory=True,
         log_config=None,
         access_log=False,
+        # Longer than httpx keeps a connection, so that none is closed just as it is reused.
+        timeout_keep_alive=60,
         ws_max_size=4096,
         ws_per_message_deflate=False,
     )

@@ -4,24 +4,22 @@ import functools
 import hashlib
 
 from fastapi import Request, Response
-from zlib_ng import zlib_ng
+from zlib_ng import gzip_ng
 
 JSON_MEDIA_TYPE = "application/json"
 # Replies depend on the reader, so a shared cache must not store them.
 PRIVATE_HEADERS = {"Cache-Control": "private, no-cache", "Vary": "Accept-Encoding, Authorization"}
 COMPRESSED_BODY_CACHE_SIZE = 20
 COMPRESSION_LEVEL = 6
-# Adding 16 selects the gzip format.
-GZIP_WINDOW_BITS = zlib_ng.MAX_WBITS + 16
 
 
 def compress_json(body: bytes) -> bytes:
     # zlib-ng for speed: a subscriber's case list is unique, so each request compresses it.
-    return zlib_ng.compress(body, COMPRESSION_LEVEL, GZIP_WINDOW_BITS)
+    return bytes(gzip_ng.compress(body, COMPRESSION_LEVEL, mtime=0))
 
 
 def decompress_json(gzip_body: bytes) -> bytes:
-    return zlib_ng.decompress(gzip_body, GZIP_WINDOW_BITS)
+    return bytes(gzip_ng.decompress(gzip_body))
 
 
 def create_json_response(body: bytes) -> Response:
