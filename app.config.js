@@ -76,6 +76,7 @@ module.exports = ({ config }) => {
       'expo-font',
       // `supportsRTL` must stay unset: on iOS it resets the in-app direction at each launch.
       ['expo-localization', { supportedLocales: ['en', 'ar', 'ja', 'ru', 'de'] }],
+      // This and expo-status-bar style the bars at launch, until `SystemBars` mounts.
       ['expo-navigation-bar', { style: 'light', enforceContrast: false }],
       ['expo-notifications', { icon: './assets/notificationIcon.png' }],
       // Its Android backup rules leave out the token, the downloads and AsyncStorage.

@@ -2,9 +2,9 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { SystemBars } from 'react-native-edge-to-edge';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import DirectionSwitchOverlay from '@/components/directionSwitchOverlay';
 import { RootErrorBoundary, ScreenErrorBoundary } from '@/components/errorBoundaries';
@@ -83,7 +83,7 @@ function RootNavigator() {
       </AccountGateProvider>
       <SystemUpdates />
       <ToastHost />
-      <StatusBar style="light" />
+      <SystemBars style="light" />
     </ThemeProvider>
   );
 }
