@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Icon from '@/components/icon';
 import Text from '@/components/text';
+import { useIsPremium } from '@/hooks/premium/useIsPremium';
 import { useProfile } from '@/hooks/useProfile';
 
 /** The address is absent until the profile loads, and if the provider did not prove one. */
 export default function AccountIdentity() {
   const { t } = useTranslation();
   const { data: profile } = useProfile();
-  const plan = profile?.premiumUntil ? 'premium' : 'free';
+  const plan = useIsPremium() ? 'premium' : 'free';
 
   return (
     <View className="items-center gap-1 px-gutter pb-7 pt-4">

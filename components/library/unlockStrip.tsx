@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import NextUnlockCard from '@/components/gate/nextUnlockCard';
 import Icon from '@/components/icon';
 import Text from '@/components/text';
-import { useProfile } from '@/hooks/useProfile';
+import { useIsPremium } from '@/hooks/premium/useIsPremium';
 import { useWeeklyUnlock } from '@/hooks/useWeeklyUnlock';
 import { GRID_GAP } from '@/lib/caseGrid';
 
@@ -12,8 +12,8 @@ import { GRID_GAP } from '@/lib/caseGrid';
 export default function UnlockStrip() {
   const { t } = useTranslation();
   const weeklyUnlock = useWeeklyUnlock();
-  const { data: profile } = useProfile();
-  if (!weeklyUnlock || profile?.premiumUntil) return null;
+  const isPremium = useIsPremium();
+  if (!weeklyUnlock || isPremium) return null;
 
   return (
     <View style={{ padding: GRID_GAP / 2 }}>

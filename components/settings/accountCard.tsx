@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Icon from '@/components/icon';
 import Text from '@/components/text';
+import { useIsPremium } from '@/hooks/premium/useIsPremium';
 import { useIsSignedIn } from '@/hooks/useIsSignedIn';
 import { useProfile } from '@/hooks/useProfile';
 import { useIsSessionExpired } from '@/hooks/useSession';
@@ -45,9 +46,9 @@ export default function AccountCard() {
   const isSignedIn = useIsSignedIn();
   const signedOutState = useIsSessionExpired() ? 'expired' : 'guest';
   const { data: profile } = useProfile();
+  const plan = useIsPremium() ? 'premium' : 'free';
 
   if (isSignedIn) {
-    const plan = profile?.premiumUntil ? 'premium' : 'free';
     return (
       <AccountLink
         href="/account"

@@ -39,6 +39,17 @@ test.each([
   expect(screen.getByText(expectedPlan)).toBeOnTheScreen();
 });
 
+test('the account card shows a free account once Premium ends offline', async () => {
+  const api = new ApiStandIn();
+  api.setHandler('GET /me', () => ({ ...PROFILE, premiumUntil: '2027-01-11T12:01:00.000Z' }));
+  await renderSettings(api);
+  api.isReachable = false;
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText('Free account')).toBeOnTheScreen();
+});
+
 test('after the session expires, the account card asks to sign in again', async () => {
   const api = new ApiStandIn();
   api.setHandler('GET /me', () => throwApiError(401, 'session_expired'));

@@ -137,6 +137,16 @@ describe('the Library', () => {
     expect(screen.getByText('1 free unlock this week')).toBeOnTheScreen();
   });
 
+  test('shows the unlock once Premium ends offline', async () => {
+    const api = createApiWithProfile({ premiumUntil: '2027-01-11T12:01:00.000Z' });
+    await renderApp({ url: '/library', isSignedIn: true, api });
+    api.isReachable = false;
+
+    await advanceTime(60_000);
+
+    expect(screen.getByText('1 free unlock this week')).toBeOnTheScreen();
+  });
+
   test.each([
     ['a guest', false],
     ['a subscriber', true],
