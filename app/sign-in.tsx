@@ -9,7 +9,7 @@ import CodeForm from '@/components/signIn/codeForm';
 import EmailForm from '@/components/signIn/emailForm';
 import PlatformSignInOptions from '@/components/signIn/platformSignInOptions';
 import SignInIntro from '@/components/signIn/signInIntro';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useScreenBack } from '@/hooks/useHardwareBack';
 import { useIsSignedIn } from '@/hooks/useIsSignedIn';
 import { navigateBack } from '@/lib/navigation';
 import { useAccountGateActions } from '@/providers/accountGate';
@@ -22,7 +22,7 @@ export default function SignInScreen() {
   const { settlePendingAction } = useAccountGateActions();
 
   const showEmailStep = () => setStep('email');
-  useHardwareBack(step === 'code', showEmailStep);
+  useScreenBack(step === 'code', showEmailStep);
   // At unmount, so that an action that navigates starts from the screen beneath this one.
   useEffect(() => settlePendingAction, [settlePendingAction]);
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
@@ -13,4 +14,9 @@ export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
     });
     return () => subscription.remove();
   }, [isEnabled]);
+}
+
+/** As `useHardwareBack`, but only while no other screen covers the caller's. */
+export function useScreenBack(isEnabled: boolean, onBack: () => void): void {
+  useHardwareBack(useIsFocused() && isEnabled, onBack);
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +12,7 @@ import UnlockStrip from '@/components/library/unlockStrip';
 import Screen from '@/components/screen';
 import TabHeader from '@/components/tabs/tabHeader';
 import { useCases } from '@/hooks/useCases';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useScreenBack } from '@/hooks/useHardwareBack';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { filterByTitle } from '@/lib/search';
@@ -26,7 +25,7 @@ export default function LibraryScreen() {
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
   const closeSearch = () => setQuery(null);
-  useHardwareBack(useIsFocused() && query !== null, closeSearch);
+  useScreenBack(query !== null, closeSearch);
 
   const cases = data?.items ?? [];
 

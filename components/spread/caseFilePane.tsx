@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +5,7 @@ import CaseFileBody from '@/components/caseFile/caseFileBody';
 import IconButton from '@/components/iconButton';
 import Text from '@/components/text';
 import { usePageMargins } from '@/hooks/spread/usePageMargins';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useScreenBack } from '@/hooks/useHardwareBack';
 import { useLanguage } from '@/hooks/useLanguage';
 import { getWritingDirection } from '@/lib/languages';
 
@@ -26,7 +25,7 @@ export default function CaseFilePane({
   const { t } = useTranslation();
   const margins = usePageMargins();
   const direction = getWritingDirection(useLanguage());
-  useHardwareBack(useIsFocused(), onClose);
+  useScreenBack(true, onClose);
 
   return (
     <View className="flex-1 flex-row" style={{ paddingTop: margins.top }}>

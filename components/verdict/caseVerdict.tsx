@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import Ballot from '@/components/verdict/ballot';
 import Results from '@/components/verdict/results';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useScreenBack } from '@/hooks/useHardwareBack';
 import { useOwnVote } from '@/hooks/verdict/useOwnVote';
 import { useVerdictUpdates } from '@/hooks/verdict/useVerdictUpdates';
 import type { CaseDetail } from '@/types/api';
@@ -13,7 +13,7 @@ export default function CaseVerdict({ caseDetail }: { caseDetail: CaseDetail }) 
   const ownOption = caseDetail.verdictOptions.find(({ id }) => id === vote?.optionId);
   const closeBallot = () => setIsChanging(false);
   useVerdictUpdates(caseDetail.id);
-  useHardwareBack(isChanging, closeBallot);
+  useScreenBack(isChanging, closeBallot);
 
   if (!vote || !ownOption || isChanging) {
     return (

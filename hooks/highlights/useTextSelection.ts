@@ -1,8 +1,7 @@
 import * as Haptics from 'expo-haptics';
-import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useChapterHighlights } from '@/hooks/highlights/useChapterHighlights';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useScreenBack } from '@/hooks/useHardwareBack';
 import { useRequireAccount } from '@/hooks/useRequireAccount';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { getSurroundingBlocks, groupRangesByBlock } from '@/lib/highlights/chapterText';
@@ -41,7 +40,7 @@ export function useTextSelection(chapter: Chapter | undefined, onTap: () => void
   // A correction that arrives during a selection invalidates its offsets.
   const range = state?.text === text ? state.range : null;
   const close = () => setState(null);
-  useHardwareBack(useIsFocused() && range !== null, close);
+  useScreenBack(range !== null, close);
 
   function setRange(nextRange: TextRange | undefined): void {
     if (!nextRange) return;

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
+import { BackHandler } from 'react-native';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { advanceTime, emitNetworkChange } from '@/tests/support/device';
 import { signInWithEmail } from '@/tests/support/signInSteps';
@@ -72,6 +73,18 @@ describe('voting', () => {
     await pressButton('Cancel');
 
     expect(screen.getByLabelText('An accident, 67%, Your verdict')).toBeOnTheScreen();
+  });
+
+  it('leaves the back button to a screen that covers the ballot', async () => {
+    const removeListener = jest.fn();
+    await renderVerdict({ hasVoted: true });
+    jest.spyOn(BackHandler, 'addEventListener').mockReturnValueOnce({ remove: removeListener });
+    await pressButton('Change verdict');
+
+    act(() => router.push('/player'));
+    await advanceTime();
+
+    expect(removeListener).toHaveBeenCalledTimes(1);
   });
 
   it('returns to the ballot when the server refuses the option', async () => {
