@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode, ServerUnreachableError } from '@/api/errors';
 import { createProfileQuery } from '@/api/profile';
@@ -18,7 +18,7 @@ export function useUnlockCase({ id, title }: Pick<CaseSummary, 'id' | 'title'>) 
   return useMutation({
     mutationFn: () => unlockCase(api, id),
     onSuccess: async (weeklyUnlock) => {
-      void notificationAsync(NotificationFeedbackType.Success);
+      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
       showToast(t('unlock.done', { title }));
       if (profile && weeklyUnlock) {
         // The unlock must show as used even if the refetch below fails.
@@ -28,7 +28,7 @@ export function useUnlockCase({ id, title }: Pick<CaseSummary, 'id' | 'title'>) 
       await queryCache.refreshQueries();
     },
     onError: async (error) => {
-      void notificationAsync(NotificationFeedbackType.Error);
+      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
       if (hasErrorCode(error, 'weekly_unlock_used')) {
         showToast(t('unlock.used'), 'danger');
         await queryCache.refreshQueries();

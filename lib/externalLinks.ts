@@ -1,11 +1,11 @@
 import Constants from 'expo-constants';
-import { Linking } from 'react-native';
+import { openURL } from 'expo-linking';
 import { i18n } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
 import type { SubscriptionDetails } from '@/types/api';
 
 export function openExternalUrl(url: string): void {
-  Linking.openURL(url).catch(() => showToast(i18n.t('common.linkFailed'), 'danger'));
+  openURL(url).catch(() => showToast(i18n.t('common.linkFailed'), 'danger'));
 }
 
 /** The page of the store that sold the subscription, which may not be this device's store. */

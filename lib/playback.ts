@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import type { AudioTrack } from '@/types/api';
 
 export const SPEEDS = [0.75, 1, 1.25, 1.5, 2] as const;
@@ -20,6 +21,6 @@ export function findTrack<Item extends Track>(
 
 /** Formats whole seconds as m:ss, or from one hour as h:mm:ss. */
 export function formatDuration(durationSec: number): string {
-  const clockTime = new Date(durationSec * 1000).toISOString().slice(11, 19);
+  const clockTime = new Date(durationSec * millisecondsInSecond).toISOString().slice(11, 19);
   return clockTime.replace(/^(00:)?0?/, '');
 }

@@ -1,5 +1,6 @@
+import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import type { DeviceToken, PushService, ScheduledNotification } from '@/types/pushService';
 
 const CHANNEL_ID = 'releases';
@@ -98,7 +99,7 @@ export function createPushService(): PushService {
   return {
     hasPermission,
     requestPermission,
-    openSystemSettings: () => Linking.openSettings(),
+    openSystemSettings: openSettings,
     getToken,
     onReceive: subscribeToTaps,
     scheduleNotifications: (notifications, channelName) =>

@@ -1,16 +1,14 @@
-import { openURL } from 'expo-linking';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Icon from '@/components/icon';
 import Text from '@/components/text';
-import { showToast } from '@/lib/toast';
+import { openExternalUrl } from '@/lib/externalLinks';
 import type { CaseDetail } from '@/types/api';
 
 const ROW_CLASS_NAME = 'flex-row items-center gap-3 border-b border-border py-3';
 
 function SourceRow({ title, publisher, url }: CaseDetail['sources'][number]) {
-  const { t } = useTranslation();
   const citation = (
     <View className="flex-1 items-start">
       <Text color="textBody">{title}</Text>
@@ -22,7 +20,7 @@ function SourceRow({ title, publisher, url }: CaseDetail['sources'][number]) {
   return (
     <Pressable
       role="link"
-      onPress={() => openURL(url).catch(() => showToast(t('reader.closing.linkFailed'), 'danger'))}
+      onPress={() => openExternalUrl(url)}
       className={`${ROW_CLASS_NAME} active:opacity-60`}>
       {citation}
       <Icon icon={ArrowUpRight} size={18} color="textMuted" isDirectional />

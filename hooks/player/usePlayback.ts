@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 import type { Speed } from '@/lib/playback';
 import { usePlaybackController } from '@/providers/playback';
@@ -24,6 +25,6 @@ export function useSleepMinutesLeft(): number | null {
   const { sleepRemainingMs } = usePlaybackController();
   return useSyncExternalStore(sleepRemainingMs.subscribe, () => {
     const remainingMs = sleepRemainingMs.get();
-    return remainingMs === null ? null : Math.ceil(remainingMs / 60_000);
+    return remainingMs === null ? null : Math.ceil(remainingMs / millisecondsInMinute);
   });
 }

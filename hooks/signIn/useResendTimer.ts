@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { useGetServerTime } from '@/hooks/useGetServerTime';
 
@@ -13,9 +14,9 @@ export function useResendTimer() {
   useEffect(() => {
     if (!isRunning) return;
     const interval = setInterval(() => {
-      const elapsedSeconds = Math.round((getServerTime() - startTimeMs) / 1000);
+      const elapsedSeconds = Math.round((getServerTime() - startTimeMs) / millisecondsInSecond);
       setRemainingSeconds(Math.max(0, RESEND_DELAY_SECONDS - elapsedSeconds));
-    }, 1000);
+    }, millisecondsInSecond);
     return () => clearInterval(interval);
   }, [getServerTime, isRunning, startTimeMs]);
 

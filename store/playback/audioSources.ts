@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { fetchChapterAudio } from '@/api/audio';
 import { createCaseQuery } from '@/api/cases';
 import { hasErrorCode } from '@/api/errors';
@@ -11,7 +12,7 @@ import type { UnavailableStatus } from '@/store/playbackSlice';
 import type { CaseDetail, ChapterAudio, Profile } from '@/types/api';
 
 /** A URL is renewed this long before it expires, so that a chapter that starts can finish. */
-const RENEWAL_MARGIN_MS = 3_600_000;
+const RENEWAL_MARGIN_MS = millisecondsInHour;
 
 export type AudioSource = {
   uri: string;

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createObservableValue } from '@/lib/observableValue';
 
 /** Counts playback time from the player's events, because Android pauses timers while locked. */
@@ -9,7 +10,7 @@ export function createSleepCountdown() {
     remainingMs,
     setMinutes(minutes: number | null): void {
       lastTickMs = null;
-      remainingMs.set(minutes === null ? null : minutes * 60_000);
+      remainingMs.set(minutes === null ? null : minutes * millisecondsInMinute);
     },
     /** Returns true when the time has run out. Time while `isPlaying` is false does not count. */
     recordTick(isPlaying: boolean): boolean {
