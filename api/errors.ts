@@ -25,6 +25,11 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** An id with a slash matches no route of the API, which answers `not_found`. */
+export function isCaseNotFoundError(error: unknown): boolean {
+  return hasErrorCode(error, 'case_not_found', 'not_found');
+}
+
 /** Whether the same request can succeed when it is repeated at once. */
 export function isTransientError(error: unknown): boolean {
   // After `session_expired` the request is repeated without the token.

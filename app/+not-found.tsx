@@ -2,9 +2,9 @@ import { router, usePathname } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
 import Button from '@/components/button';
+import CaseNotFound from '@/components/case/caseNotFound';
 import EmptyState from '@/components/emptyState';
 import Header from '@/components/header';
-import CaseNotFound from '@/components/reader/caseNotFound';
 import Screen from '@/components/screen';
 
 const CASE_PATH_PATTERN = /^\/case(\/|$)/;

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '@/api/errors';
+import { isCaseNotFoundError } from '@/api/errors';
+import CaseNotFound from '@/components/case/caseNotFound';
 import CaseFileSection from '@/components/caseFile/caseFileSection';
 import CaseFileSkeleton from '@/components/caseFile/caseFileSkeleton';
 import CaseFileTabs from '@/components/caseFile/caseFileTabs';
 import SectionScrollView from '@/components/caseFile/sectionScrollView';
 import ErrorState from '@/components/errorState';
 import AccountGate from '@/components/gate/accountGate';
-import CaseNotFound from '@/components/reader/caseNotFound';
 import { useCaseFile } from '@/hooks/caseFile/useCaseFile';
 import { useCase } from '@/hooks/useCases';
 import { useHasFullAccess } from '@/hooks/useHasFullAccess';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useIsSignedIn } from '@/hooks/useIsSignedIn';
 import { useWeeklyUnlock } from '@/hooks/useWeeklyUnlock';
 
@@ -18,7 +17,6 @@ import { useWeeklyUnlock } from '@/hooks/useWeeklyUnlock';
 export default function CaseFileBody({ caseId }: { caseId: string }) {
   const { t } = useTranslation();
   const isSignedIn = useIsSignedIn();
-  const isOffline = useIsOffline();
   const caseQuery = useCase(caseId);
   const fileQuery = useCaseFile(caseId);
   const hasFullAccess = useHasFullAccess(fileQuery.data?.access);
@@ -31,7 +29,7 @@ export default function CaseFileBody({ caseId }: { caseId: string }) {
     void fileQuery.refetch();
   }
 
-  if (hasErrorCode(caseQuery.error, 'case_not_found')) return <CaseNotFound />;
+  if (isCaseNotFoundError(caseQuery.error)) return <CaseNotFound />;
   if (!isSignedIn) {
     return (
       <SectionScrollView isCentered>
@@ -40,7 +38,7 @@ export default function CaseFileBody({ caseId }: { caseId: string }) {
     );
   }
 
-  const errorState = <ErrorState isOffline={isOffline} onRetry={refetchQueries} />;
+  const errorState = <ErrorState onRetry={refetchQueries} />;
   if (!caseDetail || !caseFile) {
     return caseQuery.error || fileQuery.error ? errorState : <CaseFileSkeleton />;
   }

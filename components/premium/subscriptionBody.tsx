@@ -10,7 +10,6 @@ import PremiumNotice from '@/components/premium/premiumNotice';
 import SubscriptionCard from '@/components/premium/subscriptionCard';
 import Skeleton from '@/components/skeleton';
 import Text from '@/components/text';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useIsSignedIn } from '@/hooks/useIsSignedIn';
 import { useProfile } from '@/hooks/useProfile';
 import { GUTTER, MAX_CONTENT_WIDTH } from '@/lib/layout';
@@ -20,11 +19,10 @@ export default function SubscriptionBody() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isSignedIn = useIsSignedIn();
-  const isOffline = useIsOffline();
   const { data: profile, isError, refetch } = useProfile();
 
   if (isSignedIn && !profile) {
-    if (isError) return <ErrorState isOffline={isOffline} onRetry={refetch} />;
+    if (isError) return <ErrorState onRetry={refetch} />;
     return (
       <Skeleton className="px-gutter pt-2">
         <View className="h-64 rounded-card bg-surface" />

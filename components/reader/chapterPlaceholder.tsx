@@ -2,7 +2,6 @@ import { ScrollView } from 'react-native';
 import ErrorState from '@/components/errorState';
 import AccountGate from '@/components/gate/accountGate';
 import ChapterSkeleton from '@/components/reader/chapterSkeleton';
-import { useIsOffline } from '@/hooks/useIsOffline';
 
 /** What the page shows instead of a chapter that is locked, failed to load or is loading. */
 export default function ChapterPlaceholder({
@@ -14,7 +13,6 @@ export default function ChapterPlaceholder({
   hasFailed: boolean;
   onRetry: () => void;
 }) {
-  const isOffline = useIsOffline();
   if (isLocked) {
     return (
       <ScrollView contentContainerClassName="grow justify-center px-8 py-6">
@@ -22,6 +20,6 @@ export default function ChapterPlaceholder({
       </ScrollView>
     );
   }
-  if (hasFailed) return <ErrorState isOffline={isOffline} onRetry={onRetry} />;
+  if (hasFailed) return <ErrorState onRetry={onRetry} />;
   return <ChapterSkeleton />;
 }

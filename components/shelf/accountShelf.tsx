@@ -15,7 +15,6 @@ import TabHeader from '@/components/tabs/tabHeader';
 import Text from '@/components/text';
 import { useShelf, type ShelfEntry, type ShelfSection } from '@/hooks/shelf/useShelf';
 import { useShelfRemoval } from '@/hooks/shelf/useShelfRemoval';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { GUTTER, MAX_CONTENT_WIDTH } from '@/lib/layout';
 
@@ -24,7 +23,6 @@ const LIST_BOTTOM_PADDING = 64;
 
 export default function AccountShelf() {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const { entries, status, refreshShelf } = useShelf();
   const { lastRemoval, removeCase, removeHighlight } = useShelfRemoval();
   const refreshProps = usePullToRefresh(refreshShelf);
@@ -49,7 +47,7 @@ export default function AccountShelf() {
           <EmptySection section={section} />
         </View>
       );
-    if (status === 'failed') return <ErrorState isOffline={isOffline} onRetry={refreshShelf} />;
+    if (status === 'failed') return <ErrorState onRetry={refreshShelf} />;
     return (
       <Skeleton className="gap-3">
         {[0, 1, 2].map((index) => (

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { OLDER_CASE, WEEKLY_CASE } from '@/dev/standIns/api/caseData';
+import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { advanceTime } from '@/tests/support/device';
 import { renderApp } from '@/tests/support/renderApp';
 
@@ -50,6 +52,18 @@ describe('opening a link', () => {
     'shows "Case not found" for %s',
     async (url) => {
       await renderApp({ url });
+
+      expect(screen.getByText('Case not found')).toBeOnTheScreen();
+    }
+  );
+
+  it.each(['/case/a', '/case/a/file', '/case/a/verdict'])(
+    'shows "Case not found" for %s when the id matches no route of the API',
+    async (url) => {
+      const api = new ApiStandIn();
+      api.setHandler('GET /cases/{case_id}', () => throwApiError(404, 'not_found'));
+
+      await renderApp({ url, api });
 
       expect(screen.getByText('Case not found')).toBeOnTheScreen();
     }
