@@ -6,7 +6,7 @@ from uuid import UUID
 
 from true_crime_story.access.service import can_read_chapter
 from true_crime_story.cases import models, schemas
-from true_crime_story.cases.responses import compress_json
+from true_crime_story.cases.compression import compress_json
 from true_crime_story.language import Language
 from true_crime_story.media.schemas import Illustration
 from true_crime_story.schemas import Schema
@@ -96,7 +96,7 @@ def _compress_schema(schema: Schema) -> bytes:
 
 def _build_chapter(chapter: models.Chapter, revision: int) -> CatalogChapter:
     body = [schemas.Block.model_validate(block) for block in chapter.body]
-    reply = schemas.Chapter(
+    chapter_schema = schemas.Chapter(
         id=chapter.id,
         case_id=chapter.case_id,
         index=chapter.index,
@@ -118,7 +118,7 @@ def _build_chapter(chapter: models.Chapter, revision: int) -> CatalogChapter:
         language=chapter.language,
         index=chapter.index,
         text_length=chapter.text_length,
-        gzip_json=_compress_schema(reply),
+        gzip_json=_compress_schema(chapter_schema),
         audio=[
             CatalogAudio(
                 voice_id=audio.voice_id,

@@ -4,22 +4,13 @@ import functools
 import hashlib
 
 from fastapi import Request, Response
-from zlib_ng import gzip_ng
+
+from true_crime_story.cases.compression import compress_json, decompress_json
 
 JSON_MEDIA_TYPE = "application/json"
-# Replies depend on the reader, so a shared cache must not store them.
+# Responses depend on the reader, so a shared cache must not store them.
 PRIVATE_HEADERS = {"Cache-Control": "private, no-cache", "Vary": "Accept-Encoding, Authorization"}
 COMPRESSED_BODY_CACHE_SIZE = 20
-COMPRESSION_LEVEL = 6
-
-
-def compress_json(body: bytes) -> bytes:
-    # zlib-ng for speed: a subscriber's case list is unique, so each request compresses it.
-    return bytes(gzip_ng.compress(body, COMPRESSION_LEVEL, mtime=0))
-
-
-def decompress_json(gzip_body: bytes) -> bytes:
-    return bytes(gzip_ng.decompress(gzip_body))
 
 
 def create_json_response(body: bytes) -> Response:
@@ -39,12 +30,12 @@ def create_conditional_response(request: Request, body: bytes) -> Response:
     if entity_tag in request.headers.get("If-None-Match", ""):
         response = Response(status_code=304, headers=PRIVATE_HEADERS)
     else:
-        response = create_gzip_response(request, _compress_body(body))
+        response = create_gzip_response(request, _compress_with_cache(body))
     # Weak, because the compressed and the plain representation share it.
     response.headers["ETag"] = f"W/{entity_tag}"
     return response
 
 
 @functools.lru_cache(COMPRESSED_BODY_CACHE_SIZE)
-def _compress_body(body: bytes) -> bytes:
+def _compress_with_cache(body: bytes) -> bytes:
     return compress_json(body)

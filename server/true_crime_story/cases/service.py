@@ -9,8 +9,8 @@ from true_crime_story.access.reader import Reader
 from true_crime_story.access.schemas import CaseAccess
 from true_crime_story.access.service import can_read_chapter, get_case_access
 from true_crime_story.cases.catalog import Catalog
+from true_crime_story.cases.compression import decompress_json
 from true_crime_story.cases.entries import CatalogCase, CatalogChapter
-from true_crime_story.cases.responses import decompress_json
 from true_crime_story.cases.schemas import CaseContext, Schedule
 from true_crime_story.errors import ApiError, ErrorCode
 from true_crime_story.language import Language

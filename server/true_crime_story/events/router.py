@@ -49,7 +49,7 @@ async def _receive_subscriptions(websocket: WebSocket, subscriber: Subscriber) -
             await _send_message(websocket, event.model_dump_json())
             await websocket.close(status.WS_1008_POLICY_VIOLATION)
             break
-        # Sent directly, so that a client that does not read cannot fill its queue with replies.
+        # Sent directly, so that a client that does not read cannot fill its queue with these.
         await _send_message(websocket, SubscribedEvent().model_dump_json())
     raise WebSocketDisconnect
 
