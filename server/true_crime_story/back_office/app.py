@@ -13,6 +13,7 @@ from true_crime_story.back_office.dependencies import (
 from true_crime_story.back_office.rendering import BACK_OFFICE_PACKAGE, redirect_to, render_page
 from true_crime_story.back_office.routers import (
     cases,
+    downloads,
     files,
     preview,
     scheduling,
@@ -29,6 +30,7 @@ from true_crime_story.publishing import limits
 MAX_FORM_SIZE = 4 * limits.MAX_TEXT_FILE_SIZE
 EDITOR_ROUTERS = [
     cases.router,
+    downloads.router,
     scheduling.router,
     preview.router,
     files.router,
