@@ -8,6 +8,8 @@ import { colors } from '@/lib/colors';
 const TOUCH_HEIGHT = 44;
 const TRACK_STYLE = { height: 4, borderRadius: 2 };
 const NO_HIT_SLOP = { top: 0, bottom: 0 };
+/** A horizontal drag starts before a sheet's or a screen's own, and a vertical one is left to them. */
+const ACTIVE_OFFSET_X: [number, number] = [-4, 4];
 const THEME = { minimumTrackTintColor: colors.accent, maximumTrackTintColor: colors.borderStrong };
 const MIRRORED_THEME = {
   minimumTrackTintColor: colors.borderStrong,
@@ -70,7 +72,8 @@ export default function Slider({
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` sets no trait on iOS, so VoiceOver could not adjust the value.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={minimum}
       aria-valuemax={maximum}
@@ -87,6 +90,7 @@ export default function Slider({
         sliderHeight={TOUCH_HEIGHT}
         containerStyle={TRACK_STYLE}
         panHitSlop={NO_HIT_SLOP}
+        activeOffsetX={ACTIVE_OFFSET_X}
         thumbWidth={16}
         theme={isRightToLeft ? MIRRORED_THEME : THEME}
         renderThumb={() => <View className="size-[16px] rounded-full bg-accent" />}

@@ -57,7 +57,7 @@ test('a tick updates the seek bar without rendering the Player', async () => {
 
   await emitStatus('playing', 8);
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:08 of 3:20' });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '0:08 of 3:20' });
   expect(useReadHere).not.toHaveBeenCalled();
 });
 

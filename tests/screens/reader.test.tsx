@@ -235,7 +235,7 @@ describe('reading settings', () => {
   it('change the text size with a screen reader action', async () => {
     await openSettings();
 
-    fireEvent(screen.getByRole('slider', { name: 'Text size' }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name: 'Text size' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 

@@ -129,9 +129,13 @@ describe('writing', () => {
   it('saves a seek', async () => {
     const { api } = await renderSignedInReader({ chapterIndex: 1 });
 
-    fireEvent(screen.getByRole('slider', { name: 'Position in chapter' }), 'accessibilityAction', {
-      nativeEvent: { actionName: 'increment' },
-    });
+    fireEvent(
+      screen.getByRole('adjustable', { name: 'Position in chapter' }),
+      'accessibilityAction',
+      {
+        nativeEvent: { actionName: 'increment' },
+      }
+    );
     await waitForProgressWrite();
 
     expect(getSentPositions(api)).toEqual([[1, 0.1]]);
