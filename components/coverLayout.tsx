@@ -1,11 +1,15 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import BackdropFade from '@/components/backdropFade';
 import CoverImage from '@/components/case/coverImage';
 import Screen from '@/components/screen';
 import { useCases } from '@/hooks/useCases';
+import { useRevealFocusedField } from '@/hooks/useRevealFocusedField';
 import { GUTTER } from '@/lib/layout';
+
+/** The height of `navigationButton` with its margins. */
+const NAVIGATION_HEIGHT = 60;
 
 /** A cover above `children`. The cover takes the height that they and the keyboard leave. */
 export default function CoverLayout({
@@ -20,15 +24,12 @@ export default function CoverLayout({
 }) {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const scrollRef = useRef<ScrollView>(null);
+  const { scrollRef, contentRef, revealFocusedField } = useRevealFocusedField(
+    insets.top + NAVIGATION_HEIGHT
+  );
   const [screenHeight, setScreenHeight] = useState(frame.height);
   const newestCoverUrl = useCases().data?.items[0]?.cover.imageUrl;
   const imageUrl = coverUrl ?? newestCoverUrl;
-
-  // The field and its button are last, so this keeps both above the keyboard.
-  function revealFocusedField() {
-    if (Keyboard.isVisible()) scrollRef.current?.scrollToEnd();
-  }
 
   return (
     <Screen>
@@ -44,7 +45,7 @@ export default function CoverLayout({
           onLayout={revealFocusedField}
           onContentSizeChange={revealFocusedField}
           contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + GUTTER }}>
-          <View className="w-full max-w-lg grow justify-center self-center">
+          <View ref={contentRef} className="w-full max-w-lg grow justify-center self-center">
             <View className={imageUrl && 'grow'} style={{ minHeight: insets.top + 96 }}>
               {!!imageUrl && <CoverImage url={imageUrl} />}
               <BackdropFade start={0.45} />
@@ -55,7 +56,8 @@ export default function CoverLayout({
       </KeyboardAvoidingView>
       <View
         className="absolute start-2.5 rounded-full bg-background/80"
-        style={{ top: insets.top + 8 }}>
+        // An absolute position ignores the padding with which `Screen` clears the side insets.
+        style={{ top: insets.top + 8, marginStart: Math.max(insets.left, insets.right) }}>
         {navigationButton}
       </View>
     </Screen>
