@@ -7,7 +7,12 @@ import { mergeClassNames } from '@/lib/classNames';
 function Toast({ message }: MessageComponentProps) {
   const insets = useSafeAreaInsets();
   return (
-    <View className="items-center px-gutter" style={{ paddingTop: insets.top + 8 }}>
+    // The toast covers the header, whose buttons must still take touches.
+    <View
+      testID="toast"
+      pointerEvents="none"
+      className="items-center px-gutter"
+      style={{ paddingTop: insets.top + 8 }}>
       <View
         role="alert"
         className={mergeClassNames(
