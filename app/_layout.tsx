@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -19,6 +18,7 @@ import { i18n } from '@/lib/i18n';
 import { AccountGateProvider } from '@/providers/accountGate';
 import { DataProvider } from '@/providers/data';
 import { PlaybackProvider } from '@/providers/playback';
+import { SheetProvider } from '@/providers/sheets';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -58,10 +58,11 @@ function RootNavigator() {
     <ThemeProvider value={NAVIGATION_THEME}>
       <AccountGateProvider>
         <PlaybackProvider>
-          <BottomSheetModalProvider>
+          <SheetProvider>
             <OfflineStrip>
               <Stack
-                screenOptions={{ headerShown: false }}
+                // From iOS 26 a back swipe can start anywhere, and takes drags from sliders and pagers.
+                screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
                 screenLayout={({ route, children }) =>
                   ROUTES_WITH_OWN_PLAYER.includes(route.name) ? (
                     children
@@ -72,12 +73,16 @@ function RootNavigator() {
                 <Stack.Screen name="(tabs)" />
                 <Stack.Screen
                   name="player"
-                  options={{ animation: 'slide_from_bottom', gestureDirection: 'vertical' }}
+                  options={{
+                    animation: 'slide_from_bottom',
+                    gestureDirection: 'vertical',
+                    fullScreenGestureEnabled: true,
+                  }}
                 />
               </Stack>
             </OfflineStrip>
             <AccountGateSheet />
-          </BottomSheetModalProvider>
+          </SheetProvider>
           <DirectionSwitchOverlay />
         </PlaybackProvider>
       </AccountGateProvider>

@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -11,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { colors } from '@/lib/colors';
 import { GUTTER, MAX_CONTENT_WIDTH } from '@/lib/layout';
+import { useRegisterSheet } from '@/providers/sheets';
 
 const MAX_HEIGHT_RATIO = 0.85;
 
@@ -63,7 +65,15 @@ export default function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   useHardwareBack(isOpen, onClose);
+  useRegisterSheet(isOpen);
+
+  // A link or a notification can open another screen, which the sheet would otherwise cover.
+  useEffect(() => {
+    if (isOpen && !isScreenFocused) onClose();
+  }, [isOpen, isScreenFocused, onClose]);
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
@@ -95,7 +105,7 @@ export default function Sheet({
       backgroundComponent={null}
       handleComponent={Handle}
       style={{
-        marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2),
+        marginHorizontal: Math.max(insets.left, insets.right, (width - MAX_CONTENT_WIDTH) / 2),
         backgroundColor: colors.chrome,
         borderTopStartRadius: 24,
         borderTopEndRadius: 24,

@@ -40,7 +40,7 @@ export default function Pager({
       onPageSelected={handlePageSelected}
       style={{ flex: 1 }}>
       {Array.from({ length: pageCount }, (_, pageIndex) => (
-        <View key={pageIndex} aria-hidden={pageIndex !== index}>
+        <View key={pageIndex} collapsable={false} aria-hidden={pageIndex !== index}>
           {Math.abs(pageIndex - index) <= 1 && renderPage(pageIndex)}
         </View>
       ))}
