@@ -7,6 +7,7 @@ import HeaderBar from '@/components/headerBar';
 import IconButton from '@/components/iconButton';
 import Text from '@/components/text';
 import { navigateBack } from '@/lib/navigation';
+import { MAX_BAR_FONT_SCALE } from '@/lib/readerLayout';
 
 /** The header of a pushed screen: a back button, the title under an optional caption, actions. */
 export default function Header({
@@ -28,12 +29,16 @@ export default function Header({
       <IconButton icon={ArrowLeft} isDirectional label={t('common.back')} onPress={onBack} />
       <View className="flex-1 items-start">
         {!!caption && (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {caption}
           </Text>
         )}
         {!!title && (
-          <Text role="heading" variant="bodyStrong" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="bodyStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {title}
           </Text>
         )}

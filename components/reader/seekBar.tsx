@@ -5,6 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import Slider from '@/components/slider';
 import Text from '@/components/text';
 import { useOffsetPercent } from '@/hooks/reader/useOffsetPercent';
+import { MAX_BAR_FONT_SCALE } from '@/lib/readerLayout';
 
 export default function SeekBar({
   liveOffset,
@@ -41,7 +42,9 @@ export default function SeekBar({
         />
       </View>
       <View aria-hidden className="min-w-[104px] max-w-[55%] items-end">
-        <Text variant="caption">{valueText}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {valueText}
+        </Text>
       </View>
     </View>
   );
