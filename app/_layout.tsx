@@ -10,6 +10,7 @@ import { RootErrorBoundary, ScreenErrorBoundary } from '@/components/errorBounda
 import AccountGateSheet from '@/components/gate/accountGateSheet';
 import OfflineStrip from '@/components/offlineStrip';
 import MiniPlayerLayout from '@/components/player/miniPlayerLayout';
+import SheetHost from '@/components/sheetHost';
 import SystemUpdates from '@/components/systemUpdates';
 import ToastHost from '@/components/toastHost';
 import { colors } from '@/lib/colors';
@@ -18,7 +19,6 @@ import { i18n } from '@/lib/i18n';
 import { AccountGateProvider } from '@/providers/accountGate';
 import { DataProvider } from '@/providers/data';
 import { PlaybackProvider } from '@/providers/playback';
-import { SheetProvider } from '@/providers/sheets';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -58,7 +58,7 @@ function RootNavigator() {
     <ThemeProvider value={NAVIGATION_THEME}>
       <AccountGateProvider>
         <PlaybackProvider>
-          <SheetProvider>
+          <SheetHost>
             <OfflineStrip>
               <Stack
                 // From iOS 26 a back swipe can start anywhere, and takes drags from sliders and pagers.
@@ -82,7 +82,7 @@ function RootNavigator() {
               </Stack>
             </OfflineStrip>
             <AccountGateSheet />
-          </SheetProvider>
+          </SheetHost>
           <DirectionSwitchOverlay />
         </PlaybackProvider>
       </AccountGateProvider>

@@ -9,10 +9,10 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRegisterSheet } from '@/components/sheetHost';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { colors } from '@/lib/colors';
 import { GUTTER, MAX_CONTENT_WIDTH } from '@/lib/layout';
-import { useRegisterSheet } from '@/providers/sheets';
 
 const MAX_HEIGHT_RATIO = 0.85;
 

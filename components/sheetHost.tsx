@@ -17,7 +17,7 @@ const SetOpenCountContext = createContext<Dispatch<SetStateAction<number>> | nul
  * Renders the open sheets above `children`, and hides `children` from screen readers meanwhile:
  * `aria-modal` has no effect on a native `View`.
  */
-export function SheetProvider({ children }: { children: ReactNode }) {
+export default function SheetHost({ children }: { children: ReactNode }) {
   const isScreenReaderOn = useIsScreenReaderOn();
   const [openCount, setOpenCount] = useState(0);
 
@@ -39,7 +39,7 @@ export function SheetProvider({ children }: { children: ReactNode }) {
 /** Counts the caller as an open sheet while `isOpen` is true. */
 export function useRegisterSheet(isOpen: boolean): void {
   const setOpenCount = use(SetOpenCountContext);
-  if (!setOpenCount) throw new Error('useRegisterSheet must be called inside a SheetProvider.');
+  if (!setOpenCount) throw new Error('useRegisterSheet must be called inside a SheetHost.');
 
   useEffect(() => {
     if (!isOpen) return;
