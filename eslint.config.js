@@ -12,6 +12,8 @@ const layerZones = LAYERS.map((layer, index) => ({
   from: [...LAYERS.slice(0, index), ...NATIVE_DIRECTORIES],
 }));
 const nativeZone = { target: NATIVE_DIRECTORIES, from: LAYERS.slice(0, -1) };
+// `types` aliases the generated schema in `api`.
+const typesZone = { target: 'types', from: [...LAYERS.slice(0, -2), ...NATIVE_DIRECTORIES] };
 const devZone = { target: [...SOURCE_DIRECTORIES, 'index.ts', 'registerApp.tsx'], from: 'dev' };
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
@@ -37,7 +39,10 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      'import/no-restricted-paths': ['error', { zones: [...layerZones, nativeZone, devZone] }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, nativeZone, typesZone, devZone] },
+      ],
     },
   },
   {

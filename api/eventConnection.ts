@@ -42,7 +42,7 @@ export function createEventConnection(options: EventConnectionOptions) {
     options.onEvent(event);
   }
 
-  function handleClose(): void {
+  function scheduleReconnect(): void {
     socket = null;
     isOpen = false;
     retryTimer = setTimeout(connect, getRetryDelayMs(failureCount));
@@ -54,7 +54,7 @@ export function createEventConnection(options: EventConnectionOptions) {
     socket ??= options.openSocket(url, {
       onOpen: handleOpen,
       onEvent: handleEvent,
-      onClose: handleClose,
+      onClose: scheduleReconnect,
     });
   }
 

@@ -13,7 +13,7 @@ import SettingsRow from '@/components/settings/settingsRow';
 import Text from '@/components/text';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
 import { openExternalUrl } from '@/lib/externalLinks';
-import { MAX_CONTENT_WIDTH } from '@/lib/layout';
+import { CONTENT_COLUMN_STYLE } from '@/lib/layout';
 import { useServices } from '@/providers/services';
 
 const EMBLEM_SIZE = 168;
@@ -28,7 +28,7 @@ export default function AboutScreen() {
     <Screen>
       <Header title={t('about.title')} isScrolled={isScrolled} />
       <ScrollView {...scrollProps} contentContainerStyle={{ paddingBottom: insets.bottom }}>
-        <View className="w-full self-center" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
+        <View style={CONTENT_COLUMN_STYLE}>
           <View className="items-center gap-1 px-gutter pb-6">
             <Image
               accessible={false}

@@ -10,7 +10,7 @@ import Screen from '@/components/screen';
 import SignOutRow from '@/components/settings/signOutRow';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
 import { useIsSignedIn } from '@/hooks/useIsSignedIn';
-import { GUTTER, MAX_CONTENT_WIDTH } from '@/lib/layout';
+import { CONTENT_COLUMN_STYLE, GUTTER } from '@/lib/layout';
 
 export default function AccountScreen() {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export default function AccountScreen() {
       <ScrollView
         {...scrollProps}
         contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}>
-        <View className="w-full self-center" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
+        <View style={CONTENT_COLUMN_STYLE}>
           <AccountIdentity />
           <View className="border-y border-border py-2.5">
             <SignOutRow />

@@ -6,7 +6,7 @@ import LicenseRow from '@/components/about/licenseRow';
 import Header from '@/components/header';
 import Screen from '@/components/screen';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
-import { MAX_CONTENT_WIDTH } from '@/lib/layout';
+import { CONTENT_COLUMN_STYLE } from '@/lib/layout';
 
 export default function LicensesScreen() {
   const { t } = useTranslation();
@@ -28,9 +28,7 @@ export default function LicensesScreen() {
           />
         )}
         contentContainerStyle={{
-          width: '100%',
-          maxWidth: MAX_CONTENT_WIDTH,
-          alignSelf: 'center',
+          ...CONTENT_COLUMN_STYLE,
           paddingBottom: insets.bottom,
         }}
       />

@@ -2,15 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '@/components/button';
-import Icon from '@/components/icon';
+import IconHeading from '@/components/iconHeading';
 import Sheet from '@/components/sheet';
-import Text from '@/components/text';
 import type { ColorName } from '@/lib/colors';
 
 export default function ConfirmationSheet({
   isOpen,
   icon,
-  iconColor = 'accent',
+  iconColor,
   title,
   message,
   confirmLabel,
@@ -33,14 +32,8 @@ export default function ConfirmationSheet({
   const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={title}>
-      <View className="items-center gap-2 pb-5">
-        <Icon icon={icon} size={34} color={iconColor} />
-        <Text role="heading" variant="heading" className="text-center">
-          {title}
-        </Text>
-        <Text color="textMuted" className="text-center">
-          {message}
-        </Text>
+      <View className="pb-5">
+        <IconHeading icon={icon} iconColor={iconColor} title={title} message={message} />
       </View>
       <Button label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
       <Button

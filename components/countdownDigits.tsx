@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Text from '@/components/text';
 import { useServerMinute } from '@/hooks/useServerMinute';
 import { getCountdown } from '@/lib/countdown';
+import { formatTwoDigits } from '@/lib/numbers';
 
 const UNITS = ['days', 'hours', 'minutes'] as const;
 
@@ -25,7 +26,7 @@ export default function CountdownDigits({ targetTime }: { targetTime: number }) 
       {parts.map(({ unit, count, unitLabel }) => (
         <View key={unit} className="items-center">
           <Text variant="numeral" language="en">
-            {String(count).padStart(2, '0')}
+            {formatTwoDigits(count)}
           </Text>
           <Text variant="caption">{unitLabel}</Text>
         </View>

@@ -1,11 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { createCaseQuery, createCasesQuery } from '@/api/cases';
+import { useContentLanguage } from '@/hooks/useLanguage';
 import { useApi } from '@/providers/data';
-import { useAppSelector } from '@/store/hooks';
-
-export function useContentLanguage() {
-  return useAppSelector((state) => state.preferences.language);
-}
 
 /** `data.items` is every released case, newest first. `data` stays set when a refetch fails. */
 export function useCases() {

@@ -2,8 +2,8 @@ import { useNavigationContainerRef, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { SAVE_DELAY_MS } from '@/hooks/reader/useDeferredSave';
-import { useLanguage } from '@/hooks/useLanguage';
-import { getWritingDirection, type WritingDirection } from '@/lib/languages';
+import { useWritingDirection } from '@/hooks/useLanguage';
+import type { WritingDirection } from '@/lib/languages';
 import { getOpenScreens, reopenScreens } from '@/lib/openScreens';
 import { useDataLayer } from '@/providers/data';
 import { usePlaybackController } from '@/providers/playback';
@@ -35,7 +35,7 @@ export function useDirectionSwitch(): boolean {
   const navigation = useNavigationContainerRef();
   const pathname = usePathname();
   const isInBackground = useIsInBackground();
-  const direction = getWritingDirection(useLanguage());
+  const direction = useWritingDirection();
   const [isRestored, setIsRestored] = useState(false);
   // If the reload for a direction failed or had no effect, another one would loop.
   const [attemptedDirection, setAttemptedDirection] = useState<WritingDirection | null>(null);

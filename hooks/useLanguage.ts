@@ -1,5 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { DEFAULT_LANGUAGE, getWritingDirection, isLanguage, type Language } from '@/lib/languages';
+import {
+  DEFAULT_LANGUAGE,
+  getWritingDirection,
+  isLanguage,
+  type Language,
+  type WritingDirection,
+} from '@/lib/languages';
+import { useAppSelector } from '@/store/hooks';
 
 /** Returns the language of the interface. */
 export function useLanguage(): Language {
@@ -7,6 +14,15 @@ export function useLanguage(): Language {
   return isLanguage(language) ? language : DEFAULT_LANGUAGE;
 }
 
+/** Returns the language in which cases are requested. */
+export function useContentLanguage(): Language {
+  return useAppSelector((state) => state.preferences.language);
+}
+
+export function useWritingDirection(): WritingDirection {
+  return getWritingDirection(useLanguage());
+}
+
 export function useIsRightToLeft(): boolean {
-  return getWritingDirection(useLanguage()) === 'rtl';
+  return useWritingDirection() === 'rtl';
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchCases } from '@/api/cases';
-import { useContentLanguage } from '@/hooks/useCases';
+import { useContentLanguage } from '@/hooks/useLanguage';
 import { useApi } from '@/providers/data';
 
 /**

@@ -1,6 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { useCases, useContentLanguage } from '@/hooks/useCases';
+import { useCases } from '@/hooks/useCases';
+import { useContentLanguage } from '@/hooks/useLanguage';
 import { useLatestProgress } from '@/hooks/useProgress';
 import { useSchedule } from '@/hooks/useSchedule';
 import { createWidgetData } from '@/lib/widgetData';

@@ -14,3 +14,7 @@ export function convertToWesternDigits(text: string): string {
 export function formatNumber(value: number, language: Language): string {
   return value.toLocaleString(language === 'ar' ? 'en' : language);
 }
+
+export function formatTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}

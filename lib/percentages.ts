@@ -11,7 +11,7 @@ export function calculatePercentages(counts: number[]): number[] {
     remainder: (count * 100) % totalCount,
   }));
   const missingPercent = 100 - shares.reduce((sum, share) => sum + share.percent, 0);
-  const sharesByRemainder = [...shares].sort((a, b) => b.remainder - a.remainder);
+  const sharesByRemainder = [...shares].sort((first, second) => second.remainder - first.remainder);
   for (const share of sharesByRemainder.slice(0, missingPercent)) share.percent += 1;
   return shares.map((share) => share.percent);
 }

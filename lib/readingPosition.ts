@@ -19,3 +19,8 @@ export function getOpeningPosition(
 export function isChapterRead(chapterIndex: number, furthestPosition: ChapterPosition): boolean {
   return furthestPosition.chapterIndex + furthestPosition.offset >= chapterIndex + 1;
 }
+
+/** Returns how much of a case has been read, from 0 to 1, with each chapter weighted equally. */
+export function getCaseFraction(position: ChapterPosition, chapterCount: number): number {
+  return Math.min(1, (position.chapterIndex + position.offset) / chapterCount);
+}

@@ -1,7 +1,7 @@
 import { millisecondsInSecond } from 'date-fns/constants';
-import { formatCaseNumber } from '@/lib/caseNumber';
 import { i18n } from '@/lib/i18n';
 import type { Language } from '@/lib/languages';
+import { formatTwoDigits } from '@/lib/numbers';
 import { listReleases } from '@/lib/schedule';
 import type { Schedule } from '@/types/api';
 import type { ScheduledNotification } from '@/types/pushService';
@@ -33,7 +33,7 @@ export function createReleaseNotifications(
         millisecondsInSecond;
       return {
         id: `release-${releaseTime}`,
-        title: t('notifications.release.title', { number: formatCaseNumber(caseNumber) }),
+        title: t('notifications.release.title', { number: formatTwoDigits(caseNumber) }),
         body: t('notifications.release.body'),
         deliveryTime,
         isSilent: isInQuietHours(deliveryTime),

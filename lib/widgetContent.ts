@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { formatCaseNumber } from '@/lib/caseNumber';
 import { i18n } from '@/lib/i18n';
+import { formatTwoDigits } from '@/lib/numbers';
 import type { WidgetContent, WidgetData } from '@/types/widgets';
 
 const JUST_RELEASED_DURATION_MS = millisecondsInDay;
@@ -21,7 +21,7 @@ function getReleaseContent(
       url: HOME_URL,
     };
   }
-  const number = formatCaseNumber(release.caseNumber);
+  const number = formatTwoDigits(release.caseNumber);
   if (release.releaseTime <= now) {
     return {
       state: 'justReleased',

@@ -1,5 +1,5 @@
 import type { Language } from '@/lib/languages';
-import { getCaseFraction } from '@/lib/readingProgress';
+import { getCaseFraction } from '@/lib/readingPosition';
 import { listReleases } from '@/lib/schedule';
 import type { CaseSummary, ReadingProgress, Schedule } from '@/types/api';
 import type { LastReadCase, WidgetData } from '@/types/widgets';

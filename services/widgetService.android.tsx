@@ -4,11 +4,11 @@ import { getDeviceLanguage } from '@/lib/deviceLanguage';
 import type { WidgetData, WidgetService } from '@/types/widgets';
 import { AndroidWidget } from '@/widgets/androidWidget';
 
-const STORAGE_KEY = 'widget.data';
+const WIDGET_DATA_STORAGE_KEY = 'widget.data';
 
 /** Nothing is stored for a widget that is added before the first launch. */
 async function loadWidgetData(): Promise<WidgetData> {
-  const json = await AsyncStorage.getItem(STORAGE_KEY);
+  const json = await AsyncStorage.getItem(WIDGET_DATA_STORAGE_KEY);
   return json
     ? JSON.parse(json)
     : { language: getDeviceLanguage(), releases: [], lastReadCase: null };
@@ -23,7 +23,7 @@ export function createWidgetService(): WidgetService {
 
   return {
     async updateWidgets(data) {
-      await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(data));
+      await AsyncStorage.setItem(WIDGET_DATA_STORAGE_KEY, JSON.stringify(data));
       await requestWidgetUpdate({
         widgetName: 'NextCase',
         renderWidget: ({ width }) => <AndroidWidget data={data} now={Date.now()} width={width} />,

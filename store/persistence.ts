@@ -1,15 +1,15 @@
 import * as v from 'valibot';
 import { getDeviceLanguage } from '@/lib/deviceLanguage';
 import { DEFAULT_PREFERENCES } from '@/lib/preferences';
+import { DEFAULT_AUDIO_SETTINGS } from '@/store/audioSettingsSlice';
 import { createChunkedWriter, readChunkedItem } from '@/store/chunkedStorage';
 import { createClockState } from '@/store/clockSlice';
-import { DEFAULT_LISTENING } from '@/store/listeningSlice';
 import { DEFAULT_NOTIFICATIONS, NOTIFICATION_PERMISSIONS } from '@/store/notificationsSlice';
 import {
   AudioDownloadSchema,
   CaseDownloadSchema,
   HighlightSchema,
-  ListeningSchema,
+  AudioSettingsSchema,
   PreferencesSchema,
   QueuedReceiptSchema,
   ReadingProgressSchema,
@@ -37,7 +37,7 @@ function selectPersistedValues(state: RootState) {
     'store.highlights': state.highlights,
     'store.downloads': state.downloads,
     'store.audioDownloads': state.audioDownloads,
-    'store.listening': state.listening,
+    'store.audioSettings': state.audioSettings,
     'store.notifications': state.notifications,
     'store.receipts': state.receipts,
     'store.writeQueue': state.writeQueue,
@@ -96,7 +96,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     highlights,
     downloads,
     audioDownloads,
-    listening,
+    audioSettings,
     notifications,
     receipts,
     queueEntries,
@@ -112,7 +112,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     readValue('store.highlights', v.record(v.string(), HighlightSchema)),
     readValue('store.downloads', v.record(v.string(), CaseDownloadSchema)),
     readValue('store.audioDownloads', v.record(v.string(), AudioDownloadSchema)),
-    readValue('store.listening', ListeningSchema),
+    readValue('store.audioSettings', AudioSettingsSchema),
     readValue('store.notifications', NotificationsStateSchema),
     readValue('store.receipts', v.array(QueuedReceiptSchema)),
     readValue('store.writeQueue', v.array(v.unknown())),
@@ -128,7 +128,7 @@ export async function loadState(tokenStorage: TokenStorage): Promise<Partial<Roo
     highlights: highlights ?? {},
     downloads: downloads ?? {},
     audioDownloads: audioDownloads ?? {},
-    listening: listening ?? DEFAULT_LISTENING,
+    audioSettings: audioSettings ?? DEFAULT_AUDIO_SETTINGS,
     notifications: notifications ?? DEFAULT_NOTIFICATIONS,
     receipts: receipts ?? [],
     // Entries are validated one by one, so that a corrupt entry does not drop the others.

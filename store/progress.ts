@@ -1,4 +1,5 @@
 import { fetchProgress } from '@/api/progress';
+import type { ChapterPosition } from '@/lib/readingPosition';
 import type { DataContext } from '@/store/dataContext';
 import { guestProgressRemoved, guestProgressSaved, progressFetched } from '@/store/progressSlice';
 import type { RootState } from '@/store/store';
@@ -10,8 +11,6 @@ import {
 import { isLater } from '@/store/writes/applyQueuedWrites';
 import { createTimestamp, enqueueWrite } from '@/store/writes/enqueueWrite';
 import type { ReadingPosition, ReadingProgress } from '@/types/api';
-
-type ChapterPosition = Omit<ReadingPosition, 'caseId'>;
 
 function isFurther(position: ChapterPosition, other: ChapterPosition): boolean {
   return position.chapterIndex === other.chapterIndex
@@ -99,7 +98,9 @@ export async function pullProgress(context: DataContext, userId: string): Promis
 
   const { stored, guest } = store.getState().progress;
   // Oldest first, so that the new timestamps keep the order in which the cases were read.
-  const guestRecords = Object.values(guest).sort((a, b) => (isLater(a, b) ? 1 : -1));
+  const guestRecords = Object.values(guest).sort((first, second) =>
+    isLater(first, second) ? 1 : -1
+  );
   for (const guestRecord of guestRecords) {
     const storedRecord = stored[guestRecord.caseId];
     if (!storedRecord || isFurther(guestRecord, storedRecord)) {

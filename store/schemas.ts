@@ -78,7 +78,7 @@ export const AudioDownloadSchema = v.object({
   tracks: v.record(v.string(), v.array(TrackSchema)),
 });
 
-export const ListeningSchema = v.object({
+export const AudioSettingsSchema = v.object({
   voiceId: v.nullable(v.string()),
   speed: v.picklist(SPEEDS),
   /** The playback to restore after a reload of the app. */

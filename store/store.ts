@@ -1,10 +1,10 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { audioDownloadsSlice } from '@/store/audioDownloadsSlice';
+import { audioSettingsSlice } from '@/store/audioSettingsSlice';
 import { clockSlice } from '@/store/clockSlice';
 import { connectivitySlice } from '@/store/connectivitySlice';
 import { downloadsSlice } from '@/store/downloadsSlice';
 import { highlightsSlice } from '@/store/highlightsSlice';
-import { listeningSlice } from '@/store/listeningSlice';
 import { notificationsSlice } from '@/store/notificationsSlice';
 import { playbackSlice } from '@/store/playbackSlice';
 import { preferencesSlice } from '@/store/preferencesSlice';
@@ -17,11 +17,11 @@ import { writeQueueSlice } from '@/store/writeQueueSlice';
 
 const rootReducer = combineSlices(
   audioDownloadsSlice,
+  audioSettingsSlice,
   clockSlice,
   connectivitySlice,
   downloadsSlice,
   highlightsSlice,
-  listeningSlice,
   notificationsSlice,
   playbackSlice,
   preferencesSlice,

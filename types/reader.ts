@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import type { PositionController } from '@/hooks/reader/useReadingPosition';
+import type { SharedValue } from 'react-native-reanimated';
 import type { ColorName } from '@/lib/colors';
+import type { ChapterPosition } from '@/lib/readingPosition';
 import type { CaseDetail, ChapterSummary } from '@/types/api';
 
 /** One entry of the title section's action row or of one of the reader's bars. */
@@ -12,6 +13,20 @@ export type ReaderAction = {
   color?: ColorName;
   isFilled?: boolean;
   isDirectional?: boolean;
+};
+
+/** The reader's position, independent of how the chapter is laid out. */
+export type PositionController = {
+  chapterIndex: number;
+  /** Changes whenever the page must move to `getOffset()`. */
+  jumpKey: string;
+  /** The current offset, for controls that follow it without rendering the page. */
+  liveOffset: SharedValue<number>;
+  getOffset: () => number;
+  /** Records that the reader moved the page to `offset`. */
+  trackOffset: (offset: number) => void;
+  /** Moves the page to `position` at the reader's request. */
+  jumpTo: (position: ChapterPosition) => void;
 };
 
 /** What the scroll layout and the spread layout both receive. */

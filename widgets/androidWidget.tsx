@@ -4,6 +4,7 @@ import { colors } from '@/lib/colors';
 import { getCountdownInHours } from '@/lib/countdown';
 import { i18n } from '@/lib/i18n';
 import { getWritingDirection, type Language } from '@/lib/languages';
+import { formatTwoDigits } from '@/lib/numbers';
 import { getFontStyle, TEXT_VARIANTS, type TextVariant } from '@/lib/typography';
 import { getWidgetContent } from '@/lib/widgetContent';
 import type { WidgetContent, WidgetData } from '@/types/widgets';
@@ -91,7 +92,7 @@ function getCountdownParts(release: WidgetContent['release'], now: number, langu
   if (release.state !== 'countdown') return [];
   const countdown = getCountdownInHours(release.releaseTime, now);
   return (['days', 'hours'] as const).map((unit) => ({
-    digits: String(countdown[unit]).padStart(2, '0'),
+    digits: formatTwoDigits(countdown[unit]),
     unitLabel: i18n.t(`home.countdown.${unit}`, { lng: language, count: countdown[unit] }),
   }));
 }

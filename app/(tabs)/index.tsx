@@ -9,7 +9,7 @@ import NextCaseCard from '@/components/home/nextCaseCard';
 import NotificationBell from '@/components/home/notificationBell';
 import RecentCases from '@/components/home/recentCases';
 import Screen from '@/components/screen';
-import TabHeader from '@/components/tabs/tabHeader';
+import TabTitleBar from '@/components/tabs/tabTitleBar';
 import { useCases } from '@/hooks/useCases';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
 import { useIsTablet } from '@/hooks/useIsTablet';
@@ -56,7 +56,7 @@ export default function HomeScreen() {
 
   return (
     <Screen>
-      <TabHeader
+      <TabTitleBar
         title={t('common.appName')}
         variant="heading"
         actions={<NotificationBell />}

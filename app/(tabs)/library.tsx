@@ -10,7 +10,7 @@ import CaseGridSkeleton from '@/components/library/caseGridSkeleton';
 import SearchHeader from '@/components/library/searchHeader';
 import UnlockStrip from '@/components/library/unlockStrip';
 import Screen from '@/components/screen';
-import TabHeader from '@/components/tabs/tabHeader';
+import TabTitleBar from '@/components/tabs/tabTitleBar';
 import { useCases } from '@/hooks/useCases';
 import { useScreenBack } from '@/hooks/useHardwareBack';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
@@ -32,7 +32,7 @@ export default function LibraryScreen() {
   return (
     <Screen>
       {query === null ? (
-        <TabHeader
+        <TabTitleBar
           title={t('common.tabs.library')}
           isScrolled={isScrolled}
           actions={

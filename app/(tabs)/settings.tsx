@@ -11,23 +11,23 @@ import SignOutRow from '@/components/settings/signOutRow';
 import SubscriptionRow from '@/components/settings/subscriptionRow';
 import TextSizeRow from '@/components/settings/textSizeRow';
 import UnsentChangesRow from '@/components/settings/unsentChangesRow';
-import TabHeader from '@/components/tabs/tabHeader';
+import TabTitleBar from '@/components/tabs/tabTitleBar';
 import Text from '@/components/text';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
-import { MAX_CONTENT_WIDTH } from '@/lib/layout';
+import { CONTENT_COLUMN_STYLE, MAX_CONTENT_WIDTH } from '@/lib/layout';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
   const { isScrolled, scrollProps } = useHeaderTint();
   return (
     <Screen>
-      <TabHeader
+      <TabTitleBar
         title={t('common.tabs.settings')}
         isScrolled={isScrolled}
         maxWidth={MAX_CONTENT_WIDTH}
       />
       <ScrollView {...scrollProps} contentContainerClassName="grow">
-        <View className="w-full grow self-center" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
+        <View className="grow" style={CONTENT_COLUMN_STYLE}>
           <AccountCard />
           <View className="border-b border-border py-2.5">
             <LanguageRow />

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import AccountGate from '@/components/gate/accountGate';
 import Screen from '@/components/screen';
 import AccountShelf from '@/components/shelf/accountShelf';
-import TabHeader from '@/components/tabs/tabHeader';
+import TabTitleBar from '@/components/tabs/tabTitleBar';
 import { useIsSignedIn } from '@/hooks/useIsSignedIn';
 import { MAX_CONTENT_WIDTH } from '@/lib/layout';
 
@@ -16,7 +16,7 @@ export default function ShelfScreen() {
         <AccountShelf />
       ) : (
         <>
-          <TabHeader title={t('common.tabs.shelf')} maxWidth={MAX_CONTENT_WIDTH} />
+          <TabTitleBar title={t('common.tabs.shelf')} maxWidth={MAX_CONTENT_WIDTH} />
           <ScrollView contentContainerClassName="grow justify-center px-8 py-10">
             <AccountGate title={t('shelf.gate.title')} message={t('shelf.gate.message')} />
           </ScrollView>

@@ -8,7 +8,7 @@ import Text from '@/components/text';
 import { useProgress } from '@/hooks/useProgress';
 import { COVER_ASPECT_RATIO } from '@/lib/layout';
 import { openCase } from '@/lib/navigation';
-import { getCaseFraction } from '@/lib/readingProgress';
+import { getCaseFraction } from '@/lib/readingPosition';
 import type { CaseSummary } from '@/types/api';
 
 export default function CaseCard({ caseSummary }: { caseSummary: CaseSummary }) {

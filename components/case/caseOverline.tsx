@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Text from '@/components/text';
-import { formatCaseNumber } from '@/lib/caseNumber';
+import { formatTwoDigits } from '@/lib/numbers';
 
 export default function CaseOverline({
   caseSummary: { number, location, year },
@@ -12,7 +12,7 @@ export default function CaseOverline({
   const { t } = useTranslation();
   return (
     <Text variant="overline" className={className}>
-      {t('case.overline', { number: formatCaseNumber(number), location, year })}
+      {t('case.overline', { number: formatTwoDigits(number), location, year })}
     </Text>
   );
 }

@@ -2,13 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar, TabView } from 'react-native-tab-view';
 import Text from '@/components/text';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useWritingDirection } from '@/hooks/useLanguage';
 import { colors } from '@/lib/colors';
-import { getWritingDirection } from '@/lib/languages';
 
-const SECTIONS = ['evidence', 'timeline', 'map', 'theories'] as const;
+const CASE_FILE_SECTIONS = ['evidence', 'timeline', 'map', 'theories'] as const;
 
-export type Section = (typeof SECTIONS)[number];
+export type Section = (typeof CASE_FILE_SECTIONS)[number];
 
 function renderLabel({ labelText, focused }: { labelText?: string; focused: boolean }) {
   return (
@@ -24,9 +23,9 @@ export default function CaseFileTabs({
   renderSection: (section: Section) => ReactNode;
 }) {
   const { t } = useTranslation();
-  const direction = getWritingDirection(useLanguage());
+  const direction = useWritingDirection();
   const [index, setIndex] = useState(0);
-  const routes = SECTIONS.map((key) => ({ key, title: t(`caseFile.tabs.${key}`) }));
+  const routes = CASE_FILE_SECTIONS.map((key) => ({ key, title: t(`caseFile.tabs.${key}`) }));
 
   return (
     <TabView

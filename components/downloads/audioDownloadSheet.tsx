@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '@/components/button';
-import Icon from '@/components/icon';
+import IconHeading from '@/components/iconHeading';
 import ProgressBar from '@/components/progressBar';
 import Sheet from '@/components/sheet';
 import Text from '@/components/text';
@@ -31,6 +31,12 @@ export default function AudioDownloadSheet({
   const isComplete = download?.status === 'complete';
   const isDownloading = download?.status === 'downloading';
   const toggleLabel = t(isDownloading ? 'player.download.pause' : 'player.download.resume');
+  const details = download?.totalBytes
+    ? t('player.download.details', {
+        voice: download.voiceName,
+        size: formatSize(download.totalBytes),
+      })
+    : download?.voiceName;
 
   function toggleDownload() {
     const status = isDownloading ? 'paused' : 'downloading';
@@ -47,18 +53,11 @@ export default function AudioDownloadSheet({
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={t('player.download.title')}>
       <View className="items-center gap-2 pb-5">
-        <Icon icon={isComplete ? CircleCheck : Download} size={34} color="accent" />
-        <Text role="heading" variant="heading" className="text-center">
-          {t('player.download.title')}
-        </Text>
-        <Text color="textMuted" className="text-center">
-          {download?.totalBytes
-            ? t('player.download.details', {
-                voice: download.voiceName,
-                size: formatSize(download.totalBytes),
-              })
-            : download?.voiceName}
-        </Text>
+        <IconHeading
+          icon={isComplete ? CircleCheck : Download}
+          title={t('player.download.title')}
+          message={details}
+        />
         <ProgressBar fraction={(download?.percent ?? 0) / 100} className="mt-3 self-stretch" />
         <Text variant="caption" color="text" className="text-center">
           {statusText}

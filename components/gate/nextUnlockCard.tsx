@@ -1,14 +1,14 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import CountdownDigits from '@/components/countdownDigits';
+import CountdownCard from '@/components/countdownCard';
 import Icon from '@/components/icon';
 import Text from '@/components/text';
 
 export default function NextUnlockCard({ nextAvailableAt }: { nextAvailableAt: string }) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 rounded-card border border-dashed border-borderStrong px-4 py-3">
+    <CountdownCard targetTime={Date.parse(nextAvailableAt)}>
       <View className="grow basis-24 items-start gap-0.5">
         <Text variant="bodyStrong">{t('unlock.next')}</Text>
         <View className="flex-row items-center gap-1.5">
@@ -18,7 +18,6 @@ export default function NextUnlockCard({ nextAvailableAt }: { nextAvailableAt: s
           </Text>
         </View>
       </View>
-      <CountdownDigits targetTime={Date.parse(nextAvailableAt)} />
-    </View>
+    </CountdownCard>
   );
 }

@@ -7,7 +7,7 @@ import ProgressBar from '@/components/progressBar';
 import Text from '@/components/text';
 import { useLatestProgress } from '@/hooks/useProgress';
 import { openCase } from '@/lib/navigation';
-import { getCaseFraction } from '@/lib/readingProgress';
+import { getCaseFraction } from '@/lib/readingPosition';
 import type { CaseSummary } from '@/types/api';
 
 export default function ContinueReadingCard({ cases }: { cases: CaseSummary[] }) {

@@ -13,7 +13,7 @@ export default function NotificationBell() {
   const { isOn, toggleNotifications, openSystemSettings } = useNotificationToggle();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  async function handlePress(): Promise<void> {
+  async function toggleAndReport(): Promise<void> {
     const result = await toggleNotifications();
     if (result === 'denied') {
       setIsSheetOpen(true);
@@ -28,7 +28,7 @@ export default function NotificationBell() {
         icon={isOn ? BellRing : Bell}
         color={isOn ? 'accent' : 'text'}
         label={t(isOn ? 'notifications.turnOff' : 'notifications.turnOn')}
-        onPress={handlePress}
+        onPress={toggleAndReport}
       />
       <ConfirmationSheet
         isOpen={isSheetOpen}

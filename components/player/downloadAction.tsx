@@ -21,7 +21,7 @@ export default function DownloadAction({ playback }: { playback: Playback }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isComplete = download?.status === 'complete';
 
-  function handlePress() {
+  function openDownload() {
     if (!download && track) {
       requestAudioDownload(dataLayer, caseDetail, track).catch(() =>
         showToast(t('downloads.removeFailed'), 'danger')
@@ -41,7 +41,7 @@ export default function DownloadAction({ playback }: { playback: Playback }) {
             : download && t('common.percent', { value: download.percent })
         }
         isDisabled={!download && !track}
-        onPress={handlePress}
+        onPress={openDownload}
       />
       <AudioDownloadSheet
         caseId={caseDetail.id}

@@ -22,7 +22,7 @@ import { useReadHere } from '@/hooks/player/useReadHere';
 import { mergeClassNames } from '@/lib/classNames';
 import { getChapterTitle, type Playback } from '@/store/playbackSlice';
 
-const COVER_ASPECT_RATIO = 4 / 5;
+const CROPPED_COVER_ASPECT_RATIO = 4 / 5;
 const LANDSCAPE_COVER_HEIGHT_RATIO = 0.6;
 
 /** The cover takes the height that the controls leave. Below its minimum, the screen scrolls. */
@@ -40,7 +40,7 @@ export default function LoadedPlayer({ playback }: { playback: Playback }) {
   return (
     <Screen>
       <PlayerHeader
-        title={t('player.chapterOf', {
+        title={t('reader.chapterOfCount', {
           number: chapterIndex + 1,
           total: caseDetail.chapters.length,
         })}
@@ -67,7 +67,7 @@ export default function LoadedPlayer({ playback }: { playback: Playback }) {
           style={isLandscape && { height: height * LANDSCAPE_COVER_HEIGHT_RATIO }}>
           <View
             className="absolute h-full max-w-full overflow-hidden rounded-2xl border border-border bg-surface"
-            style={{ aspectRatio: COVER_ASPECT_RATIO }}>
+            style={{ aspectRatio: CROPPED_COVER_ASPECT_RATIO }}>
             <CoverImage url={caseDetail.cover.imageUrl} />
           </View>
         </View>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import OptionSheet from '@/components/optionSheet';
+import { formatTwoDigits } from '@/lib/numbers';
 import { formatDuration, SLEEP_TIMER_MINUTES, type SleepTimer } from '@/lib/playback';
 import { usePlaybackController } from '@/providers/playback';
 import type { Playback } from '@/store/playbackSlice';
@@ -18,7 +19,7 @@ export function ChapterSheet({ playback, ...sheetProps }: PlayerSheetProps) {
       options={caseDetail.chapters.map(({ index, title }) => ({
         value: index,
         label: title,
-        prefix: String(index + 1).padStart(2, '0'),
+        prefix: formatTwoDigits(index + 1),
       }))}
       selectedValue={chapterIndex}
       onSelect={(index) => index !== chapterIndex && controller.openChapter(index)}

@@ -36,12 +36,12 @@ function PaywallButton({ caseId }: { caseId: string }) {
     if (hasFullAccess && hasOpenedPaywallRef.current) controller.play();
   }, [hasFullAccess, controller]);
 
-  function handlePress() {
+  function openCasePaywall() {
     hasOpenedPaywallRef.current = true;
     openPaywall(caseId);
   }
 
-  return <Button label={t('player.locked.action')} onPress={handlePress} />;
+  return <Button label={t('player.locked.action')} onPress={openCasePaywall} />;
 }
 
 function EnglishButton() {

@@ -12,7 +12,7 @@ import Skeleton from '@/components/skeleton';
 import Text from '@/components/text';
 import { useIsSignedIn } from '@/hooks/useIsSignedIn';
 import { useProfile } from '@/hooks/useProfile';
-import { GUTTER, MAX_CONTENT_WIDTH } from '@/lib/layout';
+import { CONTENT_COLUMN_STYLE, GUTTER } from '@/lib/layout';
 import { openPaywall } from '@/lib/navigation';
 
 export default function SubscriptionBody() {
@@ -46,9 +46,7 @@ export default function SubscriptionBody() {
   const hasEnded = subscription.status === 'expired' || subscription.status === 'canceled';
   return (
     <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}>
-      <View
-        className="w-full gap-3 self-center px-gutter pt-2"
-        style={{ maxWidth: MAX_CONTENT_WIDTH }}>
+      <View className="gap-3 px-gutter pt-2" style={CONTENT_COLUMN_STYLE}>
         <SubscriptionCard subscription={subscription} />
         {subscription.hasPaymentProblem && <PremiumNotice name="paymentProblem" />}
         {hasEnded && plansButton}

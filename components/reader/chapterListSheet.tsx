@@ -9,6 +9,7 @@ import Text from '@/components/text';
 import { useFurthestPosition } from '@/hooks/reader/useFurthestPosition';
 import { mergeClassNames } from '@/lib/classNames';
 import type { Language } from '@/lib/languages';
+import { formatTwoDigits } from '@/lib/numbers';
 import { isChapterRead } from '@/lib/readingPosition';
 import type { CaseDetail, ChapterSummary } from '@/types/api';
 
@@ -41,7 +42,7 @@ function ChapterRow({
         status === 'current' && 'bg-white/5'
       )}>
       <Text variant="overline" color={markColor}>
-        {String(index + 1).padStart(2, '0')}
+        {formatTwoDigits(index + 1)}
       </Text>
       <View className="flex-1 items-start gap-0.5">
         <Text

@@ -8,7 +8,6 @@ import ClosingSection from '@/components/reader/closingSection';
 import PageColumn from '@/components/reader/pageColumn';
 import RichTextProvider from '@/components/reader/richTextProvider';
 import TitleSection from '@/components/reader/titleSection';
-import type { PositionController } from '@/hooks/reader/useReadingPosition';
 import { useScrollLayout } from '@/hooks/reader/useScrollLayout';
 import { useScrollPosition } from '@/hooks/reader/useScrollPosition';
 import { getWritingDirection } from '@/lib/languages';
@@ -16,7 +15,7 @@ import { GUTTER } from '@/lib/layout';
 import type { PageStyle } from '@/lib/pageStyle';
 import { BOTTOM_BAR_HEIGHT, TOP_BAR_HEIGHT } from '@/lib/readerLayout';
 import type { CaseDetail, Chapter } from '@/types/api';
-import type { ReaderAction } from '@/types/reader';
+import type { PositionController, ReaderAction } from '@/types/reader';
 
 const SCROLL_EVENT_INTERVAL_MS = 32;
 

@@ -13,13 +13,12 @@ import { useListenAction } from '@/hooks/player/useListenAction';
 import { useContinueOffer } from '@/hooks/reader/useContinueOffer';
 import { useKeepAwakeWhileFocused } from '@/hooks/reader/useKeepAwakeWhileFocused';
 import { useNextChapterPrefetch } from '@/hooks/reader/useNextChapterPrefetch';
-import type { PositionController } from '@/hooks/reader/useReadingPosition';
 import { useSaveAction } from '@/hooks/shelf/useSaveAction';
 import { useCaseFilePane } from '@/hooks/spread/useCaseFilePane';
 import { useSpreadGeometry } from '@/hooks/spread/useSpreadGeometry';
 import { openVerdict } from '@/lib/navigation';
 import type { CaseDetail } from '@/types/api';
-import type { ReaderAction, ReaderLayoutProps } from '@/types/reader';
+import type { PositionController, ReaderAction, ReaderLayoutProps } from '@/types/reader';
 
 /** The parts of the reader that do not depend on the page layout: its actions and sheets. */
 export default function LoadedCaseReader({

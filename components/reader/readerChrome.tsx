@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import SelectionBar from '@/components/highlights/selectionBar';
+import ChapterControlBar from '@/components/reader/chapterControlBar';
+import ChapterTitleBar from '@/components/reader/chapterTitleBar';
 import FadingOverlay from '@/components/reader/fadingOverlay';
-import ReaderBottomBar from '@/components/reader/readerBottomBar';
-import ReaderTopBar from '@/components/reader/readerTopBar';
 import SeekBar from '@/components/reader/seekBar';
 import Screen from '@/components/screen';
 import Text from '@/components/text';
@@ -51,7 +51,7 @@ export default function ReaderChrome({
           {/* Keeps the text from scrolling under the status bar while the top bar is hidden. */}
           <View className="absolute w-full" style={{ height: insets.top, backgroundColor }} />
           <FadingOverlay isShown={bars.isTopBarShown && !selection}>
-            <ReaderTopBar
+            <ChapterTitleBar
               caseDetail={caseDetail}
               chapterSummary={chapterSummary}
               actions={topBarActions}
@@ -63,7 +63,7 @@ export default function ReaderChrome({
         <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
           <FadingOverlay isShown={bars.isTopBarShown && !selection}>{prompt}</FadingOverlay>
           <FadingOverlay isShown={bars.isBottomBarShown && !selection}>
-            <ReaderBottomBar
+            <ChapterControlBar
               chapterIndex={chapterIndex}
               chapterCount={chapterCount}
               actions={hasChapter ? [...barActions, selectAction] : barActions}
@@ -79,7 +79,7 @@ export default function ReaderChrome({
                   {t('reader.chapterOfCount', { number: chapterIndex + 1, total: chapterCount })}
                 </Text>
               )}
-            </ReaderBottomBar>
+            </ChapterControlBar>
           </FadingOverlay>
         </View>
         {selection && (

@@ -12,7 +12,7 @@ export default function NotificationsRow() {
   const { t } = useTranslation();
   const { isOn, isDenied, toggleNotifications, openSystemSettings } = useNotificationToggle();
 
-  async function handlePress(): Promise<void> {
+  async function toggleAndAnnounce(): Promise<void> {
     if ((await toggleNotifications()) === 'denied') {
       AccessibilityInfo.announceForAccessibility(t('notifications.denied.message'));
     }
@@ -25,7 +25,7 @@ export default function NotificationsRow() {
         label={t('notifications.label')}
         description={t(isDenied ? 'notifications.denied.title' : 'notifications.description')}
         isOn={isOn}
-        onPress={handlePress}
+        onPress={toggleAndAnnounce}
       />
       {isDenied && (
         <Pressable

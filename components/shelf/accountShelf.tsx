@@ -11,12 +11,12 @@ import HighlightRow from '@/components/shelf/highlightRow';
 import SavedCaseRow from '@/components/shelf/savedCaseRow';
 import SectionTabs from '@/components/shelf/sectionTabs';
 import Skeleton from '@/components/skeleton';
-import TabHeader from '@/components/tabs/tabHeader';
+import TabTitleBar from '@/components/tabs/tabTitleBar';
 import Text from '@/components/text';
 import { useShelf, type ShelfEntry, type ShelfSection } from '@/hooks/shelf/useShelf';
 import { useShelfRemoval } from '@/hooks/shelf/useShelfRemoval';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { GUTTER, MAX_CONTENT_WIDTH } from '@/lib/layout';
+import { CONTENT_COLUMN_STYLE, GUTTER, MAX_CONTENT_WIDTH } from '@/lib/layout';
 
 /** Lets the last row scroll clear of the undo bar. */
 const LIST_BOTTOM_PADDING = 64;
@@ -59,7 +59,7 @@ export default function AccountShelf() {
 
   return (
     <>
-      <TabHeader
+      <TabTitleBar
         title={t('common.tabs.shelf')}
         maxWidth={MAX_CONTENT_WIDTH}
         actions={
@@ -72,7 +72,7 @@ export default function AccountShelf() {
           />
         }
       />
-      <View className="w-full flex-1 self-center" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
+      <View className="flex-1" style={CONTENT_COLUMN_STYLE}>
         <SectionTabs selectedSection={section} onSelect={setSection} />
         <FlashList
           key={section}

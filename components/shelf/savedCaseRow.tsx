@@ -6,7 +6,7 @@ import ShelfRow from '@/components/shelf/shelfRow';
 import Text from '@/components/text';
 import { useProgress } from '@/hooks/useProgress';
 import { openCase } from '@/lib/navigation';
-import { getCaseFraction } from '@/lib/readingProgress';
+import { getCaseFraction } from '@/lib/readingPosition';
 import type { CaseSummary } from '@/types/api';
 
 export default function SavedCaseRow({
@@ -43,7 +43,7 @@ export default function SavedCaseRow({
               {title}
             </Text>
             <Text variant="caption" numberOfLines={2}>
-              {t('shelf.cases.setting', { location, year })}
+              {t('case.setting', { location, year })}
             </Text>
           </View>
           <View className="gap-1.5">

@@ -4,7 +4,7 @@ import Text from '@/components/text';
 import type { ShelfSection } from '@/hooks/shelf/useShelf';
 import { mergeClassNames } from '@/lib/classNames';
 
-const SECTIONS = ['cases', 'highlights'] as const;
+const SHELF_SECTIONS = ['cases', 'highlights'] as const;
 
 export default function SectionTabs({
   selectedSection,
@@ -16,7 +16,7 @@ export default function SectionTabs({
   const { t } = useTranslation();
   return (
     <View role="tablist" className="mx-gutter mb-3 flex-row rounded-card bg-surface p-0.5">
-      {SECTIONS.map((section) => {
+      {SHELF_SECTIONS.map((section) => {
         const isSelected = section === selectedSection;
         return (
           <Pressable

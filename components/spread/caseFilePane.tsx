@@ -6,8 +6,7 @@ import IconButton from '@/components/iconButton';
 import Text from '@/components/text';
 import { usePageMargins } from '@/hooks/spread/usePageMargins';
 import { useScreenBack } from '@/hooks/useHardwareBack';
-import { useLanguage } from '@/hooks/useLanguage';
-import { getWritingDirection } from '@/lib/languages';
+import { useWritingDirection } from '@/hooks/useLanguage';
 
 /** With the padding of the file's own content, this clears the pane's half of the center gutter. */
 const PANE_MARGIN = 6;
@@ -24,7 +23,7 @@ export default function CaseFilePane({
 }) {
   const { t } = useTranslation();
   const margins = usePageMargins();
-  const direction = getWritingDirection(useLanguage());
+  const direction = useWritingDirection();
   useScreenBack(true, onClose);
 
   return (

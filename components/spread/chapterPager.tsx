@@ -3,13 +3,13 @@ import ChapterFooter from '@/components/reader/chapterFooter';
 import ChapterHeading from '@/components/reader/chapterHeading';
 import CenteredPage from '@/components/spread/centeredPage';
 import SpreadFrame from '@/components/spread/spreadFrame';
-import type { PositionController } from '@/hooks/reader/useReadingPosition';
 import { useSpreadPosition } from '@/hooks/spread/useSpreadPosition';
 import { getWritingDirection } from '@/lib/languages';
 import type { SpreadGeometry } from '@/lib/spread/geometry';
 import { getSpreadPages, type Page } from '@/lib/spread/pages';
 import { useServices } from '@/providers/services';
 import type { CaseDetail } from '@/types/api';
+import type { PositionController } from '@/types/reader';
 
 /** One chapter's spreads, with one more at either end that leads into the adjacent chapter. */
 export default function ChapterPager({

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useWritingDirection } from '@/hooks/useLanguage';
 import { usePageMargins } from '@/hooks/spread/usePageMargins';
-import { getWritingDirection } from '@/lib/languages';
+import type { WritingDirection } from '@/lib/languages';
 import type { SpreadGeometry } from '@/lib/spread/geometry';
 
 /** The margins around one or two pages. A tap in an outer margin turns the page. */
@@ -18,7 +18,7 @@ export default function SpreadFrame({
   onNext,
 }: {
   geometry: SpreadGeometry;
-  direction: 'ltr' | 'rtl';
+  direction: WritingDirection;
   pagesPerSpread: number;
   leadingPage?: ReactNode;
   trailingPage?: ReactNode;
@@ -32,7 +32,7 @@ export default function SpreadFrame({
     width: textWidth,
     paddingTop: margins.top,
     paddingBottom: margins.bottom,
-    direction: getWritingDirection(useLanguage()),
+    direction: useWritingDirection(),
   };
   const hasTwoPages = pagesPerSpread === 2;
 

@@ -7,11 +7,10 @@ import CoverImage from '@/components/case/coverImage';
 import Header from '@/components/header';
 import Text from '@/components/text';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
-import { MAX_CONTENT_WIDTH } from '@/lib/layout';
+import { CONTENT_COLUMN_STYLE } from '@/lib/layout';
 import type { CaseDetail } from '@/types/api';
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.25;
-const COLUMN_STYLE = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' } as const;
 
 /** The illustration and the question above `children`, with `actions` fixed at the bottom. */
 export default function VerdictLayout({
@@ -32,7 +31,7 @@ export default function VerdictLayout({
     <View className="flex-1 bg-background">
       <Header caption={caseDetail.title} title={t('verdict.title')} isScrolled={isScrolled} />
       <ScrollView {...scrollProps}>
-        <View style={COLUMN_STYLE}>
+        <View style={CONTENT_COLUMN_STYLE}>
           <View style={{ height: Math.round(height * ILLUSTRATION_HEIGHT_RATIO) }}>
             <CoverImage
               url={caseDetail.coverIllustration.imageUrl}
@@ -50,7 +49,7 @@ export default function VerdictLayout({
       </ScrollView>
       <View
         className="flex-row flex-wrap gap-3 px-gutter pt-3"
-        style={[COLUMN_STYLE, { paddingBottom: insets.bottom + 16 }]}>
+        style={[CONTENT_COLUMN_STYLE, { paddingBottom: insets.bottom + 16 }]}>
         {actions}
       </View>
     </View>

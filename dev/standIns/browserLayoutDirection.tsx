@@ -4,10 +4,10 @@ import { getDeviceLanguage } from '@/lib/deviceLanguage';
 import { getWritingDirection, type WritingDirection } from '@/lib/languages';
 import type { LayoutDirection } from '@/types/services';
 
-const STORAGE_KEY = 'preview.direction';
+const DIRECTION_STORAGE_KEY = 'preview.direction';
 
 const direction =
-  (localStorage.getItem(STORAGE_KEY) as WritingDirection | null) ??
+  (localStorage.getItem(DIRECTION_STORAGE_KEY) as WritingDirection | null) ??
   getWritingDirection(getDeviceLanguage());
 
 // Class names and portals follow the document's direction.
@@ -25,7 +25,7 @@ export function DirectionRoot({ children }: { children: ReactNode }) {
 export const browserLayoutDirection: LayoutDirection = {
   getDirection: () => direction,
   async reloadWithDirection(nextDirection) {
-    localStorage.setItem(STORAGE_KEY, nextDirection);
+    localStorage.setItem(DIRECTION_STORAGE_KEY, nextDirection);
     // On a device too, a reload starts at the first screen.
     location.replace('/');
   },

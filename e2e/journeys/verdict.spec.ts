@@ -11,7 +11,7 @@ import {
   waitForResults,
 } from '@/e2e/support/verdict';
 
-test('check 5: a changed verdict moves one vote and keeps the total', async ({ page, api, t }) => {
+test('a changed verdict moves one vote and keeps the total', async ({ page, api, t }) => {
   const { id } = await getCaseDetail(api, 'flannan-isles');
   const { token } = await signInByApi(page, api);
   await page.goto(`/case/${id}/verdict`);
@@ -33,7 +33,7 @@ test('check 5: a changed verdict moves one vote and keeps the total', async ({ p
   await expect(page.getByRole('listitem').nth(1)).toHaveAccessibleName(/[1-9]\d*%, Your verdict/);
 });
 
-test('check 10: an offline vote is queued and syncs on reconnect', async ({ page, api, t }) => {
+test('an offline vote is queued and syncs on reconnect', async ({ page, api, t }) => {
   const { id, verdictOptions } = await getCaseDetail(api, 'mary-celeste');
   const { token } = await signInByApi(page, api);
   await page.goto(`/case/${id}/verdict`);

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { createCaseFileQuery } from '@/api/caseFiles';
-import { useContentLanguage } from '@/hooks/useCases';
 import { useIsSignedIn } from '@/hooks/useIsSignedIn';
+import { useContentLanguage } from '@/hooks/useLanguage';
 import { useApi } from '@/providers/data';
 
 /** For a guest, `data` is undefined and no request is sent. */

@@ -1,7 +1,6 @@
 import Headphones from 'lucide-react-native/icons/headphones';
 import { useTranslation } from 'react-i18next';
 import { createCaseQuery } from '@/api/cases';
-import type { PositionController } from '@/hooks/reader/useReadingPosition';
 import { useGetServerTime } from '@/hooks/useGetServerTime';
 import { useProfile } from '@/hooks/useProfile';
 import { useRequireAccount } from '@/hooks/useRequireAccount';
@@ -10,7 +9,7 @@ import { openPaywall, openPlayer } from '@/lib/navigation';
 import { useDataLayer } from '@/providers/data';
 import { usePlaybackController } from '@/providers/playback';
 import type { CaseDetail } from '@/types/api';
-import type { ReaderAction } from '@/types/reader';
+import type { PositionController, ReaderAction } from '@/types/reader';
 
 /** Starts the audio at the passage on screen. A guest gets the gate, a locked case the Paywall. */
 export function useListenAction(

@@ -11,7 +11,7 @@ export function usePlayback(): Playback | null {
 }
 
 export function useSpeed(): Speed {
-  return useAppSelector((state) => state.listening.speed);
+  return useAppSelector((state) => state.audioSettings.speed);
 }
 
 /** Renders its caller at every second of audio, so call it in a leaf component. */

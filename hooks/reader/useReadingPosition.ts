@@ -1,23 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { useDeferredSave } from '@/hooks/reader/useDeferredSave';
 import { useProgress } from '@/hooks/useProgress';
 import { getOpeningPosition, type ChapterPosition } from '@/lib/readingPosition';
 import type { ChapterSummary } from '@/types/api';
-
-/** The reader's position, independent of how the chapter is laid out. */
-export type PositionController = {
-  chapterIndex: number;
-  /** Changes whenever the page must move to `getOffset()`. */
-  jumpKey: string;
-  /** The current offset, for controls that follow it without rendering the page. */
-  liveOffset: SharedValue<number>;
-  getOffset: () => number;
-  /** Records that the reader moved the page to `offset`. */
-  trackOffset: (offset: number) => void;
-  /** Moves the page to `position` at the reader's request. */
-  jumpTo: (position: ChapterPosition) => void;
-};
+import type { PositionController } from '@/types/reader';
 
 /**
  * Follows `requestedPosition`, or else the stored position, which another device may update, until

@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import type { NativeScrollEvent, ScrollView } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { PositionController } from '@/hooks/reader/useReadingPosition';
 import { TOP_BAR_HEIGHT } from '@/lib/readerLayout';
 import {
   EMPTY_BLOCK_RANGE,
@@ -13,6 +12,7 @@ import {
   type ScrollLayout,
 } from '@/lib/scrollPosition';
 import type { Chapter } from '@/types/api';
+import type { PositionController } from '@/types/reader';
 
 /** Scroll views round positions and sizes to device pixels. */
 const ROUNDING_TOLERANCE = 2;

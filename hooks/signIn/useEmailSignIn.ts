@@ -4,7 +4,7 @@ import { requestEmailCode, verifyEmailCode } from '@/api/auth';
 import { ApiError, ServerUnreachableError } from '@/api/errors';
 import { useLanguage } from '@/hooks/useLanguage';
 import { showToast } from '@/lib/toast';
-import { useDataLayer } from '@/providers/data';
+import { useApi, useDataLayer } from '@/providers/data';
 import { startSession } from '@/store/session';
 import type { ErrorCode } from '@/types/api';
 
@@ -37,7 +37,7 @@ function useSignInMutation<Variables>(mutationFn: (variables: Variables) => Prom
 }
 
 export function useRequestEmailCode() {
-  const { api } = useDataLayer();
+  const api = useApi();
   const language = useLanguage();
   return useSignInMutation((email: string) => requestEmailCode(api, email, language));
 }

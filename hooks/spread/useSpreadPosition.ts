@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { PositionController } from '@/hooks/reader/useReadingPosition';
 import { findPageIndex, getSpreadOffset, getSpreadPages, type Page } from '@/lib/spread/pages';
+import type { PositionController } from '@/types/reader';
 
 /** The duration of the pager's animation, which a change of chapter would cut short. */
 export const TURN_DURATION_MS = 300;

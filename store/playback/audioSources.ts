@@ -54,7 +54,7 @@ export function createAudioSources(context: DataContext) {
   }
 
   function createStreamSource(audio: ChapterAudio): Resolution {
-    const track = findTrack(audio.items, store.getState().listening.voiceId);
+    const track = findTrack(audio.items, store.getState().audioSettings.voiceId);
     if (!track) return audio.englishChapterId ? 'notInLanguage' : 'noAudio';
     const uri = `${context.apiUrl}${track.url}`;
     return { uri, track, tracks: audio.items, expiresAt: audio.expiresAt };
@@ -78,7 +78,7 @@ export function createAudioSources(context: DataContext) {
     if (!audioLanguages.includes(language)) {
       return audioLanguages.includes('en') ? 'notInLanguage' : 'noAudio';
     }
-    const { session, listening, audioDownloads } = store.getState();
+    const { session, audioSettings, audioDownloads } = store.getState();
     const profile = await queryCache.readQueryData(
       createProfileQuery(api, session.userId).queryKey
     );
@@ -86,7 +86,7 @@ export function createAudioSources(context: DataContext) {
       // Only the server knows whether the subscription has renewed since.
       return requestAudio(chapterId).then(createStreamSource, () => 'locked');
     }
-    const downloadedSource = findDownloadedSource(caseId, chapterId, listening.voiceId);
+    const downloadedSource = findDownloadedSource(caseId, chapterId, audioSettings.voiceId);
     if (downloadedSource) return downloadedSource;
     try {
       return createStreamSource(await getAudio(chapterId));

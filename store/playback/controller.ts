@@ -4,8 +4,8 @@ import type { Language } from '@/lib/languages';
 import { createObservableValue } from '@/lib/observableValue';
 import type { SleepTimer, Speed } from '@/lib/playback';
 import type { ChapterPosition } from '@/lib/readingPosition';
+import { audioSettingsChanged } from '@/store/audioSettingsSlice';
 import type { DataContext } from '@/store/dataContext';
-import { listeningChanged } from '@/store/listeningSlice';
 import { createAudioSources, type AudioSource } from '@/store/playback/audioSources';
 import { createSleepCountdown } from '@/store/playback/sleepCountdown';
 import {
@@ -83,7 +83,7 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
     player.load({
       uri: source.uri,
       startSec: offset.get() * source.track.durationSec,
-      speed: store.getState().listening.speed,
+      speed: store.getState().audioSettings.speed,
       // The listener may have pressed play or pause during the request.
       shouldPlay: isRunning(getPlayback()?.status),
       metadata: {
@@ -217,9 +217,9 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
   }
 
   async function restoreSuspendedPlayback(): Promise<void> {
-    const { suspended } = store.getState().listening;
+    const { suspended } = store.getState().audioSettings;
     if (!suspended) return;
-    store.dispatch(listeningChanged({ suspended: null }));
+    store.dispatch(audioSettingsChanged({ suspended: null }));
     const caseDetail = await loadCase(suspended.caseId, suspended.language);
     if (!getPlayback()) openCase(caseDetail, suspended, false);
   }
@@ -238,11 +238,11 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
       seekTo(offset.get() * (getPlayback()?.track?.durationSec ?? 0) + deltaSec);
     },
     setSpeed(speed: Speed): void {
-      store.dispatch(listeningChanged({ speed }));
+      store.dispatch(audioSettingsChanged({ speed }));
       player.setSpeed(speed);
     },
     setVoice(voiceId: string): void {
-      store.dispatch(listeningChanged({ voiceId }));
+      store.dispatch(audioSettingsChanged({ voiceId }));
       const { track, status } = getPlayback() ?? {};
       if (track?.voiceId !== voiceId) void loadChapter(isRunning(status));
     },
@@ -265,7 +265,7 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
       if (playback && !isUnavailable(playback.status)) {
         const { id: caseId, language } = playback.caseDetail;
         const position = { caseId, chapterIndex: playback.chapterIndex, offset: offset.get() };
-        store.dispatch(listeningChanged({ suspended: { ...position, language } }));
+        store.dispatch(audioSettingsChanged({ suspended: { ...position, language } }));
       }
       await context.saveState();
     },

@@ -7,7 +7,7 @@ import type { CaseDetail, ChapterSummary } from '@/types/api';
 import type { ReaderAction } from '@/types/reader';
 
 /** Over the cover it is transparent and offers only Share: the title section shows the rest. */
-export default function ReaderTopBar({
+export default function ChapterTitleBar({
   caseDetail,
   chapterSummary,
   actions,

@@ -9,7 +9,7 @@ import { MAX_CONTENT_WIDTH } from '@/lib/layout';
 import type { ReaderAction } from '@/types/reader';
 
 /** `children` fill the space between the previous and next chapter buttons. */
-export default function ReaderBottomBar({
+export default function ChapterControlBar({
   chapterIndex,
   chapterCount,
   actions,

@@ -4,7 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import HeaderBar from '@/components/headerBar';
 import Text from '@/components/text';
 
-export default function TabHeader({
+export default function TabTitleBar({
   title,
   variant = 'title',
   actions,
