@@ -22,6 +22,8 @@ function matchRoute(name: string, requestLine: string): Record<string, string> |
 export class ApiStandIn {
   /** While false, every request fails as it does without a network. */
   isReachable = true;
+  /** While false, every new request stays pending, as it does on a stalled connection. */
+  isResponding = true;
   readonly events = new EventsStandIn();
   private readonly handlers: RouteHandlers = { ...DEFAULT_HANDLERS };
   private readonly requestLog: { name: string; request: unknown }[] = [];
@@ -43,6 +45,7 @@ export class ApiStandIn {
 
   readonly adapter: AxiosAdapter = async (config) => {
     if (!this.isReachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    if (!this.isResponding) return new Promise(() => {});
     const response = { config, headers: {}, statusText: '' };
     try {
       const data = await this.handleRequest(config);
