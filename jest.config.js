@@ -7,7 +7,6 @@ const UNTRANSPILED_PACKAGES = [
   'nativewind',
   '@native-html',
   '@maplibre',
-  '@formatjs',
   '@gorhom',
   '@shopify',
   '@reduxjs',

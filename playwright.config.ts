@@ -42,6 +42,11 @@ export default defineConfig({
       testDir: 'e2e/journeys',
       use: { viewport: VIEWPORTS['390'], locale: 'en' },
     },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      use: { viewport: VIEWPORTS['390'], locale: 'en' },
+    },
     ...screenshotProjects,
   ],
 });

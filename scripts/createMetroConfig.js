@@ -19,6 +19,11 @@ function createMetroConfig(projectRoot) {
     config.resolver.blockList,
     EXCLUDED_DIRECTORIES.map(createDirectoryPattern),
   ].flat();
+  // React Native's own module transform compiles to less bytecode than Expo's, which defines a
+  // getter for each export and repeats its interop helpers in each module.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: false, inlineRequires: false },
+  });
   return withNativeWind(config, {
     input: path.join(REPOSITORY_ROOT, 'global.css'),
     // The native default is 14, which would make a phone differ from the preview.

@@ -2,8 +2,8 @@ import type { TextRange } from '@/lib/highlights/textRange';
 import type { Language } from '@/lib/languages';
 
 /**
- * A terminator with its closing marks, then the gap before the next sentence. Every block is split
- * when a chapter opens, for which the segmenter polyfill is too slow on Hermes.
+ * A terminator with its closing marks, then the gap before the next sentence. Hermes has no
+ * `Intl.Segmenter`, and its polyfill is too slow to split every block when a chapter opens.
  */
 const SENTENCE_END_PATTERN = /([.!?…؟]["'”“’‘»«)\]]*)\s+|([。！？]+[」』）]*)\s*/g;
 const ABBREVIATION_PATTERN =

@@ -8,7 +8,7 @@ import { PROPERTY_OPTIONS, textArbitrary } from '@/tests/support/textArbitraries
 import type { Block } from '@/types/api';
 
 const passageArbitrary = fc.tuple(textArbitrary, fc.nat(), fc.nat()).map(([text, ...seeds]) => {
-  const words = splitWords(text, 'en');
+  const words = splitWords(text);
   const [first, last] = seeds.map((seed) => seed % words.length).sort((a, b) => a - b);
   const range = { start: words[first!]!.start, end: words[last!]!.end };
   return { text, range, highlight: { ...range, quote: text.slice(range.start, range.end) } };

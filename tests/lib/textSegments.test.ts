@@ -4,16 +4,9 @@ import { splitWords } from '@/lib/highlights/words';
 import { LANGUAGES, type Language } from '@/lib/languages';
 import { PROPERTY_OPTIONS, textArbitrary } from '@/tests/support/textArbitraries';
 
-function getPieces(splitText: typeof splitWords, text: string, language: Language) {
+function getPieces(splitText: typeof splitSentences, text: string, language: Language) {
   return splitText(text, language).map(({ start, end }) => text.slice(start, end));
 }
-
-// Hermes has this function, but no `Intl.Locale` or `Intl.Segmenter`.
-beforeAll(() => {
-  const { getCanonicalLocales } = Intl;
-  jest.replaceProperty(globalThis, 'Intl', { getCanonicalLocales } as typeof Intl);
-});
-afterAll(() => jest.restoreAllMocks());
 
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
