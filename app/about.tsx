@@ -12,16 +12,13 @@ import Screen from '@/components/screen';
 import SettingsRow from '@/components/settings/settingsRow';
 import Text from '@/components/text';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
-import { openExternalUrl } from '@/lib/externalLinks';
 import { CONTENT_COLUMN_STYLE } from '@/lib/layout';
-import { useServices } from '@/providers/services';
 
 const EMBLEM_SIZE = 168;
 const CREDIT_KEYS = ['content', 'fonts', 'maps'] as const;
 
 export default function AboutScreen() {
   const { t } = useTranslation();
-  const { apiUrl } = useServices();
   const insets = useSafeAreaInsets();
   const { isScrolled, scrollProps } = useHeaderTint();
   return (
@@ -46,12 +43,12 @@ export default function AboutScreen() {
             <SettingsRow
               icon={ScrollText}
               label={t('about.terms')}
-              onPress={() => openExternalUrl(`${apiUrl}/terms`)}
+              onPress={() => router.push('/terms')}
             />
             <SettingsRow
               icon={ShieldCheck}
               label={t('about.privacy')}
-              onPress={() => openExternalUrl(`${apiUrl}/privacy`)}
+              onPress={() => router.push('/privacy')}
             />
             <SettingsRow
               icon={Code}

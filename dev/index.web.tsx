@@ -4,6 +4,7 @@ import { browserLayoutDirection, DirectionRoot } from '@/dev/standIns/browserLay
 import { browserShareService } from '@/dev/standIns/browserShareService';
 import BrowserCaseMap from '@/dev/standIns/browserCaseMap';
 import { browserTokenStorage } from '@/dev/standIns/browserTokenStorage';
+import BrowserWebPage from '@/dev/standIns/browserWebPage';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
 import StaticPager from '@/dev/standIns/staticPager';
 import { ChoiceDialog } from '@/dev/standIns/choiceDialog';
@@ -40,6 +41,7 @@ void loadBrowserFileStorage().then((fileStorage) =>
       screenReader: createFixedScreenReader(false),
       shareService: browserShareService,
       tokenStorage: browserTokenStorage,
+      WebPage: BrowserWebPage,
       // A browser has no widgets.
       widgetService: { updateWidgets: async () => {} },
     },

@@ -7,6 +7,7 @@ import { layoutDirection } from '@/services/layoutDirection';
 import { screenReader } from '@/services/screenReader';
 import { shareService } from '@/services/shareService';
 import { tokenStorage } from '@/services/tokenStorage';
+import WebPage from '@/services/webPage';
 import { createWidgetService } from '@/services/widgetService';
 
 /** The native implementations that the release and the development build share. */
@@ -20,5 +21,6 @@ export const deviceServices = {
   screenReader,
   shareService,
   tokenStorage,
+  WebPage,
   widgetService: createWidgetService(),
 };

@@ -13,6 +13,7 @@ import type { Billing } from '@/types/billing';
 import type { CaseMapProps } from '@/types/caseMap';
 import type { FileStorage } from '@/types/fileStorage';
 import type { PushService } from '@/types/pushService';
+import type { WebPageProps } from '@/types/webPage';
 import type { WidgetService } from '@/types/widgets';
 import type { PagerProps } from '@/types/pager';
 
@@ -92,5 +93,6 @@ export type Services = {
   screenReader: ScreenReader;
   shareService: ShareService;
   tokenStorage: TokenStorage;
+  WebPage: ComponentType<WebPageProps>;
   widgetService: WidgetService;
 };

@@ -1,9 +1,8 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type PressableProps } from 'react-native';
 import Text from '@/components/text';
 import type { Checkout } from '@/hooks/premium/useCheckout';
-import { openExternalUrl } from '@/lib/externalLinks';
-import { useServices } from '@/providers/services';
 
 function FooterAction({ label, ...pressableProps }: PressableProps & { label: string }) {
   return (
@@ -18,7 +17,6 @@ function FooterAction({ label, ...pressableProps }: PressableProps & { label: st
 /** Restore purchases, which needs `checkout`, and the links to the server's legal pages. */
 export default function PaywallFooter({ checkout }: { checkout?: Checkout }) {
   const { t } = useTranslation();
-  const { apiUrl } = useServices();
   return (
     <View className="-mb-3 flex-row flex-wrap justify-center pt-1">
       {checkout && (
@@ -34,7 +32,7 @@ export default function PaywallFooter({ checkout }: { checkout?: Checkout }) {
           key={page}
           role="link"
           label={t(`premium.legal.${page}`)}
-          onPress={() => openExternalUrl(`${apiUrl}/${page}`)}
+          onPress={() => router.push(`/${page}`)}
         />
       ))}
     </View>

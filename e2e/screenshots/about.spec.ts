@@ -14,3 +14,9 @@ test('About and the licenses', async ({ page, t }) => {
   await page.getByRole('button', { name: 'hammerjs' }).click();
   await saveScreenshot(page, 'licenses');
 });
+
+test('the terms', async ({ page }) => {
+  await page.goto('/terms');
+  await expect(page.frameLocator('iframe').getByRole('heading', { level: 1 })).toBeVisible();
+  await saveScreenshot(page, 'terms');
+});

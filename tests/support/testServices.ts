@@ -34,6 +34,7 @@ export function createTestServices(api: ApiStandIn): Services {
     screenReader: createFixedScreenReader(false),
     shareService: { shareView: jest.fn(), shareText: jest.fn(async () => {}) },
     tokenStorage: createMemoryTokenStorage(),
+    WebPage: () => null,
     widgetService: { updateWidgets: jest.fn() },
   };
 }

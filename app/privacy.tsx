@@ -1,0 +1,5 @@
+import LegalPage from '@/components/about/legalPage';
+
+export default function PrivacyScreen() {
+  return <LegalPage page="privacy" />;
+}

@@ -1,0 +1,5 @@
+import LegalPage from '@/components/about/legalPage';
+
+export default function TermsScreen() {
+  return <LegalPage page="terms" />;
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ErrorState from '@/components/errorState';
+import Header from '@/components/header';
+import Screen from '@/components/screen';
+import { useServices } from '@/providers/services';
+
+/** The server holds the text, so that it changes without an app release. */
+export default function LegalPage({ page }: { page: 'terms' | 'privacy' }) {
+  const { t } = useTranslation();
+  const { apiUrl, WebPage } = useServices();
+  const insets = useSafeAreaInsets();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  return (
+    <Screen>
+      <Header title={t(`about.${page}`)} />
+      <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
+        {hasFailed ? (
+          <ErrorState onRetry={() => setHasFailed(false)} />
+        ) : (
+          <WebPage url={`${apiUrl}/${page}`} onError={() => setHasFailed(true)} />
+        )}
+      </View>
+    </Screen>
+  );
+}
