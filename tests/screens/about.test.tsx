@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 import type { WebPageProps } from '@/types/webPage';
-
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
 /** Shows its address, and fails when pressed. */
 function WebPage({ url, onError }: WebPageProps) {

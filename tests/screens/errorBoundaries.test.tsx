@@ -2,13 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { advanceTime, setDeviceLanguages } from '@/tests/support/device';
+import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
 jest.mock('expo-localization');
 
 const RENDER_ERROR = new Error('Render failed');
-
-const getButton = (name: string) => screen.getByRole('button', { name });
 
 // React logs each error that a boundary catches.
 jest.spyOn(console, 'error').mockImplementation(() => {});

@@ -4,6 +4,7 @@ import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
 import { applyOpacity, colors } from '@/lib/colors';
 import * as spans from '@/lib/highlights/spans';
 import { advanceTime } from '@/tests/support/device';
+import { getButton } from '@/tests/support/queries';
 import { emitScroll, layOutChapter, renderReader } from '@/tests/support/reader';
 import { createApiWithHighlights, HIGHLIGHT } from '@/tests/support/shelf';
 import { signInWithEmail } from '@/tests/support/signInSteps';
@@ -11,10 +12,6 @@ import { signInWithEmail } from '@/tests/support/signInSteps';
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'new-highlight' }));
 
 const FIRST_SENTENCE = 'The first paragraph of chapter 2.';
-
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}
 
 function getTextWithBackground(backgroundColor: string) {
   return screen

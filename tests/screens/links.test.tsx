@@ -4,9 +4,8 @@ import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { OLDER_CASE, WEEKLY_CASE } from '@/dev/standIns/api/caseData';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { advanceTime } from '@/tests/support/device';
+import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
-
-const getButton = (name: string) => screen.getByRole('button', { name });
 
 describe('sharing a case', () => {
   it('sends its title and https link', async () => {

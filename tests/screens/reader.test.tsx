@@ -5,6 +5,7 @@ import { WEEKLY_CASE } from '@/dev/standIns/api/caseData';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
 import { advanceTime } from '@/tests/support/device';
+import { getButton } from '@/tests/support/queries';
 import { emitScroll, layOutChapter, renderReader } from '@/tests/support/reader';
 import { signInWithEmail } from '@/tests/support/signInSteps';
 
@@ -14,10 +15,6 @@ jest.mock('expo-keep-awake', () => ({
 }));
 
 const RETRY_DURATION_MS = 5000;
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}
 
 /** The element that holds the style of `text`, which its sentence spans inherit. */
 function getTextRun(text: string) {

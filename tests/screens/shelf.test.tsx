@@ -4,6 +4,7 @@ import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { CHAPTERS } from '@/dev/standIns/api/caseData';
 import { UNDO_TIMEOUT_MS } from '@/hooks/shelf/useShelfRemoval';
 import { advanceTime, emitNetworkChange } from '@/tests/support/device';
+import { getButton } from '@/tests/support/queries';
 import {
   BLOCK_HEIGHT,
   getRequestedScrollY,
@@ -17,10 +18,6 @@ import { signInWithEmail } from '@/tests/support/signInSteps';
 
 const EMPTY_TEXT = 'Save cases to find them here.';
 const REMOVE_CASE_LABEL = 'Remove The Dark Light from your Shelf';
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}
 
 function renderShelf(api = new ApiStandIn()) {
   return renderApp({ url: '/shelf', isSignedIn: true, api });

@@ -3,6 +3,7 @@ import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { WEEKLY_CASE } from '@/dev/standIns/api/caseData';
 import StaticPager from '@/dev/standIns/staticPager';
 import TracedIllustration from '@/components/reader/tracedIllustration';
+import { getButton } from '@/tests/support/queries';
 import type { PagerProps } from '@/types/pager';
 import { advanceTime, PHONE_WINDOW, setWindowSize, TABLET_WINDOW } from '@/tests/support/device';
 import { createProgress } from '@/tests/support/progress';
@@ -18,10 +19,6 @@ async function renderSpread(options: Parameters<typeof renderReader>[0] = {}) {
   const app = await renderReader({ windowSize: TABLET_WINDOW, isSignedIn: true, ...options });
   await layOutSpread();
   return app;
-}
-
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
 }
 
 function getSentPositions(api: ApiStandIn) {
