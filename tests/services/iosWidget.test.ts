@@ -11,7 +11,7 @@ jest.mock('expo-widgets', () => ({
 jest.mock('@expo/ui/swift-ui', () => ({}));
 
 // The file extension keeps the Android preset from resolving its own implementation.
-const { createWidgetService } = jest.requireActual('@/services/widgetService.ts');
+const { createWidgetService } = jest.requireActual('@/services/widgetService.tsx');
 
 const NOW = RELEASE_TIME - 3 * millisecondsInDay;
 const FAMILIES = ['systemSmall', 'systemMedium', 'accessoryRectangular', 'accessoryCircular'];

@@ -4,7 +4,10 @@ import { getWidgetContent, getWidgetUpdateTimes } from '@/lib/widgetContent';
 import type { WidgetService } from '@/types/widgets';
 import { IosWidget } from '@/widgets/iosWidget';
 
-/** The iOS implementation. Android has `widgetService.android.tsx`. */
+/**
+ * The iOS implementation. It needs the same extension as `widgetService.android.tsx`, because Metro
+ * would resolve a `.ts` file first, on Android too.
+ */
 export function createWidgetService(): WidgetService {
   const widget = createWidget('NextCase', IosWidget);
   return {
