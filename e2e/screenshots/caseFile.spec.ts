@@ -1,6 +1,6 @@
 import { confirmUnlock, openCaseFileTab, waitForMap } from '@/e2e/support/caseFile';
 import { expect, test } from '@/e2e/support/fixtures';
-import { saveScreenshot } from '@/e2e/support/screenshots';
+import { saveScreenshot, waitForStableMarkup } from '@/e2e/support/screenshots';
 import { signInByApi } from '@/e2e/support/signIn';
 
 test('Case file for a guest', async ({ page, api, t }) => {
@@ -46,6 +46,8 @@ test.describe('with an account', () => {
 
   test('Map of nearby places', async ({ page, api, t }) => {
     await openCaseFileTab(page, api, 'hinterkaifeck', t('caseFile.tabs.map'));
+    // A click during the slide would scroll the pager to reach the button.
+    await waitForStableMarkup(page);
     await confirmUnlock(page, t);
     await waitForMap(page);
     await saveScreenshot(page, 'case-file-map-town');

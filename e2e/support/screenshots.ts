@@ -12,7 +12,7 @@ export function getScreenshotPath(name: string): string {
 }
 
 /** Animations write inline styles. The poll count is bounded because playback never settles. */
-async function waitForStableMarkup(page: Page): Promise<void> {
+export async function waitForStableMarkup(page: Page): Promise<void> {
   await page.evaluate(
     async ({ intervalMs, maxPollCount }) => {
       for (let pollCount = 0; pollCount < maxPollCount; pollCount++) {
