@@ -7,6 +7,13 @@ test('Library for a guest', async ({ page, t }) => {
   await saveScreenshot(page, 'library-guest');
 });
 
+test('Library while loading', async ({ page, apiUrl }) => {
+  await page.route(`${apiUrl}/**`, () => {});
+  await page.goto('/library');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await saveScreenshot(page, 'library-loading');
+});
+
 test('Library search without a match', async ({ page, t }) => {
   await page.goto('/library');
   await page.getByRole('button', { name: t('library.search') }).click();
