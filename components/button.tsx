@@ -17,6 +17,7 @@ export default function Button({
   onPress,
   variant = 'primary',
   icon,
+  isIconDirectional = false,
   isDisabled = false,
   isBusy = false,
   className,
@@ -25,6 +26,7 @@ export default function Button({
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
+  isIconDirectional?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
   className?: string;
@@ -44,7 +46,9 @@ export default function Button({
         className
       )}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && icon && <Icon icon={icon} size={18} color={color} />}
+      {!isBusy && icon && (
+        <Icon icon={icon} size={18} color={color} isDirectional={isIconDirectional} />
+      )}
       <Text variant="bodyStrong" color={color} className="shrink text-center">
         {label}
       </Text>

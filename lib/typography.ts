@@ -57,9 +57,13 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 const MIN_LINE_HEIGHT_RATIOS: Partial<Record<Language, number>> = { ar: 1.6, ja: 1.45 };
 const OVERLINE_STYLE: TextStyle = { letterSpacing: 1.4, textTransform: 'uppercase' };
+/** Arabic has no capitals, so an overline needs a larger size to be as legible. */
+const ARABIC_OVERLINE_FONT_SIZE = 14;
 
 export function getTextStyle(variant: TextVariant, language: Language): TextStyle {
-  const { typeface, fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const { typeface, fontSize: variantFontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const isArabicOverline = variant === 'overline' && language === 'ar';
+  const fontSize = isArabicOverline ? ARABIC_OVERLINE_FONT_SIZE : variantFontSize;
   const minLineHeight = Math.round(fontSize * (MIN_LINE_HEIGHT_RATIOS[language] ?? 0));
   const hasLetterCase = language !== 'ar' && language !== 'ja';
   return {

@@ -58,6 +58,7 @@ export default function HomeScreen() {
     <Screen>
       <TabTitleBar
         title={t('common.appName')}
+        language="en"
         variant="heading"
         actions={<NotificationBell />}
         isScrolled={isScrolled}

@@ -39,7 +39,7 @@ export default function FeaturedCase({
       className="justify-between overflow-hidden rounded-card active:opacity-80"
       style={{ minHeight }}>
       <CoverImage url={cover.imageUrl} />
-      <BackdropFade start={0.5} end={0.92} />
+      <BackdropFade start={0.45} end={0.84} />
       <View className="p-3">
         <Badge label={badgeLabel} variant="accent" />
       </View>

@@ -11,6 +11,10 @@ export default function HomeSkeleton({ featuredHeight }: { featuredHeight: numbe
       <View className={mergeClassNames('gap-3', isTablet && 'w-1/2')}>
         <View className="h-[76px] rounded-card bg-surface" />
         <View className="mt-3 h-6 w-36 rounded-md bg-surface" />
+        <View className="flex-row gap-3">
+          <View className="h-[225px] flex-1 rounded-card bg-surface" />
+          <View className="h-[225px] flex-1 rounded-card bg-surface" />
+        </View>
       </View>
     </Skeleton>
   );

@@ -17,6 +17,7 @@ export default function ManageSubscriptionButton({
       {...buttonProps}
       label={t(`subscription.manage.${subscription.store}`)}
       icon={ExternalLink}
+      isIconDirectional
       onPress={() => openExternalUrl(getManageSubscriptionUrl(subscription))}
     />
   );

@@ -3,15 +3,18 @@ import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import HeaderBar from '@/components/headerBar';
 import Text from '@/components/text';
+import type { Language } from '@/lib/languages';
 
 export default function TabTitleBar({
   title,
+  language,
   variant = 'title',
   actions,
   isScrolled,
   maxWidth,
 }: {
   title: string;
+  language?: Language;
   variant?: 'title' | 'heading';
   actions?: ReactNode;
   isScrolled?: SharedValue<boolean>;
@@ -20,7 +23,12 @@ export default function TabTitleBar({
   return (
     <HeaderBar isScrolled={isScrolled} maxWidth={maxWidth}>
       <View className="flex-1 items-start ps-2.5">
-        <Text role="heading" variant={variant} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text
+          role="heading"
+          variant={variant}
+          language={language}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
       </View>
