@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import BackdropFade from '@/components/backdropFade';
 import AccessBadge from '@/components/case/accessBadge';
+import CoverCaption from '@/components/case/coverCaption';
 import CoverImage from '@/components/case/coverImage';
 import ProgressBar from '@/components/progressBar';
 import Text from '@/components/text';
@@ -30,11 +30,10 @@ export default function CaseCard({ caseSummary }: { caseSummary: CaseSummary }) 
       className="overflow-hidden rounded-cover border border-border bg-background active:opacity-70">
       <View className="justify-between" style={{ aspectRatio: COVER_ASPECT_RATIO }}>
         <CoverImage url={cover.thumbnailUrl} />
-        <BackdropFade start={0.45} end={0.9} />
-        <View className="p-2.5">
+        <View className="z-10 p-2.5">
           <AccessBadge access={access} />
         </View>
-        <View className="gap-0.5 p-3">
+        <CoverCaption className="gap-0.5 p-3">
           <Text
             variant="cardTitle"
             language={language}
@@ -46,7 +45,7 @@ export default function CaseCard({ caseSummary }: { caseSummary: CaseSummary }) 
             {setting}
           </Text>
           {fraction !== null && <ProgressBar fraction={fraction} className="mt-1.5" />}
-        </View>
+        </CoverCaption>
       </View>
     </Pressable>
   );

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type DimensionValue } from 'react-native';
-import BackdropFade from '@/components/backdropFade';
 import Badge from '@/components/badge';
 import CaseOverline from '@/components/case/caseOverline';
+import CoverCaption from '@/components/case/coverCaption';
 import CoverImage from '@/components/case/coverImage';
 import Text from '@/components/text';
 import { useServerMinute } from '@/hooks/useServerMinute';
@@ -39,17 +39,16 @@ export default function FeaturedCase({
       className="justify-between overflow-hidden rounded-card active:opacity-80"
       style={{ minHeight }}>
       <CoverImage url={cover.imageUrl} />
-      <BackdropFade start={0.45} end={0.84} />
-      <View className="p-3">
+      <View className="mb-32 p-3">
         <Badge label={badgeLabel} variant="accent" />
       </View>
-      <View className="gap-0.5 px-4 pb-2 pt-32">
+      <CoverCaption className="gap-0.5 px-4 pb-2 pt-2">
         <CaseOverline caseSummary={caseSummary} />
         <Text variant="title" language={language}>
           {title}
         </Text>
         <Text variant="caption">{details}</Text>
-      </View>
+      </CoverCaption>
     </Pressable>
   );
 }
