@@ -29,6 +29,7 @@ export default function AboutScreen() {
           <View className="items-center gap-1 px-gutter pb-6">
             <Image
               accessible={false}
+              accessibilityLabel=""
               source={require('@/assets/splash.png')}
               style={{ width: EMBLEM_SIZE, height: EMBLEM_SIZE }}
             />

@@ -21,6 +21,7 @@ export default function SectionScrollView({
   return (
     <ScrollView
       ref={ref}
+      focusable
       contentContainerStyle={{
         flexGrow: 1,
         justifyContent: isCentered ? 'center' : 'flex-start',

@@ -52,6 +52,7 @@ export default function ChapterScroll({
   return (
     <ScrollView
       ref={scrollViewRef}
+      focusable
       testID="chapter-scroll"
       showsVerticalScrollIndicator={false}
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}

@@ -38,7 +38,7 @@ export default function TracedIllustration({
         <Image
           testID="illustration-image"
           source={imageUri}
-          alt=""
+          accessibilityLabel=""
           contentFit="contain"
           onLoad={() => setIsImageLoaded(true)}
           style={[StyleSheet.absoluteFill, { opacity: isImageShown ? 1 : 0 }]}

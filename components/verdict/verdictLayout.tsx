@@ -30,7 +30,7 @@ export default function VerdictLayout({
   return (
     <View className="flex-1 bg-background">
       <Header caption={caseDetail.title} title={t('verdict.title')} isScrolled={isScrolled} />
-      <ScrollView {...scrollProps}>
+      <ScrollView focusable {...scrollProps}>
         <View style={CONTENT_COLUMN_STYLE}>
           <View style={{ height: Math.round(height * ILLUSTRATION_HEIGHT_RATIO) }}>
             <CoverImage
