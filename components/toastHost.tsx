@@ -17,7 +17,9 @@ function Toast({ message }: MessageComponentProps) {
         role="alert"
         className={mergeClassNames(
           'max-w-lg rounded-card px-5 py-3',
-          message.type === 'danger' ? 'bg-accentFill' : 'bg-surfaceRaised'
+          message.type === 'danger'
+            ? 'bg-accentFill'
+            : 'border border-textMuted/40 bg-surfaceRaised'
         )}>
         <Text color="onAccent" className="text-center">
           {message.message}

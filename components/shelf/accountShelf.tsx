@@ -43,7 +43,7 @@ export default function AccountShelf() {
   function renderEmptyList() {
     if (status === 'loaded')
       return (
-        <View className="pt-16">
+        <View className="-mx-gutter pt-16">
           <EmptySection section={section} />
         </View>
       );
