@@ -41,7 +41,11 @@ export default function TabButton({
           <Icon icon={icon} color={isFocused ? 'onAccent' : 'textBody'} />
         </View>
         <Animated.View style={fadeStyle}>
-          <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Text
+            variant="captionStrong"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.2}>
             {label}
           </Text>
         </Animated.View>
