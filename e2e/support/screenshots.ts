@@ -36,7 +36,7 @@ async function waitForVisibleImages(page: Page): Promise<void> {
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
-  // Legacy mode opens no second page. It skips cross-origin frames, and the app has none.
+  // Legacy mode opens no second page. It skips cross-origin frames: the server's legal pages.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
