@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { TOP_BAR_HEIGHT } from '@/lib/readerLayout';
 import { advanceTime, emitAppStateChange } from '@/tests/support/device';
-import { createProgress } from '@/tests/support/progress';
+import { createProgress, getSentPositions } from '@/tests/support/progress';
 import {
   BLOCK_HEIGHT,
   emitScroll,
@@ -38,10 +38,6 @@ async function renderSignedInReader(storedProgress?: Partial<ReadingProgress>) {
   const app = await renderReader({ api, isSignedIn: true });
   await layOutChapter();
   return app;
-}
-
-function getSentPositions(api: ApiStandIn) {
-  return api.getRequests('PUT /progress').map(({ body }) => [body.chapterIndex, body.offset]);
 }
 
 describe('restoring', () => {

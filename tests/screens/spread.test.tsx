@@ -6,7 +6,7 @@ import TracedIllustration from '@/components/reader/tracedIllustration';
 import { getButton } from '@/tests/support/queries';
 import type { PagerProps } from '@/types/pager';
 import { advanceTime, PHONE_WINDOW, setWindowSize, TABLET_WINDOW } from '@/tests/support/device';
-import { createProgress } from '@/tests/support/progress';
+import { createProgress, getSentPositions } from '@/tests/support/progress';
 import { renderReader, waitForProgressWrite } from '@/tests/support/reader';
 import { getPageNumbers, layOutSpread, turnPages } from '@/tests/support/spread';
 
@@ -19,10 +19,6 @@ async function renderSpread(options: Parameters<typeof renderReader>[0] = {}) {
   const app = await renderReader({ windowSize: TABLET_WINDOW, isSignedIn: true, ...options });
   await layOutSpread();
   return app;
-}
-
-function getSentPositions(api: ApiStandIn) {
-  return api.getRequests('PUT /progress').map(({ body }) => [body.chapterIndex, body.offset]);
 }
 
 describe('the layout', () => {

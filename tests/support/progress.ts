@@ -1,3 +1,4 @@
+import type { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import type { ReadingProgress } from '@/types/api';
 
 export function createProgress(fields: Partial<ReadingProgress>): ReadingProgress {
@@ -11,4 +12,8 @@ export function createProgress(fields: Partial<ReadingProgress>): ReadingProgres
     updatedAt: '2027-01-10T12:00:00.000Z',
     ...fields,
   };
+}
+
+export function getSentPositions(api: ApiStandIn) {
+  return api.getRequests('PUT /progress').map(({ body }) => [body.chapterIndex, body.offset]);
 }
