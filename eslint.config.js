@@ -46,6 +46,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright reads a fixture's dependencies from this pattern, so it is required when empty too.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['warn', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

@@ -54,11 +54,13 @@ export async function swipePage(page: Page, distance: number): Promise<void> {
 export function getVisibleText(page: Page): Promise<string> {
   return page.evaluate(() => {
     let visibleText = '';
-    for (const fragment of document.querySelectorAll('[data-testid^="fragment-"]')) {
+    for (const fragment of Array.from(document.querySelectorAll('[data-testid^="fragment-"]'))) {
       const clip = fragment.getBoundingClientRect();
       const isInsidePage =
         clip.bottom <= fragment.parentElement!.getBoundingClientRect().bottom + 1;
-      for (const span of fragment.querySelectorAll('[data-testid="block-text"] :not(:has(*))')) {
+      for (const span of Array.from(
+        fragment.querySelectorAll('[data-testid="block-text"] :not(:has(*))')
+      )) {
         const range = document.createRange();
         for (const { 0: character, index } of span.textContent.matchAll(/\S/gu)) {
           range.setStart(span.firstChild!, index);
