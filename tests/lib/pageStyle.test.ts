@@ -19,12 +19,18 @@ describe('getBlockHtml', () => {
   it('keeps the emphasis of a paragraph', () => {
     const html = getBlockHtml({ kind: 'paragraph', html: 'The <em>Hesperus</em>' });
 
-    expect(html).toBe('<div class="paragraph">The <em>Hesperus</em></div>');
+    expect(html).toBe(
+      '<div class="paragraph"><span data-start="0" data-end="4">The </span>' +
+        '<em><span data-start="4" data-end="12">Hesperus</span></em></div>'
+    );
   });
 
   it('underlines the emphasis of a file note', () => {
     const html = getBlockHtml({ kind: 'file_note', html: 'The <em>Hesperus</em>' });
 
-    expect(html).toBe('<div class="file_note">The <u>Hesperus</u></div>');
+    expect(html).toBe(
+      '<div class="file_note"><span data-start="0" data-end="4">The </span>' +
+        '<u><span data-start="4" data-end="12">Hesperus</span></u></div>'
+    );
   });
 });
