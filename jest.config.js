@@ -37,6 +37,8 @@ function createProject(platform, testDirectories) {
 module.exports = {
   // Screens and native services run under both presets; the rest has no platform code.
   projects: [createProject('ios', ['*']), createProject('android', ['screens', 'services'])],
+  // The default leaves a core idle, which halves the speed on two cores.
+  maxWorkers: '100%',
   // The first render of a run transforms the whole app.
   testTimeout: 300_000,
 };
