@@ -1,5 +1,5 @@
 import { expect, test } from '@/e2e/support/fixtures';
-import { openCaseBySlug } from '@/e2e/support/reader';
+import { openCaseBySlug, waitForChapter } from '@/e2e/support/reader';
 import { highlightParagraphByApi, startSelection } from '@/e2e/support/shelf';
 import { signInByApi } from '@/e2e/support/signIn';
 
@@ -17,6 +17,7 @@ test('a case saved on one device is on the other’s Shelf after a refresh', asy
   await expect(secondPage.getByText('Save cases to find them here.')).toBeVisible();
 
   await openCaseBySlug(page, api, SLUG);
+  await waitForChapter(page);
   const saveResponse = page.waitForResponse(
     (response) => response.request().method() === 'PUT' && response.url().includes('/shelf/')
   );

@@ -13,13 +13,13 @@ export async function waitForSpread(page: Page): Promise<void> {
   await expect(page.getByTestId('pager')).toBeVisible();
 }
 
-/** In Arabic, each number of a label such as "2 / 5" is between two bidirectional isolates. */
+/** In Arabic, a label such as "2 / 5" starts with a direction mark and isolates each number. */
 export function getPageLabels(page: Page): Locator {
-  return page.getByText(/^\W?\d+\W? \/ \W?\d+\W?$/);
+  return page.getByText(/^\u200f?\W?\d+\W? \/ \W?\d+\W?$/);
 }
 
 export function getLastPageLabel(page: Page): Locator {
-  return page.getByText(/^(\W?\d+\W?) \/ \1$/);
+  return page.getByText(/^\u200f?(\W?\d+\W?) \/ \1$/);
 }
 
 export async function getPageNumbers(page: Page): Promise<number[]> {
