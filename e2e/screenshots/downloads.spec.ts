@@ -11,7 +11,9 @@ test('Downloads', async ({ page, api, t }) => {
   await saveScreenshot(page, 'downloads');
 
   await page.getByRole('button', { name: t('downloads.removeAll.label') }).click();
-  const confirmButton = page.getByRole('button', { name: t('downloads.removeAll.confirm') });
+  const confirmButton = page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('downloads.removeAll.confirm') });
   await expect(confirmButton).toBeInViewport({ ratio: 1 });
   await saveScreenshot(page, 'downloads-remove-all');
 

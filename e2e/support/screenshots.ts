@@ -26,11 +26,14 @@ export async function waitForStableMarkup(page: Page): Promise<void> {
   );
 }
 
-/** Images load lazily, so one below the fold or on a covered screen never completes. */
+/** Images load lazily, so one outside the window or on a covered screen never completes. */
 async function waitForVisibleImages(page: Page): Promise<void> {
   await page.waitForFunction(() =>
     Array.from(document.images)
-      .filter((image) => image.checkVisibility() && image.getBoundingClientRect().top < innerHeight)
+      .filter((image) => {
+        const { top, left, right } = image.getBoundingClientRect();
+        return image.checkVisibility() && top < innerHeight && left < innerWidth && right > 0;
+      })
       .every((image) => image.complete)
   );
 }
