@@ -13,7 +13,7 @@ export default function CoverCaption({
   return (
     <View>
       <View className="absolute inset-x-0 -top-14 bottom-0">
-        <BackdropFade start={0} end={0.75} />
+        <BackdropFade start={0} end={0.62} />
       </View>
       <View className={className}>{children}</View>
     </View>
