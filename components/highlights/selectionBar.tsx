@@ -43,7 +43,7 @@ export default function SelectionBar({
         {isScreenReaderOn ? (
           <SelectionSteppers selection={selection} />
         ) : (
-          <Text variant="caption" color="textBody" className="pt-3 text-center">
+          <Text variant="caption" color="textBody" className="px-3 pt-3 text-center">
             {t('highlights.hint')}
           </Text>
         )}

@@ -37,11 +37,9 @@ export default function ResultsStatus({
   }
   if (hasFailed) {
     return (
-      <View className="flex-row items-center justify-between gap-2">
-        <Text color="textMuted" className="shrink">
-          {t('verdict.resultsFailed')}
-        </Text>
-        <Button label={t('common.retry')} variant="link" onPress={onRetry} />
+      <View className="items-start">
+        <Text color="textMuted">{t('verdict.resultsFailed')}</Text>
+        <Button label={t('common.retry')} variant="link" className="px-0" onPress={onRetry} />
       </View>
     );
   }
