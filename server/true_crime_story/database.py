@@ -6,7 +6,7 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
-from sqlalchemy import DateTime, Enum, MetaData, Text, exc
+from sqlalchemy import DateTime, Enum, MetaData, Text, event, exc
 from sqlalchemy.ext.asyncio import (
     AsyncConnection,
     AsyncEngine,
@@ -14,7 +14,7 @@ from sqlalchemy.ext.asyncio import (
     async_sessionmaker,
     create_async_engine,
 )
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, Session
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
@@ -43,6 +43,16 @@ class Base(DeclarativeBase):
         # Stored as VARCHAR, so that a new member needs no migration.
         StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=get_enum_values),
     }
+
+
+@event.listens_for(Session, "loaded_as_persistent")
+def keep_instance_alive(session: Session, instance: object) -> None:
+    """Hold every loaded instance for as long as its session exists.
+
+    Python 3.11 can crash if the garbage collector frees an instance while `Session.close` is
+    updating its state. A rendered template leaves instances in such collectable cycles.
+    """
+    session.info.setdefault("loaded_instances", []).append(instance)
 
 
 def _create_engine(database_url: str, **options: Any) -> AsyncEngine:
