@@ -1,7 +1,12 @@
 import pytest
 
 from tests.support.back_office import get_page_text, submit_form
-from tests.support.case_files import build_case_files, build_translation_files, replace_text
+from tests.support.case_files import (
+    add_audio_files,
+    build_case_files,
+    build_translation_files,
+    replace_text,
+)
 from tests.support.clock import WEEK_START
 from tests.support.votes import send_vote
 from true_crime_story.clock import WEEK
@@ -32,6 +37,22 @@ async def test_calendar_names_what_each_language_lacks(editor, publish_case):
     assert (
         "English Ready No audio Arabic No text German No case file No verdict labels No audio"
     ) in text
+
+
+async def test_calendar_reports_no_audio_while_a_chapter_lacks_it(editor, publish_case):
+    await publish_case(files=add_audio_files(build_case_files(), "en", {"calm": "Calm"}))
+
+    assert "English Ready No audio" in get_page_text(await editor.get("/editor/"))
+
+
+async def test_calendar_reports_nothing_missing_once_every_chapter_has_audio(editor, publish_case):
+    files = add_audio_files(build_case_files(), "en", {"calm": "Calm"})
+    recording = files["audio/en/calm/01.mp3"]
+    await publish_case(
+        files=files | {f"audio/en/calm/0{number}.mp3": recording for number in (2, 3)}
+    )
+
+    assert "English Ready Arabic" in get_page_text(await editor.get("/editor/"))
 
 
 async def test_calendar_counts_votes_and_unlocks(editor, client, account, publish_case):

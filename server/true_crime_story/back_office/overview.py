@@ -19,11 +19,7 @@ from true_crime_story.votes.models import VoteCount
 
 MIN_CALENDAR_WEEK_COUNT = 5
 SCHEDULING_WEEK_COUNT = 53
-OVERVIEW_LOAD_OPTIONS = (
-    selectinload(Case.translations),
-    selectinload(Case.verdict_options),
-    selectinload(Case.chapters).defer(Chapter.body, raiseload=True).selectinload(Chapter.audio),
-)
+OVERVIEW_LOAD_OPTIONS = (selectinload(Case.translations), selectinload(Case.verdict_options))
 
 
 @dataclass(frozen=True)
@@ -88,13 +84,25 @@ async def build_overviews(
         .where(Unlock.case_id.in_(case_ids))
         .group_by(Unlock.case_id)
     )
+    audio_rows = await session.execute(
+        select(Chapter.case_id, Chapter.language)
+        .where(Chapter.case_id.in_(case_ids))
+        .group_by(Chapter.case_id, Chapter.language)
+        .having(func.bool_and(Chapter.audio.any()))
+    )
     vote_counts, unlock_counts = dict(vote_rows.all()), dict(unlock_rows.all())
+    keys_with_audio = {(case_id, language) for case_id, language in audio_rows}
     return [
         CaseOverview(
             case=case,
             english=get_english_translation(case),
             status=_get_status(case, now),
-            coverage_by_language={language: _get_coverage(case, language) for language in Language},
+            coverage_by_language={
+                language: _get_coverage(
+                    case, language, has_audio=(case.id, language) in keys_with_audio
+                )
+                for language in Language
+            },
             vote_count=vote_counts.get(case.id, 0),
             unlock_count=unlock_counts.get(case.id, 0),
         )
@@ -136,7 +144,7 @@ def _get_status(case: Case, now: datetime) -> CaseStatus:
     return CaseStatus.RELEASED if is_released(case, now) else case.status
 
 
-def _get_coverage(case: Case, language: Language) -> LanguageCoverage:
+def _get_coverage(case: Case, language: Language, *, has_audio: bool) -> LanguageCoverage:
     translation = find_translation(case, language)
     if translation is None:
         return LanguageCoverage(
@@ -147,5 +155,5 @@ def _get_coverage(case: Case, language: Language) -> LanguageCoverage:
         has_case_file=any((translation.case_file or {}).values()),
         has_verdict_labels=bool(translation.verdict_question and case.verdict_options)
         and all(language in option.labels_by_language for option in case.verdict_options),
-        has_audio=all(chapter.audio for chapter in case.chapters if chapter.language == language),
+        has_audio=has_audio,
     )
