@@ -51,6 +51,12 @@ module.exports = defineConfig([
     rules: { 'no-empty-pattern': ['warn', { allowObjectPatternsAsParameters: true }] },
   },
   {
+    files: ['tests/**'],
+    rules: {
+      'no-restricted-globals': ['error', { name: 'it', message: 'Declare tests with `test`.' }],
+    },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

@@ -13,7 +13,7 @@ async function renderConnectedApp() {
   return api;
 }
 
-it('sends the token in the first message and not in the URL', async () => {
+test('sends the token in the first message and not in the URL', async () => {
   const { events } = await renderConnectedApp();
 
   expect(events.sockets).toMatchObject([
@@ -24,7 +24,7 @@ it('sends the token in the first message and not in the URL', async () => {
   ]);
 });
 
-it('stops watching the results when the screen closes', async () => {
+test('stops watching the results when the screen closes', async () => {
   const { events } = await renderConnectedApp();
 
   act(() => router.back());
@@ -32,7 +32,7 @@ it('stops watching the results when the screen closes', async () => {
   expect(events.getCurrentSocket().messages.at(-1)).toMatchObject({ caseId: null });
 });
 
-it('closes in the background', async () => {
+test('closes in the background', async () => {
   const { events } = await renderConnectedApp();
 
   await emitAppStateChange('background');
@@ -41,7 +41,7 @@ it('closes in the background', async () => {
   expect(events.sockets).toMatchObject([{ isClosed: true }]);
 });
 
-it('subscribes again in the foreground', async () => {
+test('subscribes again in the foreground', async () => {
   const { events } = await renderConnectedApp();
   await emitAppStateChange('background');
 
@@ -51,7 +51,7 @@ it('subscribes again in the foreground', async () => {
   expect(events.sockets[1]?.messages).toMatchObject([{ caseId: 'weekly-case' }]);
 });
 
-it('replaces the socket when the network returns', async () => {
+test('replaces the socket when the network returns', async () => {
   const { events } = await renderConnectedApp();
 
   await emitNetworkChange(false);
@@ -60,7 +60,7 @@ it('replaces the socket when the network returns', async () => {
   expect(events.sockets).toMatchObject([{ isClosed: true }, { isClosed: false }]);
 });
 
-it('waits 2 to 4 seconds after a second failure in a row', async () => {
+test('waits 2 to 4 seconds after a second failure in a row', async () => {
   const { events } = await renderConnectedApp();
   events.dropSocket();
   await advanceTime(2_000);
@@ -72,7 +72,7 @@ it('waits 2 to 4 seconds after a second failure in a row', async () => {
   expect(events.sockets).toHaveLength(3);
 });
 
-it('subscribes as a guest after the server refuses the token', async () => {
+test('subscribes as a guest after the server refuses the token', async () => {
   const api = await renderConnectedApp();
   api.setHandler('GET /me', () => throwApiError(401, 'session_expired'));
 
@@ -81,7 +81,7 @@ it('subscribes as a guest after the server refuses the token', async () => {
   expect(api.events.getCurrentSocket().messages.at(-1)).toMatchObject({ token: null });
 });
 
-it('shows a correction of the open case', async () => {
+test('shows a correction of the open case', async () => {
   const api = await renderConnectedApp();
   api.setHandler('GET /cases/{case_id}', () => ({ ...WEEKLY_CASE, verdictQuestion: 'Who left?' }));
 
@@ -91,7 +91,7 @@ it('shows a correction of the open case', async () => {
   expect(screen.getByText('Who left?')).toBeOnTheScreen();
 });
 
-it('fetches the cases once for the events of a release', async () => {
+test('fetches the cases once for the events of a release', async () => {
   const { api } = await renderVerdict({ url: '/' });
   const previousRequestCount = api.getRequests('GET /cases').length;
 
@@ -102,7 +102,7 @@ it('fetches the cases once for the events of a release', async () => {
   expect(api.getRequests('GET /cases')).toHaveLength(previousRequestCount + 1);
 });
 
-it('refreshes content after a lost connection', async () => {
+test('refreshes content after a lost connection', async () => {
   const api = await renderConnectedApp();
   api.events.dropSocket();
   api.setHandler('GET /cases/{case_id}', () => ({ ...WEEKLY_CASE, verdictQuestion: 'Who left?' }));

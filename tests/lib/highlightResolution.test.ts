@@ -29,7 +29,7 @@ function getCoveredOffsets(ranges: TextRange[]) {
 }
 
 describe('resolveQuote', () => {
-  it('keeps any selection of words in an unchanged text', () => {
+  test('keeps any selection of words in an unchanged text', () => {
     fc.assert(
       fc.property(passageArbitrary, ({ text, range, highlight }) => {
         expect(resolveQuote(text, highlight)).toEqual(range);
@@ -38,7 +38,7 @@ describe('resolveQuote', () => {
     );
   });
 
-  it('finds the quote, no further than it moved, after an insertion before it', () => {
+  test('finds the quote, no further than it moved, after an insertion before it', () => {
     fc.assert(
       fc.property(passageArbitrary, textArbitrary, ({ text, highlight }, insertion) => {
         const correctedText = `${insertion}\n${text}`;
@@ -52,26 +52,26 @@ describe('resolveQuote', () => {
     );
   });
 
-  it('chooses the nearest of several occurrences', () => {
+  test('chooses the nearest of several occurrences', () => {
     expect(
       resolveQuote('door, then a door and one more door', { quote: 'door', start: 16 })
     ).toEqual({ start: 13, end: 17 });
   });
 
-  it('skips an occurrence inside another word', () => {
+  test('skips an occurrence inside another word', () => {
     expect(resolveQuote('then the man, he', { quote: 'he', start: 1 })).toEqual({
       start: 14,
       end: 16,
     });
   });
 
-  it('returns null when the quote is gone', () => {
+  test('returns null when the quote is gone', () => {
     expect(resolveQuote('The gate was open.', { quote: 'was shut', start: 9 })).toBeNull();
   });
 });
 
 describe('mergeRanges', () => {
-  it('covers the same text with ascending ranges that do not touch', () => {
+  test('covers the same text with ascending ranges that do not touch', () => {
     fc.assert(
       fc.property(rangesArbitrary, (ranges) => {
         const merged = mergeRanges(ranges);
@@ -85,7 +85,7 @@ describe('mergeRanges', () => {
 });
 
 describe('groupRangesByBlock', () => {
-  it('gives each block the parts of the ranges that it holds', () => {
+  test('gives each block the parts of the ranges that it holds', () => {
     const blockRanges = [
       { start: 0, end: 9 },
       { start: 10, end: 10 },
@@ -111,7 +111,7 @@ describe('groupRangesByBlock', () => {
 });
 
 describe('getBlockHtml', () => {
-  it('counts an entity and a line break as one character of the text', () => {
+  test('counts an entity and a line break as one character of the text', () => {
     const html = getBlockHtml({ kind: 'paragraph', html: 'A &amp; B<br><em>C</em>' });
 
     expect(html).toContain('<em><span data-start="6" data-end="7">C</span></em>');

@@ -2,13 +2,13 @@ import { getBlockHtml } from '@/lib/blockHtml';
 import { getPageStyle } from '@/lib/pageStyle';
 
 describe('getPageStyle', () => {
-  it('sets the default text at 18 on 30', () => {
+  test('sets the default text at 18 on 30', () => {
     const preferences = { textSize: 18, lineSpacing: 'regular', pageTheme: 'charcoal' } as const;
 
     expect(getPageStyle(preferences, 'en')).toMatchObject({ fontSize: 18, lineHeight: 30 });
   });
 
-  it.each(['ar', 'ja'] as const)('keeps a line height ratio of 1.9 in %s', (language) => {
+  test.each(['ar', 'ja'] as const)('keeps a line height ratio of 1.9 in %s', (language) => {
     const preferences = { textSize: 14, lineSpacing: 'compact', pageTheme: 'black' } as const;
 
     expect(getPageStyle(preferences, language).lineHeight / 14).toBeGreaterThanOrEqual(1.9);
@@ -16,7 +16,7 @@ describe('getPageStyle', () => {
 });
 
 describe('getBlockHtml', () => {
-  it('keeps the emphasis of a paragraph', () => {
+  test('keeps the emphasis of a paragraph', () => {
     const html = getBlockHtml({ kind: 'paragraph', html: 'The <em>Hesperus</em>' });
 
     expect(html).toBe(
@@ -25,7 +25,7 @@ describe('getBlockHtml', () => {
     );
   });
 
-  it('underlines the emphasis of a file note', () => {
+  test('underlines the emphasis of a file note', () => {
     const html = getBlockHtml({ kind: 'file_note', html: 'The <em>Hesperus</em>' });
 
     expect(html).toBe(

@@ -62,7 +62,7 @@ function getFragmentHeights(blocks: BlockMetrics[]) {
 }
 
 describe('for any chapter and page size', () => {
-  it('shows every line and illustration whole, once and in order', () => {
+  test('shows every line and illustration whole, once and in order', () => {
     assertProperty((blocks, pages) => {
       const shownLines = pages
         .flat()
@@ -76,7 +76,7 @@ describe('for any chapter and page size', () => {
     });
   });
 
-  it('keeps fragments inside the page, below the heading and each other', () => {
+  test('keeps fragments inside the page, below the heading and each other', () => {
     assertProperty((_, pages, { pageHeight, headerHeight }) => {
       pages.forEach((fragments, pageIndex) => {
         let previousBottom = pageIndex === 0 ? headerHeight : 0;
@@ -89,7 +89,7 @@ describe('for any chapter and page size', () => {
     });
   });
 
-  it('does not split a file note that fits a page', () => {
+  test('does not split a file note that fits a page', () => {
     assertProperty((blocks, pages, { pageHeight }) => {
       const splitBlocks = pages
         .flat()
@@ -102,26 +102,26 @@ describe('for any chapter and page size', () => {
     });
   });
 
-  it('leaves no page after the first empty', () => {
+  test('leaves no page after the first empty', () => {
     assertProperty((_, pages) => expect(pages.slice(1)).not.toContainEqual([]));
   });
 });
 
-it('fills a page before it continues a paragraph on the next', () => {
+test('fills a page before it continues a paragraph on the next', () => {
   expect(getFragmentHeights([createTextBlock('paragraph', 25)])).toEqual([[300], [300], [150]]);
 });
 
-it('does not leave the last line of a paragraph alone', () => {
+test('does not leave the last line of a paragraph alone', () => {
   expect(getFragmentHeights([createTextBlock('paragraph', 11)])).toEqual([[270], [60]]);
 });
 
-it('does not leave the first line of a paragraph alone', () => {
+test('does not leave the first line of a paragraph alone', () => {
   const blocks = [createTextBlock('paragraph', 9), createTextBlock('paragraph', 5)];
 
   expect(getFragmentHeights(blocks)).toEqual([[270], [150]]);
 });
 
-it('moves a heading to the page of the text that follows it', () => {
+test('moves a heading to the page of the text that follows it', () => {
   const blocks = [
     createTextBlock('paragraph', 8),
     createTextBlock('heading', 1),
@@ -131,6 +131,6 @@ it('moves a heading to the page of the text that follows it', () => {
   expect(getFragmentHeights(blocks)).toEqual([[240], [30, 150]]);
 });
 
-it('scales down an illustration that is taller than a page', () => {
+test('scales down an illustration that is taller than a page', () => {
   expect(paginateBlocks([createIllustration(400)], DIMENSIONS)).toMatchObject([[{ scale: 0.75 }]]);
 });

@@ -1,6 +1,6 @@
 import { calculatePercentages } from '@/lib/percentages';
 
-it.each([
+test.each([
   ['exact shares', [3, 1, 0], [75, 25, 0]],
   ['shares that round down to 99', [1, 1, 1], [34, 33, 33]],
   ['shares that round up to 101', [4, 1, 1], [67, 17, 16]],
@@ -10,6 +10,6 @@ it.each([
   expect(calculatePercentages(counts)).toEqual(expectedPercentages);
 });
 
-it('returns zeros when there are no votes', () => {
+test('returns zeros when there are no votes', () => {
   expect(calculatePercentages([0, 0])).toEqual([0, 0]);
 });

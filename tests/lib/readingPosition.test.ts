@@ -3,35 +3,35 @@ import { getOpeningPosition, isChapterRead, parseChapterIndex } from '@/lib/read
 const STORED_POSITION = { chapterIndex: 2, offset: 0.4 };
 
 describe('parseChapterIndex', () => {
-  it('parses a whole number', () => {
+  test('parses a whole number', () => {
     expect(parseChapterIndex('3')).toBe(3);
   });
 
-  it.each([undefined, '', '-1', '1.5', 'two'])('returns null for %p', (parameter) => {
+  test.each([undefined, '', '-1', '1.5', 'two'])('returns null for %p', (parameter) => {
     expect(parseChapterIndex(parameter)).toBeNull();
   });
 });
 
 describe('getOpeningPosition', () => {
-  it('opens an unread case at its start', () => {
+  test('opens an unread case at its start', () => {
     expect(getOpeningPosition(null, null)).toEqual({ chapterIndex: 0, offset: 0 });
   });
 
-  it('opens at the stored position', () => {
+  test('opens at the stored position', () => {
     expect(getOpeningPosition(STORED_POSITION, null)).toEqual(STORED_POSITION);
   });
 
-  it('opens a requested chapter at its start', () => {
+  test('opens a requested chapter at its start', () => {
     expect(getOpeningPosition(STORED_POSITION, 0)).toEqual({ chapterIndex: 0, offset: 0 });
   });
 
-  it('keeps the stored offset inside the requested chapter', () => {
+  test('keeps the stored offset inside the requested chapter', () => {
     expect(getOpeningPosition(STORED_POSITION, 2)).toEqual(STORED_POSITION);
   });
 });
 
 describe('isChapterRead', () => {
-  it.each([
+  test.each([
     [{ chapterIndex: 2, offset: 0 }, true],
     [{ chapterIndex: 1, offset: 1 }, true],
     [{ chapterIndex: 1, offset: 0.9 }, false],

@@ -24,31 +24,31 @@ function createAnchors(blockHeights: number[], viewportHeight?: number) {
 describe('scroll anchors', () => {
   const anchors = createAnchors([400, 300, 800, 1600]);
 
-  it('gives offset 0 while the header is in view', () => {
+  test('gives offset 0 while the header is in view', () => {
     expect(getOffsetAtScrollY(anchors, 250)).toBe(0);
   });
 
-  it('restores offset 0 to the top of the header', () => {
+  test('restores offset 0 to the top of the header', () => {
     expect(getScrollYAtOffset(anchors, 0)).toBe(0);
   });
 
-  it('interpolates the offset inside a block', () => {
+  test('interpolates the offset inside a block', () => {
     expect(getOffsetAtScrollY(anchors, 600)).toBeCloseTo(0.1);
   });
 
-  it('counts an illustration as one character, whatever its height', () => {
+  test('counts an illustration as one character, whatever its height', () => {
     expect(getOffsetAtScrollY(anchors, 1100)).toBeCloseTo(0.201);
   });
 
-  it('gives offset 1 at the largest scroll position', () => {
+  test('gives offset 1 at the largest scroll position', () => {
     expect(getOffsetAtScrollY(anchors, 3100)).toBe(1);
   });
 
-  it('clamps the offset during overscroll', () => {
+  test('clamps the offset during overscroll', () => {
     expect([getOffsetAtScrollY(anchors, -40), getOffsetAtScrollY(anchors, 9000)]).toEqual([0, 1]);
   });
 
-  it('restores an offset to the same block after the text grows', () => {
+  test('restores an offset to the same block after the text grows', () => {
     const offset = getOffsetAtScrollY(anchors, 1500);
 
     const scrollY = getScrollYAtOffset(createAnchors([800, 300, 1600, 3200]), offset);
@@ -56,11 +56,11 @@ describe('scroll anchors', () => {
     expect(scrollY).toBeCloseTo(500 + 800 + 300 + 1600 / 2 - TOP_INSET);
   });
 
-  it('does not scroll a chapter that fits the viewport', () => {
+  test('does not scroll a chapter that fits the viewport', () => {
     expect(getScrollYAtOffset(createAnchors([30, 30, 30, 30], 2000), 0.7)).toBe(0);
   });
 
-  it('round-trips any offset in any scrollable layout', () => {
+  test('round-trips any offset in any scrollable layout', () => {
     const heights = fc.array(fc.integer({ min: 100, max: 3000 }), { minLength: 4, maxLength: 4 });
     const viewportHeights = fc.integer({ min: 300, max: 1100 });
     const percents = fc.integer({ min: 0, max: 100 });
@@ -79,11 +79,11 @@ describe('scroll anchors', () => {
 describe('getVisibleBlockRange', () => {
   const layout = createLayout([400, 300, 800, 1600]);
 
-  it('excludes a block that only touches the edge of the viewport', () => {
+  test('excludes a block that only touches the edge of the viewport', () => {
     expect(getVisibleBlockRange(layout, 150)).toEqual({ firstIndex: 0, lastIndex: 0 });
   });
 
-  it('excludes the blocks above the viewport', () => {
+  test('excludes the blocks above the viewport', () => {
     expect(getVisibleBlockRange(layout, 1500)).toEqual({ firstIndex: 2, lastIndex: 3 });
   });
 });

@@ -52,7 +52,7 @@ describe.each([
 ])('%s of any text', (_, splitText) => {
   const languageArbitrary = fc.constantFrom(...LANGUAGES);
 
-  it('hold every character but the spaces once, in order', () => {
+  test('hold every character but the spaces once, in order', () => {
     fc.assert(
       fc.property(textArbitrary, languageArbitrary, (text, language) => {
         const joinedText = getPieces(splitText, text, language).join('');
@@ -63,7 +63,7 @@ describe.each([
     );
   });
 
-  it('never split a surrogate pair or a combining sequence', () => {
+  test('never split a surrogate pair or a combining sequence', () => {
     fc.assert(
       fc.property(textArbitrary, languageArbitrary, (text, language) => {
         const graphemeEdges = [...graphemeSegmenter.segment(text)].map(({ index }) => index);

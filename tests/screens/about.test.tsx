@@ -9,7 +9,7 @@ function WebPage({ url, onError }: WebPageProps) {
   return <Text onPress={onError}>{url}</Text>;
 }
 
-it('opens from Settings, and credits the model-made content', async () => {
+test('opens from Settings, and credits the model-made content', async () => {
   const { user } = await renderApp({ url: '/settings' });
 
   await user.press(getButton('About'));
@@ -17,7 +17,7 @@ it('opens from Settings, and credits the model-made content', async () => {
   expect(screen.getByText(/are model-made/)).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['Terms of use', 'https://api.test/terms'],
   ['Privacy policy', 'https://api.test/privacy'],
 ])('shows the %s from the server', async (label, url) => {
@@ -28,7 +28,7 @@ it.each([
   expect(screen.getByText(url)).toBeOnTheScreen();
 });
 
-it('loads a failed legal page again on retry', async () => {
+test('loads a failed legal page again on retry', async () => {
   const { user } = await renderApp({ url: '/terms', services: { WebPage } });
   await user.press(screen.getByText('https://api.test/terms'));
 
@@ -37,7 +37,7 @@ it('loads a failed legal page again on retry', async () => {
   expect(screen.getByText('https://api.test/terms')).toBeOnTheScreen();
 });
 
-it('shows the license notice of a package', async () => {
+test('shows the license notice of a package', async () => {
   const { user } = await renderApp({ url: '/about' });
   await user.press(getButton('Open-source licenses'));
 

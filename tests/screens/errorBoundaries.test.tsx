@@ -23,13 +23,13 @@ describe('a screen that throws', () => {
     return { ...app, FailingScreen };
   }
 
-  it('is reported once', async () => {
+  test('is reported once', async () => {
     const { services } = await renderFailingScreen();
 
     expect(jest.mocked(services.crashReporter!.reportError).mock.calls).toEqual([[RENDER_ERROR]]);
   });
 
-  it('renders again on retry', async () => {
+  test('renders again on retry', async () => {
     const { user, FailingScreen } = await renderFailingScreen();
     FailingScreen.mockImplementation(() => <Text>Recovered</Text>);
 
@@ -38,7 +38,7 @@ describe('a screen that throws', () => {
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
   });
 
-  it('leads back to Home', async () => {
+  test('leads back to Home', async () => {
     const { user, getPathname } = await renderFailingScreen();
 
     await user.press(getButton('Back'));
@@ -52,13 +52,13 @@ describe('a data layer that fails to load', () => {
     jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Storage failed'));
   });
 
-  it('shows the error screen', async () => {
+  test('shows the error screen', async () => {
     await renderApp();
 
     expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
   });
 
-  it('shows it in the language of the device', async () => {
+  test('shows it in the language of the device', async () => {
     setDeviceLanguages('de');
 
     await renderApp();
@@ -66,7 +66,7 @@ describe('a data layer that fails to load', () => {
     expect(screen.getByText('Etwas ist schiefgelaufen')).toBeOnTheScreen();
   });
 
-  it('loads on retry', async () => {
+  test('loads on retry', async () => {
     const { user } = await renderApp();
 
     await user.press(getButton('Try again'));

@@ -35,13 +35,13 @@ async function renderWithSelection(options?: Parameters<typeof renderReader>[0])
 }
 
 describe('selecting', () => {
-  it('selects the sentence under a long press', async () => {
+  test('selects the sentence under a long press', async () => {
     await renderWithSelection();
 
     expect(getSelectedText()).toBe(FIRST_SENTENCE);
   });
 
-  it('moves the nearer end to a tapped word', async () => {
+  test('moves the nearer end to a tapped word', async () => {
     const { user } = await renderWithSelection();
 
     await user.press(screen.getByText('first'));
@@ -49,7 +49,7 @@ describe('selecting', () => {
     expect(getSelectedText()).toBe('first paragraph of chapter 2.');
   });
 
-  it('extends into the next block by words', async () => {
+  test('extends into the next block by words', async () => {
     const { user } = await renderWithSelection();
 
     await user.press(screen.getByText('file'));
@@ -57,7 +57,7 @@ describe('selecting', () => {
     expect(getSelectedText()).toBe(`${FIRST_SENTENCE}A file`);
   });
 
-  it('closes on the back button and stays in the reader', async () => {
+  test('closes on the back button and stays in the reader', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     const { getPathname } = await renderWithSelection();
 
@@ -67,7 +67,7 @@ describe('selecting', () => {
     expect(getPathname()).toBe('/case/weekly-case');
   });
 
-  it('starts and moves through buttons with a screen reader', async () => {
+  test('starts and moves through buttons with a screen reader', async () => {
     const { user } = await renderChapter({
       services: { screenReader: createFixedScreenReader(true) },
     });
@@ -80,7 +80,7 @@ describe('selecting', () => {
     expect(getSelectedText()).toBe('file note in chapter');
   });
 
-  it('shares the quote with the title of its case', async () => {
+  test('shares the quote with the title of its case', async () => {
     const shareService = { shareView: jest.fn(), shareText: jest.fn(async () => {}) };
     const { user } = await renderWithSelection({ services: { shareService } });
 
@@ -93,7 +93,7 @@ describe('selecting', () => {
 });
 
 describe('highlighting', () => {
-  it('marks the selection and sends its offsets and quote', async () => {
+  test('marks the selection and sends its offsets and quote', async () => {
     const { api, user } = await renderWithSelection();
 
     await user.press(getButton('Highlight'));
@@ -105,7 +105,7 @@ describe('highlighting', () => {
     ]);
   });
 
-  it('completes for a guest after the sign-in', async () => {
+  test('completes for a guest after the sign-in', async () => {
     const { user } = await renderWithSelection({ isSignedIn: false });
 
     await user.press(getButton('Highlight'));
@@ -115,7 +115,7 @@ describe('highlighting', () => {
     expect(getHighlightedText()).toBe(FIRST_SENTENCE);
   });
 
-  it('removes a highlight that a long press selected', async () => {
+  test('removes a highlight that a long press selected', async () => {
     const { api, user } = await renderChapter({ api: createApiWithHighlights(HIGHLIGHT) });
 
     await user.longPress(screen.getByText(HIGHLIGHT.quote));
@@ -126,7 +126,7 @@ describe('highlighting', () => {
     expect(api.getRequests('PUT /highlights')).toMatchObject([{ body: { isDeleted: true } }]);
   });
 
-  it('explains the limit of 200 and keeps the selection', async () => {
+  test('explains the limit of 200 and keeps the selection', async () => {
     const highlights = Array.from({ length: 200 }, (_, index) => ({
       ...HIGHLIGHT,
       id: `${index}`,
@@ -141,7 +141,7 @@ describe('highlighting', () => {
 });
 
 describe('a highlight from another device', () => {
-  it.each([
+  test.each([
     ['marks its words', {}, HIGHLIGHT.quote],
     ['follows its words after a correction moved them', { start: 4, end: 18 }, HIGHLIGHT.quote],
     ['marks nothing after a correction removed its words', { quote: 'next paragraph' }, ''],
@@ -154,7 +154,7 @@ describe('a highlight from another device', () => {
 });
 
 describe('rendering', () => {
-  it('builds no spans while the reader scrolls', async () => {
+  test('builds no spans while the reader scrolls', async () => {
     await renderChapter({ api: createApiWithHighlights(HIGHLIGHT) });
     await layOutChapter();
     const createSpans = jest.spyOn(spans, 'createSpans').mockClear();
@@ -165,7 +165,7 @@ describe('rendering', () => {
     expect(createSpans).not.toHaveBeenCalled();
   });
 
-  it('builds the spans of only the block in which the selection moved', async () => {
+  test('builds the spans of only the block in which the selection moved', async () => {
     await renderWithSelection({ api: createApiWithHighlights(HIGHLIGHT) });
     const createSpans = jest.spyOn(spans, 'createSpans').mockClear();
 

@@ -8,7 +8,7 @@ import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
 describe('sharing a case', () => {
-  it('sends its title and https link', async () => {
+  test('sends its title and https link', async () => {
     const { user, services } = await renderApp({ url: `/case/${WEEKLY_CASE.id}` });
 
     await user.press(getButton('Share case'));
@@ -19,7 +19,7 @@ describe('sharing a case', () => {
     });
   });
 
-  it('reports a failure of the share sheet', async () => {
+  test('reports a failure of the share sheet', async () => {
     const { user, services } = await renderApp({ url: `/case/${WEEKLY_CASE.id}` });
     jest.mocked(services.shareService.shareText).mockRejectedValue(new Error('No activity'));
 
@@ -30,7 +30,7 @@ describe('sharing a case', () => {
 });
 
 describe('opening a link', () => {
-  it('goes back to Home after a cold start', async () => {
+  test('goes back to Home after a cold start', async () => {
     const { user, getPathname } = await renderApp({ url: `/case/${OLDER_CASE.id}?lang=de` });
 
     await user.press(getButton('Back'));
@@ -38,7 +38,7 @@ describe('opening a link', () => {
     expect(getPathname()).toBe('/');
   });
 
-  it('opens its case while another one is open', async () => {
+  test('opens its case while another one is open', async () => {
     await renderApp({ url: `/case/${WEEKLY_CASE.id}` });
 
     act(() => router.navigate(`/case/${OLDER_CASE.id}?lang=de`));
@@ -47,7 +47,7 @@ describe('opening a link', () => {
     expect(await screen.findByRole('heading', { name: OLDER_CASE.title })).toBeOnTheScreen();
   });
 
-  it.each(['/case/', '/case/a/b/c', '/case/not%20an%20id', '/case/%E0%A4%A'])(
+  test.each(['/case/', '/case/a/b/c', '/case/not%20an%20id', '/case/%E0%A4%A'])(
     'shows "Case not found" for %s',
     async (url) => {
       await renderApp({ url });
@@ -56,7 +56,7 @@ describe('opening a link', () => {
     }
   );
 
-  it.each(['/case/a', '/case/a/file', '/case/a/verdict'])(
+  test.each(['/case/a', '/case/a/file', '/case/a/verdict'])(
     'shows "Case not found" for %s when the id matches no route of the API',
     async (url) => {
       const api = new ApiStandIn();
@@ -68,7 +68,7 @@ describe('opening a link', () => {
     }
   );
 
-  it('leads from an unmatched route to Home', async () => {
+  test('leads from an unmatched route to Home', async () => {
     const { user, getPathname } = await renderApp({ url: '/unknown' });
 
     await user.press(getButton('Go to Home'));

@@ -22,14 +22,14 @@ function getTextRun(text: string) {
 }
 
 describe('content', () => {
-  it('opens an unread case at its title section', async () => {
+  test('opens an unread case at its title section', async () => {
     await renderReader();
 
     expect(screen.getByRole('heading', { name: 'The Dark Light' })).toBeOnTheScreen();
     expect(screen.getByText('This case describes deaths at sea.')).toBeOnTheScreen();
   });
 
-  it('shows the text, file notes and illustrations of a chapter', async () => {
+  test('shows the text, file notes and illustrations of a chapter', async () => {
     await renderReader({ chapter: 1 });
 
     expect(screen.getByText('The first paragraph of chapter 2.')).toBeOnTheScreen();
@@ -39,20 +39,20 @@ describe('content', () => {
     expect(screen.getByRole('img', { name: 'A lighthouse on a cliff' })).toBeOnTheScreen();
   });
 
-  it('follows the last chapter with the sources', async () => {
+  test('follows the last chapter with the sources', async () => {
     await renderReader({ chapter: 3, isSignedIn: true });
 
     expect(screen.getByText('Official report')).toBeOnTheScreen();
     expect(getButton('Next chapter')).toBeDisabled();
   });
 
-  it('opens the last chapter for an index past the end', async () => {
+  test('opens the last chapter for an index past the end', async () => {
     await renderReader({ chapter: 40, isSignedIn: true });
 
     expect(screen.getByText('The first paragraph of chapter 4.')).toBeOnTheScreen();
   });
 
-  it('says that a case is shown in English when its translation is missing', async () => {
+  test('says that a case is shown in English when its translation is missing', async () => {
     const api = new ApiStandIn();
     api.setHandler('GET /cases/{case_id}', () => ({ ...WEEKLY_CASE, isFallback: true }));
 
@@ -63,7 +63,7 @@ describe('content', () => {
 });
 
 describe('chapter navigation', () => {
-  it('opens the next chapter from the footer, without the network', async () => {
+  test('opens the next chapter from the footer, without the network', async () => {
     const { user, api } = await renderReader();
     api.isReachable = false;
 
@@ -72,7 +72,7 @@ describe('chapter navigation', () => {
     expect(screen.getByText('The first paragraph of chapter 2.')).toBeOnTheScreen();
   });
 
-  it('opens a chapter from the chapter list', async () => {
+  test('opens a chapter from the chapter list', async () => {
     const { user } = await renderReader();
     await user.press(getButton('Chapters'));
 
@@ -81,7 +81,7 @@ describe('chapter navigation', () => {
     expect(screen.getByText('The first paragraph of chapter 2.')).toBeOnTheScreen();
   });
 
-  it('lists chapters as read, current or locked', async () => {
+  test('lists chapters as read, current or locked', async () => {
     const { user } = await renderReader();
     await user.press(getButton('Read chapter 2'));
     await advanceTime(1000);
@@ -95,13 +95,13 @@ describe('chapter navigation', () => {
 });
 
 describe('locked chapter', () => {
-  it('shows a guest the gate at chapter 3 of a case with two free chapters', async () => {
+  test('shows a guest the gate at chapter 3 of a case with two free chapters', async () => {
     await renderReader({ chapter: 2 });
 
     expect(getButton('Create free account')).toBeOnTheScreen();
   });
 
-  it('opens after the guest signs in at the gate', async () => {
+  test('opens after the guest signs in at the gate', async () => {
     const { user } = await renderReader({ chapter: 1 });
     await user.press(getButton('Read chapter 3'));
     await user.press(getButton('Create free account'));
@@ -111,7 +111,7 @@ describe('locked chapter', () => {
     expect(await screen.findByText('The first paragraph of chapter 3.')).toBeOnTheScreen();
   });
 
-  it('is not requested for a guest', async () => {
+  test('is not requested for a guest', async () => {
     const { api, user } = await renderReader({ chapter: 1 });
 
     await user.press(getButton('Next chapter'));
@@ -120,7 +120,7 @@ describe('locked chapter', () => {
     expect(requests.map(({ path }) => path.chapter_id)).toEqual(['weekly-case-chapter-2']);
   });
 
-  it('shows the gate when the server refuses a chapter that was listed as open', async () => {
+  test('shows the gate when the server refuses a chapter that was listed as open', async () => {
     const api = new ApiStandIn();
     api.setHandler('GET /cases/{case_id}', () => WEEKLY_CASE);
 
@@ -131,7 +131,7 @@ describe('locked chapter', () => {
 });
 
 describe('load states', () => {
-  it('shows a skeleton while the case loads', async () => {
+  test('shows a skeleton while the case loads', async () => {
     const api = new ApiStandIn();
     api.setHandler('GET /cases/{case_id}', () => new Promise(() => {}));
 
@@ -140,7 +140,7 @@ describe('load states', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
-  it('leads from an unknown case to the Library', async () => {
+  test('leads from an unknown case to the Library', async () => {
     const { user, getPathname } = await renderReader({ url: '/case/unknown' });
     expect(screen.getByText('Case not found')).toBeOnTheScreen();
 
@@ -149,7 +149,7 @@ describe('load states', () => {
     expect(getPathname()).toBe('/library');
   });
 
-  it('loads a failed chapter on retry', async () => {
+  test('loads a failed chapter on retry', async () => {
     const api = new ApiStandIn();
     api.setHandler('GET /chapters/{chapter_id}', () => throwApiError(404, 'case_not_found'));
     const { user } = await renderReader({ api });
@@ -160,7 +160,7 @@ describe('load states', () => {
     expect(await screen.findByText('The first paragraph of chapter 1.')).toBeOnTheScreen();
   });
 
-  it('says that the device is offline when nothing is cached', async () => {
+  test('says that the device is offline when nothing is cached', async () => {
     const api = new ApiStandIn();
     api.isReachable = false;
 
@@ -170,7 +170,7 @@ describe('load states', () => {
     expect(screen.getByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
   });
 
-  it('shows a cached chapter after an offline restart', async () => {
+  test('shows a cached chapter after an offline restart', async () => {
     const { api, restartApp } = await renderReader();
     api.isReachable = false;
 
@@ -188,14 +188,14 @@ describe('bars', () => {
     await emitScroll(900);
   }
 
-  it('hide when the reader scrolls on', async () => {
+  test('hide when the reader scrolls on', async () => {
     await renderScrolledChapter();
 
     expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
     expect(screen.queryByRole('button', { name: 'Next chapter' })).toBeNull();
   });
 
-  it('return on a tap', async () => {
+  test('return on a tap', async () => {
     await renderScrolledChapter();
 
     fireEvent.press(screen.getByText('The first paragraph of chapter 2.'));
@@ -203,7 +203,7 @@ describe('bars', () => {
     expect(getButton('Next chapter')).toBeOnTheScreen();
   });
 
-  it('return at the end of the chapter', async () => {
+  test('return at the end of the chapter', async () => {
     await renderScrolledChapter();
 
     await emitScroll(4200);
@@ -211,7 +211,7 @@ describe('bars', () => {
     expect(getButton('Next chapter')).toBeOnTheScreen();
   });
 
-  it('stay while a screen reader is on', async () => {
+  test('stay while a screen reader is on', async () => {
     await renderScrolledChapter({ services: { screenReader: createFixedScreenReader(true) } });
 
     expect(getButton('Next chapter')).toBeOnTheScreen();
@@ -229,7 +229,7 @@ describe('reading settings', () => {
     return getTextRun('The first paragraph of chapter 2.');
   }
 
-  it('change the text size with a screen reader action', async () => {
+  test('change the text size with a screen reader action', async () => {
     await openSettings();
 
     fireEvent(screen.getByRole('adjustable', { name: 'Text size' }), 'accessibilityAction', {
@@ -239,7 +239,7 @@ describe('reading settings', () => {
     expect(getParagraph()).toHaveStyle({ fontSize: 19 });
   });
 
-  it('stop the text size at 14', async () => {
+  test('stop the text size at 14', async () => {
     const { user } = await openSettings();
 
     for (let pressCount = 0; pressCount < 5; pressCount++) {
@@ -249,7 +249,7 @@ describe('reading settings', () => {
     expect(getParagraph()).toHaveStyle({ fontSize: 14 });
   });
 
-  it('change the line spacing', async () => {
+  test('change the line spacing', async () => {
     const { user } = await openSettings();
 
     await user.press(screen.getByRole('radio', { name: 'Relaxed' }));
@@ -257,7 +257,7 @@ describe('reading settings', () => {
     expect(getParagraph()).toHaveStyle({ lineHeight: 34 });
   });
 
-  it('change the page theme', async () => {
+  test('change the page theme', async () => {
     const { user } = await openSettings();
 
     await user.press(screen.getByRole('radio', { name: 'Sepia' }));
@@ -266,7 +266,7 @@ describe('reading settings', () => {
   });
 });
 
-it('keeps the screen awake until the reader leaves', async () => {
+test('keeps the screen awake until the reader leaves', async () => {
   const { user } = await renderReader();
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
   jest.mocked(deactivateKeepAwake).mockClear();

@@ -41,14 +41,14 @@ async function renderSignedInReader(storedProgress?: Partial<ReadingProgress>) {
 }
 
 describe('restoring', () => {
-  it('opens at the stored chapter and offset', async () => {
+  test('opens at the stored chapter and offset', async () => {
     await renderSignedInReader({ chapterIndex: 1, offset: SECOND_BLOCK_OFFSET });
 
     expect(screen.getByText('The first paragraph of chapter 2.')).toBeOnTheScreen();
     expect(getRequestedScrollY()).toBeCloseTo(getSecondBlockScrollY());
   });
 
-  it('keeps the passage in view when the blocks change height', async () => {
+  test('keeps the passage in view when the blocks change height', async () => {
     await renderSignedInReader();
     await emitScroll(getSecondBlockScrollY());
 
@@ -57,7 +57,7 @@ describe('restoring', () => {
     expect(getRequestedScrollY()).toBeCloseTo(getSecondBlockScrollY(1500));
   });
 
-  it('returns a guest to the same passage after a restart', async () => {
+  test('returns a guest to the same passage after a restart', async () => {
     const { restartApp } = await renderReader();
     await layOutChapter();
     await emitScroll(getSecondBlockScrollY());
@@ -72,7 +72,7 @@ describe('restoring', () => {
 });
 
 describe('writing', () => {
-  it('saves only the position at which scrolling stops', async () => {
+  test('saves only the position at which scrolling stops', async () => {
     const { api } = await renderSignedInReader();
 
     await emitScroll(900);
@@ -82,7 +82,7 @@ describe('writing', () => {
     expect(getSentPositions(api)).toEqual([[0, SECOND_BLOCK_OFFSET]]);
   });
 
-  it('saves nothing for the scroll that restores a position', async () => {
+  test('saves nothing for the scroll that restores a position', async () => {
     const { api } = await renderSignedInReader({ offset: SECOND_BLOCK_OFFSET });
 
     await emitScroll(getSecondBlockScrollY() + 0.5);
@@ -91,7 +91,7 @@ describe('writing', () => {
     expect(getSentPositions(api)).toEqual([]);
   });
 
-  it('saves nothing for the scrolls that a resize causes', async () => {
+  test('saves nothing for the scrolls that a resize causes', async () => {
     const { api } = await renderSignedInReader({ offset: SECOND_BLOCK_OFFSET });
 
     await layOutChapter(500);
@@ -102,7 +102,7 @@ describe('writing', () => {
     expect(getSentPositions(api)).toEqual([]);
   });
 
-  it('saves at once when the app leaves the foreground', async () => {
+  test('saves at once when the app leaves the foreground', async () => {
     const { api } = await renderSignedInReader();
     await emitScroll(getSecondBlockScrollY());
 
@@ -111,7 +111,7 @@ describe('writing', () => {
     expect(getSentPositions(api)).toEqual([[0, SECOND_BLOCK_OFFSET]]);
   });
 
-  it('saves when the reader leaves the screen', async () => {
+  test('saves when the reader leaves the screen', async () => {
     const { api } = await renderSignedInReader();
     await emitScroll(getSecondBlockScrollY());
     fireEvent.press(screen.getByTestId('chapter-page'));
@@ -122,7 +122,7 @@ describe('writing', () => {
     expect(getSentPositions(api)).toEqual([[0, SECOND_BLOCK_OFFSET]]);
   });
 
-  it('saves a seek', async () => {
+  test('saves a seek', async () => {
     const { api } = await renderSignedInReader({ chapterIndex: 1 });
 
     fireEvent(
@@ -137,7 +137,7 @@ describe('writing', () => {
     expect(getSentPositions(api)).toEqual([[1, 0.1]]);
   });
 
-  it('does not save a locked chapter as the position', async () => {
+  test('does not save a locked chapter as the position', async () => {
     const { user, restartApp } = await renderReader();
     await user.press(screen.getByRole('button', { name: 'Read chapter 2' }));
     await user.press(screen.getByRole('button', { name: 'Read chapter 3' }));
@@ -152,7 +152,7 @@ describe('writing', () => {
 describe('when another device went further', () => {
   const storedProgress = { chapterIndex: 1, furthestChapterIndex: 3 };
 
-  it('continues from the furthest chapter on request', async () => {
+  test('continues from the furthest chapter on request', async () => {
     const { user } = await renderSignedInReader(storedProgress);
 
     await user.press(screen.getByRole('button', { name: 'Continue from chapter 4' }));
@@ -160,7 +160,7 @@ describe('when another device went further', () => {
     expect(await screen.findByText('The first paragraph of chapter 4.')).toBeOnTheScreen();
   });
 
-  it('drops the offer when it is declined', async () => {
+  test('drops the offer when it is declined', async () => {
     const { user } = await renderSignedInReader(storedProgress);
 
     await user.press(screen.getByRole('button', { name: 'Not now' }));
@@ -169,7 +169,7 @@ describe('when another device went further', () => {
   });
 });
 
-it('makes no offer to continue after the reader goes back a chapter', async () => {
+test('makes no offer to continue after the reader goes back a chapter', async () => {
   const { user } = await renderSignedInReader({ chapterIndex: 2 });
 
   await user.press(screen.getByRole('button', { name: 'Previous chapter' }));
@@ -177,7 +177,7 @@ it('makes no offer to continue after the reader goes back a chapter', async () =
   expect(screen.queryByText(/Continue from/)).toBeNull();
 });
 
-it('renders no text while scrolling hides the bars and saves progress', async () => {
+test('renders no text while scrolling hides the bars and saves progress', async () => {
   const { api } = await renderSignedInReader();
   expect(RenderHTMLSource).toHaveBeenCalled();
   jest.mocked(RenderHTMLSource).mockClear();

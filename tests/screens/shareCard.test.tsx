@@ -16,13 +16,13 @@ async function emitIllustrationEvent(eventName: 'display' | 'error') {
   await advanceTime();
 }
 
-it('does not capture before the illustration is displayed', async () => {
+test('does not capture before the illustration is displayed', async () => {
   const shareView = await startShare();
 
   expect(shareView).not.toHaveBeenCalled();
 });
 
-it('shares 1080 by 1350 pixels once the illustration is displayed', async () => {
+test('shares 1080 by 1350 pixels once the illustration is displayed', async () => {
   const shareView = await startShare();
 
   await emitIllustrationEvent('display');
@@ -32,7 +32,7 @@ it('shares 1080 by 1350 pixels once the illustration is displayed', async () => 
   ]);
 });
 
-it('sizes the title in pixels, whatever the system’s text size', async () => {
+test('sizes the title in pixels, whatever the system’s text size', async () => {
   await startShare();
 
   const title = screen.getByText('My verdict · The Dark Light', HIDDEN);
@@ -41,7 +41,7 @@ it('sizes the title in pixels, whatever the system’s text size', async () => {
   expect(title).toHaveStyle({ fontSize: 32 / PixelRatio.get() });
 });
 
-it('shares nothing when the illustration fails', async () => {
+test('shares nothing when the illustration fails', async () => {
   const shareView = await startShare();
 
   await emitIllustrationEvent('error');
@@ -50,7 +50,7 @@ it('shares nothing when the illustration fails', async () => {
   expect(screen.getByText(/drawing for your card didn’t load/)).toBeOnTheScreen();
 });
 
-it('enables the button again when the illustration times out', async () => {
+test('enables the button again when the illustration times out', async () => {
   await startShare();
 
   await advanceTime(15_000);
@@ -58,7 +58,7 @@ it('enables the button again when the illustration times out', async () => {
   expect(screen.getByRole('button', { name: 'Share card' })).toBeEnabled();
 });
 
-it('reports a failed share', async () => {
+test('reports a failed share', async () => {
   const shareView = await startShare();
   shareView.mockRejectedValue(new Error('The disk is full.'));
 

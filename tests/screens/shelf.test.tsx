@@ -34,19 +34,19 @@ async function renderHighlights(api: ApiStandIn) {
 }
 
 describe('saved cases', () => {
-  it('asks a guest to create an account', async () => {
+  test('asks a guest to create an account', async () => {
     await renderApp({ url: '/shelf' });
 
     expect(getButton('Create free account')).toBeOnTheScreen();
   });
 
-  it('says what an empty shelf is for', async () => {
+  test('says what an empty shelf is for', async () => {
     await renderShelf();
 
     expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
   });
 
-  it('does not call a shelf empty that could not be fetched', async () => {
+  test('does not call a shelf empty that could not be fetched', async () => {
     const api = new ApiStandIn();
     api.isReachable = false;
 
@@ -55,7 +55,7 @@ describe('saved cases', () => {
     expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   });
 
-  it('shows a case from another device after a pull to refresh', async () => {
+  test('shows a case from another device after a pull to refresh', async () => {
     const { api } = await renderShelf();
     setSavedCases(api, ['older-case']);
 
@@ -65,7 +65,7 @@ describe('saved cases', () => {
     expect(screen.getByText('The Mary Celeste')).toBeOnTheScreen();
   });
 
-  it('removes a case', async () => {
+  test('removes a case', async () => {
     const { api, user } = await renderSavedCase();
 
     await user.press(getButton(REMOVE_CASE_LABEL));
@@ -75,7 +75,7 @@ describe('saved cases', () => {
     expect(api.getRequests('DELETE /shelf/{case_id}')).toHaveLength(1);
   });
 
-  it('restores a removed case with Undo', async () => {
+  test('restores a removed case with Undo', async () => {
     const { user } = await renderSavedCase();
     await user.press(getButton(REMOVE_CASE_LABEL));
 
@@ -84,7 +84,7 @@ describe('saved cases', () => {
     expect(screen.getByText('The Dark Light')).toBeOnTheScreen();
   });
 
-  it('withdraws Undo after its timeout', async () => {
+  test('withdraws Undo after its timeout', async () => {
     const { user } = await renderSavedCase();
     await user.press(getButton(REMOVE_CASE_LABEL));
 
@@ -95,7 +95,7 @@ describe('saved cases', () => {
 });
 
 describe('the Save action', () => {
-  it('keeps an offline save on the Shelf across a restart', async () => {
+  test('keeps an offline save on the Shelf across a restart', async () => {
     const { api, user, restartApp } = await renderApp({ isSignedIn: true });
     await user.press(screen.getAllByRole('button', { name: /The Dark Light/ })[0]!);
     await advanceTime(50);
@@ -108,7 +108,7 @@ describe('the Save action', () => {
     expect(screen.getByText('The Dark Light')).toBeOnTheScreen();
   });
 
-  it('completes for a guest after the sign-in', async () => {
+  test('completes for a guest after the sign-in', async () => {
     const { user } = await renderReader({ chapter: 1 });
 
     await user.press(getButton('Save'));
@@ -120,7 +120,7 @@ describe('the Save action', () => {
 });
 
 describe('highlights', () => {
-  it('restores a removed highlight with Undo', async () => {
+  test('restores a removed highlight with Undo', async () => {
     const { user } = await renderHighlights(createApiWithHighlights(HIGHLIGHT));
     await user.press(getButton(/Remove this highlight/));
     expect(screen.queryByText(HIGHLIGHT.quote)).toBeNull();
@@ -130,7 +130,7 @@ describe('highlights', () => {
     expect(screen.getByText(HIGHLIGHT.quote)).toBeOnTheScreen();
   });
 
-  it('opens one from another language at the same fraction of the chapter', async () => {
+  test('opens one from another language at the same fraction of the chapter', async () => {
     const englishChapter = CHAPTERS[1]!;
     const text = `${'Wort '.repeat(999)}Ende.`;
     const body = [{ ...englishChapter.body[0]!, text, html: text }];

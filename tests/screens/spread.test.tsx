@@ -22,14 +22,14 @@ async function renderSpread(options: Parameters<typeof renderReader>[0] = {}) {
 }
 
 describe('the layout', () => {
-  it('opens a case with its cover and its title page', async () => {
+  test('opens a case with its cover and its title page', async () => {
     await renderSpread();
 
     expect(screen.getByRole('img', { name: 'A lighthouse on a cliff' })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'The Dark Light' })).toBeOnTheScreen();
   });
 
-  it.each([TABLET_WINDOW, { width: 600, height: 960 }])(
+  test.each([TABLET_WINDOW, { width: 600, height: 960 }])(
     'has two pages at %j',
     async (windowSize) => {
       await renderSpread({ chapter: 1, windowSize });
@@ -38,19 +38,19 @@ describe('the layout', () => {
     }
   );
 
-  it('has one page when large text makes the lines too short', async () => {
+  test('has one page when large text makes the lines too short', async () => {
     await renderSpread({ chapter: 1, windowSize: { width: 690, height: 830, fontScale: 2 } });
 
     expect(getPageNumbers()).toEqual([1]);
   });
 
-  it('scrolls on a phone in landscape', async () => {
+  test('scrolls on a phone in landscape', async () => {
     await renderReader({ windowSize: { width: 844, height: 390 } });
 
     expect(screen.getByTestId('chapter-scroll')).toBeOnTheScreen();
   });
 
-  it('gives a screen reader a split paragraph once', async () => {
+  test('gives a screen reader a split paragraph once', async () => {
     await renderSpread({ chapter: 1 });
 
     const text = 'The first paragraph of chapter 2.';
@@ -60,7 +60,7 @@ describe('the layout', () => {
 });
 
 describe('turning', () => {
-  it('leaves the title page by its button', async () => {
+  test('leaves the title page by its button', async () => {
     const { user } = await renderSpread();
 
     await user.press(getButton('Read chapter 1'));
@@ -68,7 +68,7 @@ describe('turning', () => {
     expect(getPageNumbers()).toEqual([1, 2]);
   });
 
-  it('advances two pages on an edge tap', async () => {
+  test('advances two pages on an edge tap', async () => {
     await renderSpread({ chapter: 1 });
 
     await turnPages('Next page');
@@ -76,7 +76,7 @@ describe('turning', () => {
     expect(getPageNumbers()).toEqual([3, 4]);
   });
 
-  it('advances two pages on a swipe', async () => {
+  test('advances two pages on a swipe', async () => {
     await renderSpread({ chapter: 1 });
     const pager = screen.UNSAFE_getByType(StaticPager);
 
@@ -85,7 +85,7 @@ describe('turning', () => {
     expect(getPageNumbers()).toEqual([3, 4]);
   });
 
-  it('is mirrored for an Arabic case', async () => {
+  test('is mirrored for an Arabic case', async () => {
     const api = new ApiStandIn();
     api.setHandler('GET /cases/{case_id}', () => ({ ...WEEKLY_CASE, language: 'ar' }));
 
@@ -95,7 +95,7 @@ describe('turning', () => {
     expect(screen.getByTestId('spread')).toHaveStyle({ direction: 'rtl' });
   });
 
-  it('continues into the next chapter', async () => {
+  test('continues into the next chapter', async () => {
     await renderSpread({ chapter: 1 });
 
     await turnPages('Next page', 3);
@@ -103,7 +103,7 @@ describe('turning', () => {
     expect(screen.getByText('The first paragraph of chapter 3.')).toBeOnTheScreen();
   });
 
-  it('returns to the last page of the previous chapter', async () => {
+  test('returns to the last page of the previous chapter', async () => {
     await renderSpread({ chapter: 1 });
 
     await turnPages('Previous page');
@@ -111,7 +111,7 @@ describe('turning', () => {
     expect(screen.getByText('The last paragraph of chapter 1.')).toBeOnTheScreen();
   });
 
-  it('ends at the gate for a guest', async () => {
+  test('ends at the gate for a guest', async () => {
     await renderSpread({ chapter: 1, isSignedIn: false });
 
     await turnPages('Next page', 3);
@@ -120,7 +120,7 @@ describe('turning', () => {
     expect(getButton('Next page')).toBeDisabled();
   });
 
-  it('ends at the verdict after the last chapter', async () => {
+  test('ends at the verdict after the last chapter', async () => {
     await renderSpread({ chapter: 3 });
 
     await turnPages('Next page', 2);
@@ -129,7 +129,7 @@ describe('turning', () => {
     expect(getButton('Next page')).toBeDisabled();
   });
 
-  it('lets an illustration trace only once its page has turned in', async () => {
+  test('lets an illustration trace only once its page has turned in', async () => {
     const PreloadingPager = ({ index, renderPage }: PagerProps) => renderPage(Math.max(2, index));
     const isInView = () => screen.UNSAFE_getByType(TracedIllustration).props.isInView.get();
     await renderSpread({ chapter: 1, services: { Pager: PreloadingPager } });
@@ -142,7 +142,7 @@ describe('turning', () => {
 });
 
 describe('the position', () => {
-  it('is saved as the start of the leading page', async () => {
+  test('is saved as the start of the leading page', async () => {
     const { api } = await renderSpread({ chapter: 1 });
 
     await turnPages('Next page');
@@ -151,7 +151,7 @@ describe('the position', () => {
     expect(getSentPositions(api)).toEqual([[1, THIRD_PAGE_OFFSET]]);
   });
 
-  it('is saved as the end of the case when the verdict is in view', async () => {
+  test('is saved as the end of the case when the verdict is in view', async () => {
     const { api } = await renderSpread({ chapter: 3 });
 
     await turnPages('Next page', 2);
@@ -160,7 +160,7 @@ describe('the position', () => {
     expect(getSentPositions(api).at(-1)).toEqual([3, 1]);
   });
 
-  it('is unchanged and in view after ten resizes', async () => {
+  test('is unchanged and in view after ten resizes', async () => {
     const api = new ApiStandIn();
     const items = [createProgress({ chapterIndex: 1, offset: THIRD_PAGE_OFFSET + 0.1 })];
     api.setHandler('GET /progress', () => ({ items }));
@@ -178,7 +178,7 @@ describe('the position', () => {
   });
 });
 
-it('highlights a passage that continues after a turn', async () => {
+test('highlights a passage that continues after a turn', async () => {
   const { api, user } = await renderSpread({ chapter: 1 });
   await user.longPress(screen.getByText('The first paragraph of chapter 2.'));
   await turnPages('Next page');
@@ -200,14 +200,14 @@ describe('the case file', () => {
     return app;
   }
 
-  it('replaces the trailing page', async () => {
+  test('replaces the trailing page', async () => {
     await renderWithCaseFile();
 
     expect(screen.getByRole('heading', { name: 'Case file' })).toBeOnTheScreen();
     expect(getPageNumbers()).toEqual([1]);
   });
 
-  it('makes a turn advance one page', async () => {
+  test('makes a turn advance one page', async () => {
     await renderWithCaseFile();
 
     await turnPages('Next page');
@@ -215,7 +215,7 @@ describe('the case file', () => {
     expect(getPageNumbers()).toEqual([2]);
   });
 
-  it('closes to the spread of the page in view', async () => {
+  test('closes to the spread of the page in view', async () => {
     const { user } = await renderWithCaseFile();
     await turnPages('Next page', 3);
 
@@ -224,7 +224,7 @@ describe('the case file', () => {
     expect(getPageNumbers()).toEqual([3, 4]);
   });
 
-  it('opens as a screen when the reader shows one page', async () => {
+  test('opens as a screen when the reader shows one page', async () => {
     const { getPathname } = await renderWithCaseFile({
       windowSize: { ...TABLET_WINDOW, fontScale: 3 },
     });

@@ -37,7 +37,7 @@ function emitImageLoad() {
   fireEvent(getImage(), 'load', { nativeEvent: {} });
 }
 
-it('does not trace out of view', async () => {
+test('does not trace out of view', async () => {
   renderIllustration();
   emitImageLoad();
 
@@ -46,7 +46,7 @@ it('does not trace out of view', async () => {
   expect(getImage()).not.toBeVisible();
 });
 
-it('shows the paths while it traces', async () => {
+test('shows the paths while it traces', async () => {
   const { setInView } = renderIllustration();
   emitImageLoad();
 
@@ -57,7 +57,7 @@ it('shows the paths while it traces', async () => {
   expect(getImage()).not.toBeVisible();
 });
 
-it('replaces the paths with the raster image after the trace', async () => {
+test('replaces the paths with the raster image after the trace', async () => {
   const { setInView } = renderIllustration();
   emitImageLoad();
 
@@ -68,7 +68,7 @@ it('replaces the paths with the raster image after the trace', async () => {
   expect(getImage()).toBeVisible();
 });
 
-it('does not restart when it comes into view again', async () => {
+test('does not restart when it comes into view again', async () => {
   const { setInView } = renderIllustration();
   emitImageLoad();
 
@@ -80,7 +80,7 @@ it('does not restart when it comes into view again', async () => {
   expect(getImage()).toBeVisible();
 });
 
-it('keeps the paths until the raster image has loaded', async () => {
+test('keeps the paths until the raster image has loaded', async () => {
   const { setInView } = renderIllustration();
 
   setInView(true);
@@ -89,7 +89,7 @@ it('keeps the paths until the raster image has loaded', async () => {
   expect(screen.getByTestId('stroke-drawing')).toBeOnTheScreen();
 });
 
-it('is complete at once with reduced motion', () => {
+test('is complete at once with reduced motion', () => {
   renderIllustration({ isMotionReduced: true });
 
   emitImageLoad();
@@ -97,7 +97,7 @@ it('is complete at once with reduced motion', () => {
   expect(getImage()).toBeVisible();
 });
 
-it('shows the raster image when the strokes fail to load', () => {
+test('shows the raster image when the strokes fail to load', () => {
   renderIllustration({ hasStrokeError: true });
 
   expect(getImage()).toBeVisible();

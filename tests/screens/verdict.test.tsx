@@ -26,19 +26,19 @@ const RESULTS_ROUTE = 'GET /votes/{case_id}/results';
 const VOTE_ROUTE = 'PUT /votes/{case_id}';
 
 describe('voting', () => {
-  it('disables Submit until an option is chosen', async () => {
+  test('disables Submit until an option is chosen', async () => {
     await renderVerdict();
 
     expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
   });
 
-  it('requests no results before the vote', async () => {
+  test('requests no results before the vote', async () => {
     const { api } = await renderVerdict();
 
     expect(api.getRequests(RESULTS_ROUTE)).toEqual([]);
   });
 
-  it('shows the percentages and the total after the vote', async () => {
+  test('shows the percentages and the total after the vote', async () => {
     await renderVerdict();
 
     await submitOption('A quarrel');
@@ -48,7 +48,7 @@ describe('voting', () => {
     expect(screen.getByText('3 readers have voted')).toBeOnTheScreen();
   });
 
-  it('confirms the vote with haptics', async () => {
+  test('confirms the vote with haptics', async () => {
     await renderVerdict();
 
     await submitOption('A quarrel');
@@ -56,7 +56,7 @@ describe('voting', () => {
     expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
   });
 
-  it('fetches the results again after a changed verdict', async () => {
+  test('fetches the results again after a changed verdict', async () => {
     const { api } = await renderVerdict({ hasVoted: true });
     api.setHandler(RESULTS_ROUTE, () => createResults(1, 2));
 
@@ -66,7 +66,7 @@ describe('voting', () => {
     expect(screen.getByLabelText('A quarrel, 67%, Your verdict')).toBeOnTheScreen();
   });
 
-  it('keeps the vote when the change is canceled', async () => {
+  test('keeps the vote when the change is canceled', async () => {
     await renderVerdict({ hasVoted: true });
 
     await pressButton('Change verdict');
@@ -75,7 +75,7 @@ describe('voting', () => {
     expect(screen.getByLabelText('An accident, 67%, Your verdict')).toBeOnTheScreen();
   });
 
-  it('leaves the back button to a screen that covers the ballot', async () => {
+  test('leaves the back button to a screen that covers the ballot', async () => {
     const removeListener = jest.fn();
     await renderVerdict({ hasVoted: true });
     jest.spyOn(BackHandler, 'addEventListener').mockReturnValueOnce({ remove: removeListener });
@@ -87,7 +87,7 @@ describe('voting', () => {
     expect(removeListener).toHaveBeenCalledTimes(1);
   });
 
-  it('returns to the ballot when the server refuses the option', async () => {
+  test('returns to the ballot when the server refuses the option', async () => {
     const { api } = await renderVerdict();
     api.setHandler(VOTE_ROUTE, () => throwApiError(404, 'option_not_found'));
 
@@ -97,7 +97,7 @@ describe('voting', () => {
     expect(screen.getByRole('button', { name: 'Submit' })).toBeOnTheScreen();
   });
 
-  it('completes a guest’s vote after sign-in', async () => {
+  test('completes a guest’s vote after sign-in', async () => {
     const { api } = await renderVerdict({ isSignedIn: false });
     await submitOption('A quarrel');
 
@@ -108,7 +108,7 @@ describe('voting', () => {
     expect(api.getRequests(VOTE_ROUTE)).toMatchObject([{ body: { optionId: QUARREL_ID } }]);
   });
 
-  it('opens from the reader’s bar', async () => {
+  test('opens from the reader’s bar', async () => {
     const { getPathname } = await renderVerdict({ url: '/case/weekly-case?chapter=1' });
 
     await pressButton('Verdict');
@@ -126,7 +126,7 @@ describe('a queued vote', () => {
     return app;
   }
 
-  it('shows the choice without counts, and "Will sync"', async () => {
+  test('shows the choice without counts, and "Will sync"', async () => {
     await voteOffline();
 
     expect(screen.getByLabelText('A quarrel, Your verdict')).toBeOnTheScreen();
@@ -134,7 +134,7 @@ describe('a queued vote', () => {
     expect(screen.getByText('Will sync when you’re back online.')).toBeOnTheScreen();
   });
 
-  it('survives a restart', async () => {
+  test('survives a restart', async () => {
     const { restartApp } = await voteOffline();
 
     await restartApp(VERDICT_URL);
@@ -142,7 +142,7 @@ describe('a queued vote', () => {
     expect(screen.getByLabelText('A quarrel, Your verdict')).toBeOnTheScreen();
   });
 
-  it('gets its results after the reconnect', async () => {
+  test('gets its results after the reconnect', async () => {
     const { api } = await voteOffline();
 
     api.isReachable = true;
@@ -152,7 +152,7 @@ describe('a queued vote', () => {
     expect(screen.getByLabelText('A quarrel, 33%, Your verdict')).toBeOnTheScreen();
   });
 
-  it('shows "Will sync" while the server fails', async () => {
+  test('shows "Will sync" while the server fails', async () => {
     const { api } = await renderVerdict();
     api.setHandler(VOTE_ROUTE, () => throwApiError(503, 'database_unavailable'));
 
@@ -164,7 +164,7 @@ describe('a queued vote', () => {
 });
 
 describe('results', () => {
-  it('refreshes the counts and the own choice on opening', async () => {
+  test('refreshes the counts and the own choice on opening', async () => {
     const { api } = await renderVerdict({ hasVoted: true });
     act(() => router.back());
     setStoredVote(api, QUARREL_ID);
@@ -176,7 +176,7 @@ describe('results', () => {
     expect(screen.getByLabelText('A quarrel, 75%, Your verdict')).toBeOnTheScreen();
   });
 
-  it('shows live counts', async () => {
+  test('shows live counts', async () => {
     const { api } = await renderVerdict({ hasVoted: true });
 
     await sendServerEvent(api, { type: 'results', results: createResults(1_000, 284) });
@@ -184,7 +184,7 @@ describe('results', () => {
     expect(screen.getByText('1,284 readers have voted')).toBeOnTheScreen();
   });
 
-  it('replaces the ballot when the reader votes on another device', async () => {
+  test('replaces the ballot when the reader votes on another device', async () => {
     const { api } = await renderVerdict();
     setStoredVote(api, QUARREL_ID);
 
@@ -193,7 +193,7 @@ describe('results', () => {
     expect(screen.getByLabelText('A quarrel, 33%, Your verdict')).toBeOnTheScreen();
   });
 
-  it('loads them on retry after a failure', async () => {
+  test('loads them on retry after a failure', async () => {
     const { api } = await renderVerdict();
     api.setHandler(RESULTS_ROUTE, () => throwApiError(503, 'database_unavailable'));
     await submitOption('A quarrel');

@@ -7,7 +7,7 @@ function openMockedSocket() {
   return { nativeSocket, listeners, socket: openEventSocket('wss://api.test/events', listeners) };
 }
 
-it('sends a message as JSON', () => {
+test('sends a message as JSON', () => {
   const { nativeSocket, socket } = openMockedSocket();
 
   socket.send({ type: 'subscribe', token: null, caseId: null });
@@ -15,7 +15,7 @@ it('sends a message as JSON', () => {
   expect(nativeSocket.send).toHaveBeenCalledWith('{"type":"subscribe","token":null,"caseId":null}');
 });
 
-it('parses an event', () => {
+test('parses an event', () => {
   const { nativeSocket, listeners } = openMockedSocket();
 
   nativeSocket.onmessage?.({ data: '{"type":"subscribed"}' });
@@ -23,7 +23,7 @@ it('parses an event', () => {
   expect(listeners.onEvent).toHaveBeenCalledWith({ type: 'subscribed' });
 });
 
-it('reports a lost connection', () => {
+test('reports a lost connection', () => {
   const { nativeSocket, listeners } = openMockedSocket();
 
   nativeSocket.onclose?.();
@@ -31,7 +31,7 @@ it('reports a lost connection', () => {
   expect(listeners.onClose).toHaveBeenCalled();
 });
 
-it('does not report its own close', () => {
+test('does not report its own close', () => {
   const { nativeSocket, listeners, socket } = openMockedSocket();
 
   socket.close();

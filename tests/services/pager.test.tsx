@@ -37,31 +37,31 @@ function getPageTexts(options?: { includeHiddenElements: boolean }) {
   return screen.getAllByText(/Page/, options).map((text) => text.props.children.join(''));
 }
 
-it.each(['ltr', 'rtl'] as const)('lays the native pages out %s', (direction) => {
+test.each(['ltr', 'rtl'] as const)('lays the native pages out %s', (direction) => {
   const { pagerView } = renderPager({ direction });
 
   expect(pagerView.props.layoutDirection).toBe(direction);
 });
 
-it('opens at its index', () => {
+test('opens at its index', () => {
   const { pagerView } = renderPager();
 
   expect(pagerView.props.initialPage).toBe(4);
 });
 
-it('mounts only the current page and its neighbors', () => {
+test('mounts only the current page and its neighbors', () => {
   renderPager();
 
   expect(getPageTexts({ includeHiddenElements: true })).toEqual(['Page 3', 'Page 4', 'Page 5']);
 });
 
-it('hides the neighbors from a screen reader', () => {
+test('hides the neighbors from a screen reader', () => {
   renderPager();
 
   expect(getPageTexts()).toEqual(['Page 4']);
 });
 
-it('reports a swipe', () => {
+test('reports a swipe', () => {
   const { emitPageSelected } = renderPager();
 
   emitPageSelected(5);
@@ -69,7 +69,7 @@ it('reports a swipe', () => {
   expect(onIndexChange.mock.calls).toEqual([[5]]);
 });
 
-it('sends no command for the page that a swipe selected', () => {
+test('sends no command for the page that a swipe selected', () => {
   const { emitPageSelected, setPage } = renderPager();
   emitPageSelected(5);
 
@@ -78,7 +78,7 @@ it('sends no command for the page that a swipe selected', () => {
   expect(setPage).not.toHaveBeenCalled();
 });
 
-it('animates to an adjacent page', () => {
+test('animates to an adjacent page', () => {
   const { setPage } = renderPager();
 
   screen.rerender(createPager({ index: 5 }));
@@ -86,7 +86,7 @@ it('animates to an adjacent page', () => {
   expect(setPage.mock.calls).toEqual([[5]]);
 });
 
-it('jumps to a distant page', () => {
+test('jumps to a distant page', () => {
   const { setPageWithoutAnimation } = renderPager();
 
   screen.rerender(createPager({ index: 9 }));
@@ -94,7 +94,7 @@ it('jumps to a distant page', () => {
   expect(setPageWithoutAnimation.mock.calls).toEqual([[9]]);
 });
 
-it('does not report a change of its index as a swipe', () => {
+test('does not report a change of its index as a swipe', () => {
   const { emitPageSelected } = renderPager();
   screen.rerender(createPager({ index: 5 }));
 

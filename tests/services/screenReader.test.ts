@@ -4,7 +4,7 @@ import { screenReader } from '@/services/screenReader';
 const isScreenReaderEnabled = jest.mocked(AccessibilityInfo.isScreenReaderEnabled);
 const addEventListener = AccessibilityInfo.addEventListener as jest.Mock;
 
-it('reports the current state', async () => {
+test('reports the current state', async () => {
   isScreenReaderEnabled.mockResolvedValueOnce(true);
 
   const isEnabled = await new Promise((resolve) => screenReader.watchEnabled(resolve));
@@ -12,7 +12,7 @@ it('reports the current state', async () => {
   expect(isEnabled).toBe(true);
 });
 
-it('subscribes the listener to later changes', () => {
+test('subscribes the listener to later changes', () => {
   const listener = jest.fn();
 
   screenReader.watchEnabled(listener);
@@ -20,7 +20,7 @@ it('subscribes the listener to later changes', () => {
   expect(addEventListener).toHaveBeenCalledWith('screenReaderChanged', listener);
 });
 
-it('removes its subscription', () => {
+test('removes its subscription', () => {
   const remove = jest.fn();
   addEventListener.mockReturnValueOnce({ remove });
   const unsubscribe = screenReader.watchEnabled(jest.fn());

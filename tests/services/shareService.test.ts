@@ -11,7 +11,7 @@ const IMAGE = { width: 1080, height: 1350, title: 'Share card' };
 
 beforeEach(() => jest.mocked(captureRef).mockResolvedValue('file:///cache/card.png'));
 
-it.each([
+test.each([
   [2, { width: 540, height: 675 }],
   [3, { width: 360, height: 450 }],
 ])('captures 1080 by 1350 pixels at a density of %d', async (density, sizeInPoints) => {
@@ -26,7 +26,7 @@ it.each([
   expect(captureRef).toHaveBeenCalledWith(VIEW, { format: 'png', ...expectedSize });
 });
 
-it.each(['/cache/card.png', 'file:///cache/card.png'])('shares %s as a PNG file', async (uri) => {
+test.each(['/cache/card.png', 'file:///cache/card.png'])('shares %s as a PNG file', async (uri) => {
   jest.mocked(captureRef).mockResolvedValue(uri);
 
   await shareService.shareView(VIEW, IMAGE);
@@ -38,7 +38,7 @@ it.each(['/cache/card.png', 'file:///cache/card.png'])('shares %s as a PNG file'
   });
 });
 
-it('shares nothing when the capture fails', async () => {
+test('shares nothing when the capture fails', async () => {
   jest.mocked(captureRef).mockRejectedValue(new Error('The view is detached.'));
 
   await expect(shareService.shareView(VIEW, IMAGE)).rejects.toThrow('detached');
@@ -49,13 +49,13 @@ it('shares nothing when the capture fails', async () => {
 describe('text', () => {
   beforeEach(() => jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' }));
 
-  it('shares a text', async () => {
+  test('shares a text', async () => {
     await shareService.shareText({ text: 'A quote' });
 
     expect(Share.share).toHaveBeenCalledWith({ message: 'A quote' });
   });
 
-  it('passes a link in the field that the platform reads', async () => {
+  test('passes a link in the field that the platform reads', async () => {
     await shareService.shareText({ text: 'A case', url: 'https://example.com/case' });
 
     expect(Share.share).toHaveBeenCalledWith(

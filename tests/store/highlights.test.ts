@@ -6,7 +6,7 @@ import { createApiWithHighlights, HIGHLIGHT, setHighlights } from '@/tests/suppo
 import { startDataLayer } from '@/tests/support/startDataLayer';
 
 describe('a deleted highlight', () => {
-  it('leaves this device when another one deleted it, and is not sent back', async () => {
+  test('leaves this device when another one deleted it, and is not sent back', async () => {
     const { api, getState } = await startDataLayer({ api: createApiWithHighlights(HIGHLIGHT) });
     expect(selectHighlights(getState())).toEqual([HIGHLIGHT]);
 
@@ -17,7 +17,7 @@ describe('a deleted highlight', () => {
     expect(api.getRequests('PUT /highlights')).toEqual([]);
   });
 
-  it('stays deleted when an older queued write is answered with its tombstone', async () => {
+  test('stays deleted when an older queued write is answered with its tombstone', async () => {
     const { api, dataLayer, getState } = await startDataLayer();
     const tombstone = { ...HIGHLIGHT, isDeleted: true, updatedAt: '2027-01-11T12:00:30.000Z' };
     api.setHandler('PUT /highlights', () => tombstone);
@@ -28,7 +28,7 @@ describe('a deleted highlight', () => {
     expect(selectHighlights(getState())).toEqual([]);
   });
 
-  it('stays deleted when a fetch still lists it and the deletion is unsent', async () => {
+  test('stays deleted when a fetch still lists it and the deletion is unsent', async () => {
     const { api, dataLayer, getState } = await startDataLayer({
       api: createApiWithHighlights(HIGHLIGHT),
     });
@@ -42,7 +42,7 @@ describe('a deleted highlight', () => {
 });
 
 describe('a highlight made offline', () => {
-  it('is sent after a restart', async () => {
+  test('is sent after a restart', async () => {
     const { api, dataLayer, stopApp } = await startDataLayer();
     await emitNetworkChange(false);
     enqueueWrite(dataLayer, 'highlight', HIGHLIGHT);
@@ -52,7 +52,7 @@ describe('a highlight made offline', () => {
     expect(api.getRequests('PUT /highlights')).toMatchObject([{ body: { id: HIGHLIGHT.id } }]);
   });
 
-  it('is reverted when the server refuses it for the limit', async () => {
+  test('is reverted when the server refuses it for the limit', async () => {
     const { api, dataLayer, getState } = await startDataLayer();
     api.setHandler('PUT /highlights', () => throwApiError(409, 'highlight_limit_reached'));
     await emitNetworkChange(false);
