@@ -41,10 +41,10 @@ test('a passage highlighted on one device is on the other’s Shelf', async ({
   const saveResponse = page.waitForResponse(
     (response) => response.request().method() === 'PUT' && response.url().endsWith('/highlights')
   );
-  await page.getByRole('button', { name: 'Highlight', exact: true }).click();
+  await page.getByRole('button', { name: 'Mark', exact: true }).click();
   const { quote } = await (await saveResponse).json();
   await secondPage.goto('/shelf');
-  await secondPage.getByRole('tab', { name: 'Highlights' }).click();
+  await secondPage.getByRole('tab', { name: 'Passages' }).click();
 
   await expect(secondPage.getByText(quote)).toBeVisible();
 });
@@ -52,7 +52,7 @@ test('a passage highlighted on one device is on the other’s Shelf', async ({
 test('a highlight on the Shelf opens the reader at its passage', async ({ page, api }) => {
   const quote = await highlightParagraphByApi(api, await signInByApi(page, api), SLUG);
   await page.goto('/shelf');
-  await page.getByRole('tab', { name: 'Highlights' }).click();
+  await page.getByRole('tab', { name: 'Passages' }).click();
 
   await page.getByText(quote).click();
 

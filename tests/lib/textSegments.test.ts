@@ -11,7 +11,7 @@ function getPieces(splitText: typeof splitSentences, text: string, language: Lan
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
 describe('splitWords', () => {
-  it.each<[Language, string, string[]]>([
+  test.each<[Language, string, string[]]>([
     ['en', '“Don’t go,” he said—at 3.30.', ['“Don’t', 'go,”', 'he', 'said—', 'at', '3.30.']],
     ['de', '„Größe“ der Tür', ['„Größe“', 'der', 'Tür']],
     ['ru', 'Всё было «тихо».', ['Всё', 'было', '«тихо».']],
@@ -27,7 +27,7 @@ describe('splitWords', () => {
 });
 
 describe('splitSentences', () => {
-  it.each<[Language, string, string[]]>([
+  test.each<[Language, string, string[]]>([
     [
       'en',
       'Mr. Moore met D. B. Cooper. “Why?” he asked.',

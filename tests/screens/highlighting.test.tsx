@@ -96,7 +96,7 @@ describe('highlighting', () => {
   test('marks the selection and sends its offsets and quote', async () => {
     const { api, user } = await renderWithSelection();
 
-    await user.press(getButton('Highlight'));
+    await user.press(getButton('Mark'));
     await advanceTime();
 
     expect(getHighlightedText()).toBe(FIRST_SENTENCE);
@@ -108,7 +108,7 @@ describe('highlighting', () => {
   test('completes for a guest after the sign-in', async () => {
     const { user } = await renderWithSelection({ isSignedIn: false });
 
-    await user.press(getButton('Highlight'));
+    await user.press(getButton('Mark'));
     await user.press(getButton('Create free account'));
     await signInWithEmail();
 
@@ -133,9 +133,9 @@ describe('highlighting', () => {
     }));
     const { user } = await renderWithSelection({ api: createApiWithHighlights(...highlights) });
 
-    await user.press(getButton('Highlight'));
+    await user.press(getButton('Mark'));
 
-    expect(screen.getByText(/A chapter holds up to 200 highlights/)).toBeOnTheScreen();
+    expect(screen.getByText(/A chapter holds up to 200 marked passages/)).toBeOnTheScreen();
     expect(getSelectedText()).toBe(FIRST_SENTENCE);
   });
 });

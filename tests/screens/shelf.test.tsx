@@ -29,7 +29,7 @@ function renderSavedCase() {
 
 async function renderHighlights(api: ApiStandIn) {
   const app = await renderShelf(api);
-  await app.user.press(screen.getByRole('tab', { name: 'Highlights' }));
+  await app.user.press(screen.getByRole('tab', { name: 'Passages' }));
   return app;
 }
 
@@ -122,7 +122,7 @@ describe('the Save action', () => {
 describe('highlights', () => {
   test('restores a removed highlight with Undo', async () => {
     const { user } = await renderHighlights(createApiWithHighlights(HIGHLIGHT));
-    await user.press(getButton(/Remove this highlight/));
+    await user.press(getButton(/Remove this marked passage/));
     expect(screen.queryByText(HIGHLIGHT.quote)).toBeNull();
 
     await user.press(getButton('Undo'));

@@ -184,7 +184,7 @@ test('highlights a passage that continues after a turn', async () => {
   await turnPages('Next page');
 
   await user.press(screen.getByText('file'));
-  await user.press(getButton('Highlight'));
+  await user.press(getButton('Mark'));
   await advanceTime(1000);
 
   expect(api.getRequests('PUT /highlights')).toMatchObject([
