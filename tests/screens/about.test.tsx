@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { PROFILE } from '@/dev/standIns/api/accountData';
+import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 import type { WebPageProps } from '@/types/webPage';
@@ -18,8 +20,8 @@ test('opens from Settings, and credits the model-made content', async () => {
 });
 
 test.each([
-  ['Terms of use', 'https://api.test/terms'],
-  ['Privacy policy', 'https://api.test/privacy'],
+  ['Terms of use', 'https://api.test/terms?lang=en'],
+  ['Privacy policy', 'https://api.test/privacy?lang=en'],
 ])('shows the %s from the server', async (label, url) => {
   const { user } = await renderApp({ url: '/about', services: { WebPage } });
 
@@ -28,13 +30,22 @@ test.each([
   expect(screen.getByText(url)).toBeOnTheScreen();
 });
 
+test('asks for a legal page in the language of the interface', async () => {
+  const api = new ApiStandIn();
+  api.setHandler('GET /me', () => ({ ...PROFILE, language: 'de' }));
+
+  await renderApp({ url: '/privacy', isSignedIn: true, api, services: { WebPage } });
+
+  expect(screen.getByText('https://api.test/privacy?lang=de')).toBeOnTheScreen();
+});
+
 test('loads a failed legal page again on retry', async () => {
   const { user } = await renderApp({ url: '/terms', services: { WebPage } });
-  await user.press(screen.getByText('https://api.test/terms'));
+  await user.press(screen.getByText('https://api.test/terms?lang=en'));
 
   await user.press(getButton('Try again'));
 
-  expect(screen.getByText('https://api.test/terms')).toBeOnTheScreen();
+  expect(screen.getByText('https://api.test/terms?lang=en')).toBeOnTheScreen();
 });
 
 test('shows the license notice of a package', async () => {

@@ -1,11 +1,8 @@
 """The public web pages. They are no part of the app's API."""
 
-from dataclasses import replace
-
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
-from true_crime_story.language import Language
 from true_crime_story.links import account_deletion, associations, case_pages
 from true_crime_story.links.rendering import Renderer
 
@@ -17,9 +14,9 @@ router.include_router(account_deletion.router)
 
 @router.get("/terms")
 async def show_terms(renderer: Renderer) -> HTMLResponse:
-    return replace(renderer, language=Language.EN).render_page("terms.html")
+    return renderer.render_page("legal.html", document_name="terms")
 
 
 @router.get("/privacy")
 async def show_privacy_policy(renderer: Renderer) -> HTMLResponse:
-    return replace(renderer, language=Language.EN).render_page("privacy.html")
+    return renderer.render_page("legal.html", document_name="privacy")

@@ -2,6 +2,8 @@ language_name: العربية
 languages: اللغة
 terms: الشروط
 privacy: الخصوصية
+terms_title: شروط الاستخدام
+privacy_title: سياسة الخصوصية
 case_number: القضية {number}
 reading_time: مدة القراءة {minutes} د
 chapters: الفصول

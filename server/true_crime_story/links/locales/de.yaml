@@ -2,6 +2,8 @@ language_name: Deutsch
 languages: Sprache
 terms: Nutzungsbedingungen
 privacy: Datenschutz
+terms_title: Nutzungsbedingungen
+privacy_title: Datenschutzerklärung
 case_number: Fall {number}
 reading_time: '{minutes} Min. Lesezeit'
 chapters: Kapitel

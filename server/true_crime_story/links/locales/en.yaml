@@ -2,6 +2,8 @@ language_name: English
 languages: Language
 terms: Terms
 privacy: Privacy
+terms_title: Terms of Use
+privacy_title: Privacy Policy
 case_number: Case {number}
 reading_time: '{minutes} min read'
 chapters: Chapters

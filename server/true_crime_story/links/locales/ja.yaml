@@ -2,6 +2,8 @@ language_name: 日本語
 languages: 言語
 terms: 利用規約
 privacy: プライバシー
+terms_title: 利用規約
+privacy_title: プライバシーポリシー
 case_number: 事件 {number}
 reading_time: 約{minutes}分
 chapters: 目次

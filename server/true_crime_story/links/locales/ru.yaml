@@ -2,6 +2,8 @@ language_name: Русский
 languages: Язык
 terms: Условия
 privacy: Конфиденциальность
+terms_title: Условия использования
+privacy_title: Политика конфиденциальности
 case_number: Дело {number}
 reading_time: '{minutes} мин чтения'
 chapters: Главы

@@ -11,16 +11,14 @@
 {% block main %}
 {% block content required %}{% endblock %}
 <footer class="site-footer small">
-  {% block languages %}
   <nav class="row" aria-label="{{ texts.languages }}">
     {% for option, option_texts in texts_by_language.items() %}
     <a href="{% block page_path %}{% endblock %}?lang={{ option }}" lang="{{ option }}" hreflang="{{ option }}"{% if option == language %} aria-current="true"{% endif %}>{{ option_texts.language_name }}</a>
     {% endfor %}
   </nav>
-  {% endblock %}
   <nav class="row">
-    <a href="/terms">{{ texts.terms }}</a>
-    <a href="/privacy">{{ texts.privacy }}</a>
+    <a href="/terms?lang={{ language }}">{{ texts.terms }}</a>
+    <a href="/privacy?lang={{ language }}">{{ texts.privacy }}</a>
     <a href="/delete-account?lang={{ language }}">{{ texts.deletion_title }}</a>
   </nav>
 </footer>
