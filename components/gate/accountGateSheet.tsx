@@ -1,3 +1,5 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import AccountGate from '@/components/gate/accountGate';
 import Sheet from '@/components/sheet';
@@ -13,6 +15,13 @@ export default function AccountGateSheet() {
     closeSheet();
     settlePendingAction();
   }
+
+  // Other sheets close when their screen loses focus, and this one belongs to no screen.
+  const pathname = usePathname();
+  const handleNavigation = useEffectEvent(() => {
+    if (isOpen) dismissGate();
+  });
+  useEffect(() => handleNavigation(), [pathname]);
 
   return (
     <Sheet isOpen={isOpen} onClose={dismissGate} label={t('gate.action.title')}>

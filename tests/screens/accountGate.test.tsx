@@ -62,3 +62,23 @@ test('an abandoned action does not run at a later sign-in', async () => {
 
   expect(saveCase).not.toHaveBeenCalled();
 });
+
+test('the gate closes when a link opens another screen', async () => {
+  const { user } = await renderGatedScreen();
+  await user.press(screen.getByRole('button', { name: 'Save case' }));
+
+  testRouter.push('/about');
+
+  expect(screen.queryByRole('button', { name: 'Create free account' })).toBeNull();
+});
+
+test('an action that a link interrupted does not run at a later sign-in', async () => {
+  const { user } = await renderGatedScreen();
+  await user.press(screen.getByRole('button', { name: 'Save case' }));
+  testRouter.push('/about');
+
+  testRouter.push('/sign-in');
+  await signInWithEmail();
+
+  expect(saveCase).not.toHaveBeenCalled();
+});
