@@ -17,7 +17,7 @@ export default function ScrollReader(layoutProps: ReaderLayoutProps) {
   const insets = useSafeAreaInsets();
   const pageStyle = usePageStyle(caseDetail.language);
   const { chapter, isLocked, hasFailed, retry } = useReadableChapter(chapterSummary);
-  const bars = useReaderBars({ hasCover: chapterSummary.index === 0 && !!chapter });
+  const bars = useReaderBars({ hasCover: chapterSummary.index === 0 && !isLocked && !hasFailed });
   const textSelection = useTextSelection(chapter, bars.toggleBars);
 
   return (

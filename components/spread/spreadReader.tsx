@@ -40,9 +40,10 @@ export default function SpreadReader({
   const pageStyle = usePageStyle(language);
   const { chapter, isLocked, hasFailed, retry } = useReadableChapter(chapterSummary);
   const isAtStart = position.getOffset() === 0;
+  const isUnavailable = isLocked || hasFailed;
   const bars = useReaderBars({
-    hasCover: isAtStart && position.chapterIndex === 0 && !!chapter,
-    isPinned: isLocked || hasFailed,
+    hasCover: isAtStart && position.chapterIndex === 0 && !isUnavailable,
+    isPinned: isUnavailable,
   });
   const textSelection = useTextSelection(chapter, bars.toggleBars);
 

@@ -188,6 +188,25 @@ describe('bars', () => {
     await emitScroll(900);
   }
 
+  test('leave Save to the title section while the first chapter loads', async () => {
+    const api = new ApiStandIn();
+    api.setHandler('GET /chapters/{chapter_id}', () => new Promise(() => {}));
+
+    await renderReader({ api });
+
+    expect(getButton('Share case')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
+
+  test('offer Save when the first chapter fails to load', async () => {
+    const api = new ApiStandIn();
+    api.setHandler('GET /chapters/{chapter_id}', () => throwApiError(404, 'case_not_found'));
+
+    await renderReader({ api });
+
+    expect(getButton('Save')).toBeOnTheScreen();
+  });
+
   test('hide when the reader scrolls on', async () => {
     await renderScrolledChapter();
 

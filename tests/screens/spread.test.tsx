@@ -29,6 +29,16 @@ describe('the layout', () => {
     expect(screen.getByRole('heading', { name: 'The Dark Light' })).toBeOnTheScreen();
   });
 
+  test('leaves Save to the title page while the first chapter loads', async () => {
+    const api = new ApiStandIn();
+    api.setHandler('GET /chapters/{chapter_id}', () => new Promise(() => {}));
+
+    await renderSpread({ api });
+
+    expect(getButton('Share case')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
+
   test.each([TABLET_WINDOW, { width: 600, height: 960 }])(
     'has two pages at %j',
     async (windowSize) => {
