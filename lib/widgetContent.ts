@@ -1,11 +1,16 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { createURL } from 'expo-linking';
+import appConfig from '@/app.json';
 import { i18n } from '@/lib/i18n';
 import { formatTwoDigits } from '@/lib/numbers';
 import type { WidgetContent, WidgetData } from '@/types/widgets';
 
 const JUST_RELEASED_DURATION_MS = millisecondsInDay;
-const HOME_URL = 'truecrimestory://';
-const LATEST_CASE_URL = `${HOME_URL}latest`;
+
+/** Names the scheme, because the Android build registers a second one for Google's redirect. */
+function createAppUrl(path = ''): string {
+  return createURL(path, { scheme: appConfig.expo.scheme });
+}
 
 function getReleaseContent(
   { language, releases }: WidgetData,
@@ -18,7 +23,7 @@ function getReleaseContent(
       state: 'nothingScheduled',
       overline: t('home.countdown.inPreparation'),
       message: t('widget.nothingScheduled'),
-      url: HOME_URL,
+      url: createAppUrl(),
     };
   }
   const number = formatTwoDigits(release.caseNumber);
@@ -27,7 +32,7 @@ function getReleaseContent(
       state: 'justReleased',
       overline: t('widget.justReleased'),
       message: t('notifications.release.title', { number }),
-      url: LATEST_CASE_URL,
+      url: createAppUrl('latest'),
     };
   }
   return {
@@ -35,7 +40,7 @@ function getReleaseContent(
     overline: t('home.countdown.sealed'),
     message: t('home.countdown.opensIn', { number }),
     releaseTime: release.releaseTime,
-    url: HOME_URL,
+    url: createAppUrl(),
   };
 }
 
@@ -47,7 +52,7 @@ function getReadingContent({ language, lastReadCase }: WidgetData): WidgetConten
       title: t('widget.nothingRead.title'),
       detail: t('widget.nothingRead.detail'),
       fraction: 0,
-      url: LATEST_CASE_URL,
+      url: createAppUrl('latest'),
     };
   }
   const { caseId, title, chapterNumber, percent } = lastReadCase;
@@ -56,7 +61,7 @@ function getReadingContent({ language, lastReadCase }: WidgetData): WidgetConten
     title,
     detail: t('widget.position', { number: chapterNumber, percent }),
     fraction: percent / 100,
-    url: `${HOME_URL}case/${caseId}`,
+    url: createAppUrl(`case/${caseId}`),
   };
 }
 

@@ -23,6 +23,13 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
+// A build embeds the app configuration, from which expo-linking creates URLs.
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const { expo: expoConfig } = require('@/app.json');
+  const constants = { ...actual.default, expoConfig, executionEnvironment: 'bare' };
+  return { ...actual, __esModule: true, default: constants };
+});
 jest.mock('react-native-edge-to-edge', () => ({ SystemBars: jest.fn(() => null) }));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock')
