@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { createCacheVersion } = require('../config/cacheVersion');
 
 const REPOSITORY_ROOT = path.dirname(__dirname);
 const EXCLUDED_DIRECTORIES = ['server', 'content', 'screenshots', 'test-results'];
@@ -13,6 +14,7 @@ function createDirectoryPattern(directory) {
 /** Builds the Metro configuration of the release project (the repository root) or of `dev/`. */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
+  config.cacheVersion += createCacheVersion(process.env);
   config.watchFolders = [REPOSITORY_ROOT];
   config.resolver.assetExts.push('pmtiles');
   config.resolver.blockList = [
