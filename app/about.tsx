@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import Code from 'lucide-react-native/icons/code';
@@ -7,6 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppIdentity from '@/components/about/appIdentity';
 import Header from '@/components/header';
 import Screen from '@/components/screen';
 import SettingsRow from '@/components/settings/settingsRow';
@@ -33,12 +33,7 @@ export default function AboutScreen() {
               source={require('@/assets/splash.png')}
               style={{ width: EMBLEM_SIZE, height: EMBLEM_SIZE }}
             />
-            <Text variant="title" language="en" className="text-center">
-              {t('common.appName')}
-            </Text>
-            <Text variant="caption">
-              {t('settings.version', { version: Constants.expoConfig?.version })}
-            </Text>
+            <AppIdentity isProminent />
           </View>
           <View className="border-y border-border py-2.5">
             <SettingsRow

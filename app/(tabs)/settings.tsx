@@ -1,6 +1,6 @@
-import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import AppIdentity from '@/components/about/appIdentity';
 import Screen from '@/components/screen';
 import AboutRow from '@/components/settings/aboutRow';
 import AccountCard from '@/components/settings/accountCard';
@@ -12,7 +12,6 @@ import SubscriptionRow from '@/components/settings/subscriptionRow';
 import TextSizeRow from '@/components/settings/textSizeRow';
 import UnsentChangesRow from '@/components/settings/unsentChangesRow';
 import TabTitleBar from '@/components/tabs/tabTitleBar';
-import Text from '@/components/text';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
 import { CONTENT_COLUMN_STYLE, MAX_CONTENT_WIDTH } from '@/lib/layout';
 
@@ -44,12 +43,7 @@ export default function SettingsScreen() {
             <SignOutRow />
           </View>
           <View className="grow items-center justify-end gap-0.5 px-gutter py-6">
-            <Text variant="cardTitle" color="textMuted" language="en">
-              {t('common.appName')}
-            </Text>
-            <Text variant="caption">
-              {t('settings.version', { version: Constants.expoConfig?.version })}
-            </Text>
+            <AppIdentity />
           </View>
         </View>
       </ScrollView>
