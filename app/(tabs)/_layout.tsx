@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import MiniPlayer from '@/components/player/miniPlayer';
 import TabButton from '@/components/tabs/tabButton';
 import { colors } from '@/lib/colors';
+import { TAB_LIST_PROPS } from '@/lib/tabRoles';
 
 const TABS = [
   { name: 'home', href: '/', icon: House },
@@ -24,7 +25,8 @@ export default function TabsLayout() {
       <TabSlot style={{ flex: 1 }} />
       <MiniPlayer />
       <TabList
-        role="tablist"
+        {...TAB_LIST_PROPS}
+        testID="tab-bar"
         style={{
           justifyContent: 'center',
           backgroundColor: colors.chrome,

@@ -1,19 +1,39 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabBar, TabView } from 'react-native-tab-view';
+import { Pressable } from 'react-native';
+import { TabBar, TabView, type TabBarItemProps } from 'react-native-tab-view';
 import Text from '@/components/text';
 import { useWritingDirection } from '@/hooks/useLanguage';
 import { colors } from '@/lib/colors';
+import { TAB_ROLE } from '@/lib/tabRoles';
 
 const CASE_FILE_SECTIONS = ['evidence', 'timeline', 'map', 'theories'] as const;
 
 export type Section = (typeof CASE_FILE_SECTIONS)[number];
+type SectionRoute = { key: Section; title: string };
 
-function renderLabel({ labelText, focused }: { labelText?: string; focused: boolean }) {
+/** The library's tab has the fixed role `tab`, which VoiceOver does not announce. */
+function renderTab({
+  route,
+  navigationState,
+  style,
+  onLayout,
+  onPress,
+}: TabBarItemProps<SectionRoute>) {
+  const isSelected = navigationState.routes[navigationState.index]?.key === route.key;
   return (
-    <Text variant="bodyStrong" color={focused ? 'text' : 'textMuted'} numberOfLines={1}>
-      {labelText}
-    </Text>
+    <Pressable
+      role={TAB_ROLE}
+      aria-label={route.title}
+      aria-selected={isSelected}
+      onLayout={onLayout}
+      onPress={onPress}
+      className="min-h-12 items-center justify-center py-2.5 active:opacity-60"
+      style={style}>
+      <Text variant="bodyStrong" color={isSelected ? 'text' : 'textMuted'} numberOfLines={1}>
+        {route.title}
+      </Text>
+    </Pressable>
   );
 }
 
@@ -33,7 +53,6 @@ export default function CaseFileTabs({
       direction={direction}
       navigationState={{ index, routes }}
       onIndexChange={setIndex}
-      commonOptions={{ label: renderLabel }}
       renderScene={({ route }) => renderSection(route.key)}
       renderTabBar={(tabBarProps) => (
         <TabBar
@@ -46,8 +65,7 @@ export default function CaseFileTabs({
             minWidth: Math.floor(tabBarProps.layout.width / routes.length),
             paddingHorizontal: 6,
           }}
-          pressColor={colors.surfaceRaised}
-          pressOpacity={0.6}
+          renderTabBarItem={renderTab}
           indicatorStyle={{ backgroundColor: colors.accent }}
           style={{
             backgroundColor: 'transparent',

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import Text from '@/components/text';
 import type { ShelfSection } from '@/hooks/shelf/useShelf';
 import { mergeClassNames } from '@/lib/classNames';
+import { TAB_LIST_PROPS, TAB_ROLE } from '@/lib/tabRoles';
 
 const SHELF_SECTIONS = ['cases', 'highlights'] as const;
 
@@ -15,13 +16,13 @@ export default function SectionTabs({
 }) {
   const { t } = useTranslation();
   return (
-    <View role="tablist" className="mx-gutter mb-3 flex-row rounded-card bg-surface p-0.5">
+    <View {...TAB_LIST_PROPS} className="mx-gutter mb-3 flex-row rounded-card bg-surface p-0.5">
       {SHELF_SECTIONS.map((section) => {
         const isSelected = section === selectedSection;
         return (
           <Pressable
             key={section}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(`shelf.${section}.title`)}
             aria-selected={isSelected}
             onPress={() => onSelect(section)}

@@ -6,6 +6,7 @@ import Icon from '@/components/icon';
 import Text from '@/components/text';
 import { colors } from '@/lib/colors';
 import { ANIMATION_DURATION_MS } from '@/lib/layout';
+import { TAB_ROLE } from '@/lib/tabRoles';
 
 /** The selected tab rises into an accent pill and shows its label. */
 export default function TabButton({
@@ -24,7 +25,7 @@ export default function TabButton({
 
   return (
     <Pressable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isFocused}
       onPress={onPress}

@@ -13,6 +13,7 @@ import {
   setDeviceLanguages,
 } from '@/tests/support/device';
 import { createProgress } from '@/tests/support/progress';
+import { getTab } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 import { signInWithEmail } from '@/tests/support/signInSteps';
 
@@ -185,7 +186,7 @@ describe('a language of the other direction', () => {
 
     await act(async () => router.back());
 
-    expect(screen.getByRole('tab', { name: 'المكتبة' })).toBeSelected();
+    expect(getTab('المكتبة')).toBeSelected();
     expect(router.canDismiss()).toBe(false);
   });
 

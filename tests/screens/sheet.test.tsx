@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { testRouter } from 'expo-router/testing-library';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
+import { getTab } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
@@ -17,7 +18,7 @@ async function renderLanguageSheet() {
 test('an open sheet hides the screen beneath it from a screen reader', async () => {
   await renderLanguageSheet();
 
-  expect(screen.queryByRole('tab', { name: 'Library' })).toBeNull();
+  expect(screen.queryByLabelText('Library')).toBeNull();
 });
 
 test('a screen reader reaches the screen again after the sheet closes', async () => {
@@ -26,7 +27,7 @@ test('a screen reader reaches the screen again after the sheet closes', async ()
   // The mock renders a sheet inside its screen, not in a portal.
   await user.press(screen.getByLabelText('English', INCLUDE_HIDDEN));
 
-  expect(screen.getByRole('tab', { name: 'Library' })).toBeOnTheScreen();
+  expect(getTab('Library')).toBeOnTheScreen();
 });
 
 test('a sheet closes when a link opens another screen', async () => {

@@ -4,7 +4,7 @@ import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { CHAPTERS } from '@/dev/standIns/api/caseData';
 import { UNDO_TIMEOUT_MS } from '@/hooks/shelf/useShelfRemoval';
 import { advanceTime, emitNetworkChange } from '@/tests/support/device';
-import { getButton } from '@/tests/support/queries';
+import { getButton, getTab } from '@/tests/support/queries';
 import {
   BLOCK_HEIGHT,
   getRequestedScrollY,
@@ -29,7 +29,7 @@ function renderSavedCase() {
 
 async function renderHighlights(api: ApiStandIn) {
   const app = await renderShelf(api);
-  await app.user.press(screen.getByRole('tab', { name: 'Passages' }));
+  await app.user.press(getTab('Passages'));
   return app;
 }
 

@@ -1,11 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { advanceTime } from '@/tests/support/device';
+import { getTab } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
 type RenderOptions = Parameters<typeof renderApp>[0];
 
 export async function openTab(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('tab', { name }));
+  fireEvent.press(getTab(name));
   await advanceTime();
 }
 
