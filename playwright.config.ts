@@ -1,29 +1,31 @@
 import { defineConfig } from '@playwright/test';
 import { findChromiumPath } from './e2e/support/chromium';
+import type { TestOptions } from './e2e/support/fixtures';
 import { LANGUAGES } from './lib/languages';
 
-const VIEWPORTS = {
-  '320': { width: 320, height: 640 },
-  '390': { width: 390, height: 844 },
-  foldable: { width: 690, height: 830 },
-  tablet: { width: 1180, height: 820 },
+const DEVICES = {
+  '320': { viewport: { width: 320, height: 640 } },
+  '390': { viewport: { width: 390, height: 844 } },
+  largeText: { viewport: { width: 390, height: 844 }, isMobile: true, fontScale: 2 },
+  foldable: { viewport: { width: 690, height: 830 } },
+  tablet: { viewport: { width: 1180, height: 820 } },
 };
 
-const screenshotProjects = Object.entries(VIEWPORTS).flatMap(([size, viewport]) =>
+const screenshotProjects = Object.entries(DEVICES).flatMap(([deviceName, device]) =>
   LANGUAGES.map((locale) => ({
-    name: `screenshots-${size}-${locale}`,
+    name: `screenshots-${deviceName}-${locale}`,
     testDir: 'e2e/screenshots',
     use: {
-      viewport,
+      ...device,
       locale,
       // Rendering at 2x is slow without a GPU, so only the README's pictures use it.
-      deviceScaleFactor: size === '390' && locale === 'en' ? 2 : 1,
+      deviceScaleFactor: deviceName === '390' && locale === 'en' ? 2 : 1,
       contextOptions: { reducedMotion: 'reduce' as const },
     },
   }))
 );
 
-export default defineConfig({
+export default defineConfig<TestOptions>({
   globalSetup: './e2e/support/globalSetup.ts',
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -40,12 +42,12 @@ export default defineConfig({
     {
       name: 'journeys',
       testDir: 'e2e/journeys',
-      use: { viewport: VIEWPORTS['390'], locale: 'en' },
+      use: { ...DEVICES['390'], locale: 'en' },
     },
     {
       name: 'benchmarks',
       testDir: 'e2e/benchmarks',
-      use: { viewport: VIEWPORTS['390'], locale: 'en' },
+      use: { ...DEVICES['390'], locale: 'en' },
     },
     ...screenshotProjects,
   ],

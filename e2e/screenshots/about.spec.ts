@@ -1,3 +1,4 @@
+import { disconnectApi } from '@/e2e/support/downloads';
 import { expect, test } from '@/e2e/support/fixtures';
 import { saveScreenshot } from '@/e2e/support/screenshots';
 
@@ -19,4 +20,17 @@ test('the terms', async ({ page }) => {
   await page.goto('/terms');
   await expect(page.frameLocator('iframe').getByRole('heading', { level: 1 })).toBeVisible();
   await saveScreenshot(page, 'terms');
+});
+
+test('the privacy policy', async ({ page }) => {
+  await page.goto('/privacy');
+  await expect(page.frameLocator('iframe').getByRole('heading', { level: 1 })).toBeVisible();
+  await saveScreenshot(page, 'privacy');
+});
+
+test('the terms, offline', async ({ page, apiUrl, t }) => {
+  await disconnectApi(page, apiUrl);
+  await page.goto('/terms');
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+  await saveScreenshot(page, 'terms-offline');
 });

@@ -1,4 +1,5 @@
 import { confirmUnlock, openCaseFileTab, waitForMap } from '@/e2e/support/caseFile';
+import { failRequests } from '@/e2e/support/failures';
 import { expect, test } from '@/e2e/support/fixtures';
 import { saveScreenshot, waitForStableMarkup } from '@/e2e/support/screenshots';
 import { signInByApi } from '@/e2e/support/signIn';
@@ -70,6 +71,16 @@ test.describe('with an account', () => {
     await saveScreenshot(page, 'case-file-locked-offline');
   });
 
+  test('Case file with a missing translation', async ({ page, api, t }) => {
+    await page.route(`${api.url}/casefiles/*`, async (route) => {
+      const response = await route.fetch({ url: route.request().url().split('?')[0] });
+      await route.fulfill({ response, json: { ...(await response.json()), isFallback: true } });
+    });
+    await page.goto(`/case/${(await api.getCase('flannan-isles')).id}/file`);
+    await expect(page.getByText(t('reader.missingTranslation')).first()).toBeVisible();
+    await saveScreenshot(page, 'case-file-missing-translation');
+  });
+
   test('Case file loading', async ({ page, api, t }) => {
     await page.route(`${api.url}/casefiles/**`, () => undefined);
     await page.goto(`/case/${(await api.getCase('flannan-isles')).id}/file`);
@@ -78,7 +89,7 @@ test.describe('with an account', () => {
   });
 
   test('Case file that failed to load', async ({ page, api, t }) => {
-    await page.route(`${api.url}/casefiles/**`, (route) => route.abort());
+    await failRequests(page, `${api.url}/casefiles/**`);
     await page.goto(`/case/${(await api.getCase('flannan-isles')).id}/file`);
     await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
     await saveScreenshot(page, 'case-file-failed');

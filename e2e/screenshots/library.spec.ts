@@ -5,6 +5,10 @@ test('Library for a guest', async ({ page, t }) => {
   await page.goto('/library');
   await expect(page.getByText(t('case.badges.free_preview')).first()).toBeVisible();
   await saveScreenshot(page, 'library-guest');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('sync.offline'), { exact: true })).toBeVisible();
+  await saveScreenshot(page, 'library-offline');
 });
 
 test('Library while loading', async ({ page, apiUrl }) => {

@@ -64,3 +64,23 @@ test('audio that the server refuses', async ({ page, api, t }) => {
   await expect(page.getByRole('heading', { name: t('player.locked.title') })).toBeVisible();
   await saveScreenshot(page, 'player-locked');
 });
+
+test('audio that is loading', async ({ page, api, t }) => {
+  await page.route('**/chapters/*/audio', () => undefined);
+  await startListening(page, api, t, 'flannan-isles');
+  await expect(page.getByRole('button', { name: t('player.minimize') })).toBeVisible();
+  await saveScreenshot(page, 'player-loading');
+});
+
+test('a chapter without audio', async ({ page, api, t }) => {
+  await page.route('**/chapters/*/audio', (route) => route.fulfill({ json: { items: [] } }));
+  await startListening(page, api, t, 'flannan-isles');
+  await expect(page.getByRole('heading', { name: t('player.noAudio.title') })).toBeVisible();
+  await saveScreenshot(page, 'player-no-audio');
+});
+
+test('the Player with nothing playing', async ({ page, t }) => {
+  await page.goto('/player');
+  await expect(page.getByText(t('player.idle.title'))).toBeVisible();
+  await saveScreenshot(page, 'player-idle');
+});

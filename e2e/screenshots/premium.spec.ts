@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { openCaseFileTab } from '@/e2e/support/caseFile';
+import { failRequests } from '@/e2e/support/failures';
 import { expect, test } from '@/e2e/support/fixtures';
 import { startTrial } from '@/e2e/support/premium';
 import { saveScreenshot } from '@/e2e/support/screenshots';
@@ -66,5 +67,36 @@ for (const state of ['paid', 'grace', 'expired']) {
     await page.goto('/subscription');
     await expect(page.getByText(t('subscription.plans.yearly'))).toBeVisible();
     await saveScreenshot(page, `subscription-${state}`);
+  });
+}
+
+test('Paywall for a guest', async ({ page, t }) => {
+  await page.goto('/paywall');
+  await expect(page.getByRole('button', { name: t('premium.purchase.guest') })).toBeVisible();
+  await saveScreenshot(page, 'paywall-guest');
+});
+
+test('Subscription: none', async ({ page, api, t }) => {
+  await signInByApi(page, api);
+  await page.goto('/subscription');
+  await expect(page.getByText(t('subscription.none.title'))).toBeVisible();
+  await saveScreenshot(page, 'subscription-none');
+});
+
+for (const screen of ['paywall', 'subscription']) {
+  test(`${screen} while the profile loads`, async ({ page, api }) => {
+    await signInByApi(page, api);
+    await page.route(`${api.url}/me`, () => undefined);
+    await page.goto(`/${screen}`);
+    await expect(page.getByRole('progressbar').last()).toBeVisible();
+    await saveScreenshot(page, `${screen}-loading`);
+  });
+
+  test(`${screen} after the profile failed to load`, async ({ page, api, t }) => {
+    await signInByApi(page, api);
+    await failRequests(page, `${api.url}/me`);
+    await page.goto(`/${screen}`);
+    await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+    await saveScreenshot(page, `${screen}-load-failed`);
   });
 }

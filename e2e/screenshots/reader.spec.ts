@@ -1,3 +1,4 @@
+import { failRequests } from '@/e2e/support/failures';
 import { expect, test } from '@/e2e/support/fixtures';
 import {
   getBlock,
@@ -100,6 +101,13 @@ test('a chapter that is not cached, offline', async ({ page, api, apiUrl, t }) =
   await openCaseBySlug(page, api, SLUG);
   await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
   await saveScreenshot(page, 'reader-offline');
+});
+
+test('a case that failed to load', async ({ page, api, t }) => {
+  await failRequests(page, `${api.url}/cases/**`);
+  await openCaseBySlug(page, api, SLUG);
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+  await saveScreenshot(page, 'reader-failed');
 });
 
 test('an unknown case', async ({ page, t }) => {

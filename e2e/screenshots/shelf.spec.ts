@@ -1,3 +1,4 @@
+import { failRequests } from '@/e2e/support/failures';
 import { expect, test } from '@/e2e/support/fixtures';
 import { openCaseBySlug, waitForChapter } from '@/e2e/support/reader';
 import { saveScreenshot } from '@/e2e/support/screenshots';
@@ -15,6 +16,25 @@ test('empty Shelf', async ({ page, api, t }) => {
   await page.goto('/shelf');
   await expect(page.getByText(t('shelf.cases.empty.message'))).toBeVisible();
   await saveScreenshot(page, 'shelf-empty');
+
+  await page.getByRole('tab', { name: t('shelf.highlights.title') }).click();
+  await saveScreenshot(page, 'shelf-highlights-empty');
+});
+
+test('Shelf while loading', async ({ page, api }) => {
+  await signInByApi(page, api);
+  await page.route(`${api.url}/shelf`, () => undefined);
+  await page.goto('/shelf');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await saveScreenshot(page, 'shelf-loading');
+});
+
+test('Shelf that failed to load', async ({ page, api, t }) => {
+  await signInByApi(page, api);
+  await failRequests(page, `${api.url}/shelf`);
+  await page.goto('/shelf');
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+  await saveScreenshot(page, 'shelf-failed');
 });
 
 test('Shelf with cases and highlights', async ({ page, api, t }) => {
@@ -31,6 +51,11 @@ test('Shelf with cases and highlights', async ({ page, api, t }) => {
 
   await page.getByRole('tab', { name: t('shelf.highlights.title') }).click();
   await saveScreenshot(page, 'shelf-highlights');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('sync.offline'), { exact: true })).toBeVisible();
+  await saveScreenshot(page, 'shelf-offline');
+  await page.context().setOffline(false);
 
   await page.getByTestId('shelf-list').getByRole('button').nth(2).click();
   await waitForChapter(page);

@@ -1,3 +1,4 @@
+import { failRequests } from '@/e2e/support/failures';
 import { expect, test } from '@/e2e/support/fixtures';
 import { getScreenshotPath, saveScreenshot } from '@/e2e/support/screenshots';
 import { signInByApi } from '@/e2e/support/signIn';
@@ -30,9 +31,7 @@ test('results that fail to load', async ({ page, api, t }) => {
   const { id } = await api.getCase('dyatlov-pass');
   await signInByApi(page, api);
   await page.routeWebSocket(/\/events$/, () => undefined);
-  await page.route(`${api.url}/votes/*/results`, (route) =>
-    route.fulfill({ status: 503, json: { code: 'database_unavailable', detail: 'Test.' } })
-  );
+  await failRequests(page, `${api.url}/votes/*/results`);
   await page.goto(`/case/${id}/verdict`);
   await submitOption(page, t, 0);
   await expect(page.getByText(t('verdict.resultsFailed'))).toBeVisible();
@@ -53,4 +52,12 @@ test('a case that is loading', async ({ page, api, t }) => {
   await page.goto(`/case/${id}/verdict`);
   await expect(page.getByRole('progressbar', { name: t('common.loading') }).last()).toBeVisible();
   await saveScreenshot(page, 'verdict-loading');
+});
+
+test('a case that failed to load', async ({ page, api, t }) => {
+  const { id } = await api.getCase('mary-celeste');
+  await failRequests(page, `${api.url}/cases/**`);
+  await page.goto(`/case/${id}/verdict`);
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+  await saveScreenshot(page, 'verdict-failed');
 });

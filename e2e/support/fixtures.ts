@@ -2,10 +2,12 @@ import { test as base, expect, type BrowserContext, type Page } from '@playwrigh
 import type { TFunction } from 'i18next';
 import { ApiDriver } from '@/e2e/support/apiDriver';
 import { startApiServer, startPreviewServer } from '@/e2e/support/servers';
+import { emulateFontScale } from '@/e2e/support/systemFontScale';
 import { i18n } from '@/lib/i18n';
 
+export type TestOptions = { fontScale: number };
 type WorkerFixtures = { apiUrl: string; previewUrl: string };
-type TestFixtures = {
+type TestFixtures = TestOptions & {
   api: ApiDriver;
   /** The app's strings in the project's language. */
   t: TFunction;
@@ -21,6 +23,7 @@ async function connectToApi(context: BrowserContext, apiUrl: string): Promise<vo
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
+  fontScale: [1, { option: true }],
   apiUrl: [
     async ({}, provide) => {
       const server = await startApiServer();
@@ -39,10 +42,11 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   ],
   baseURL: ({ previewUrl }, provide) => provide(previewUrl),
   t: ({ locale }, provide) => provide(i18n.getFixedT(locale ?? 'en')),
-  context: async ({ context, apiUrl }, provide) => {
+  context: async ({ context, apiUrl, fontScale }, provide) => {
     const uncaughtErrors: string[] = [];
     context.on('weberror', (webError) => uncaughtErrors.push(webError.error().message));
     await connectToApi(context, apiUrl);
+    if (fontScale !== 1) await emulateFontScale(context, fontScale);
     await provide(context);
     expect(uncaughtErrors).toEqual([]);
   },
