@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Icon from '@/components/icon';
 import Text from '@/components/text';
 import { mergeClassNames } from '@/lib/classNames';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 
 const VARIANTS = {
   accent: { className: 'bg-accentFill', color: 'onAccent' },
@@ -27,7 +28,11 @@ export default function Badge({
         className
       )}>
       {icon && <Icon icon={icon} size={12} color={color} />}
-      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.4} className="shrink">
+      <Text
+        variant="captionStrong"
+        color={color}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        className="shrink">
         {label}
       </Text>
     </View>

@@ -3,7 +3,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { mergeClassNames } from '@/lib/classNames';
 import { colors, type ColorName } from '@/lib/colors';
 import type { Language } from '@/lib/languages';
-import { getTextStyle, TEXT_VARIANTS, type TextVariant } from '@/lib/typography';
+import { getTextStyle, MAX_FONT_SCALES, TEXT_VARIANTS, type TextVariant } from '@/lib/typography';
 
 // Android aligns text with the start of its layout. iOS does so only for an explicit `left`, which
 // React Native mirrors in a right-to-left layout.
@@ -27,6 +27,7 @@ export default function Text({
   return (
     <NativeText
       accessibilityLanguage={textLanguage}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       className={mergeClassNames(ALIGN_START_CLASS_NAME, className)}
       style={[getTextStyle(variant, textLanguage), { color: colors[color] }, style]}
       {...textProps}

@@ -55,6 +55,15 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** Large type grows less than body text with the system's text size, so that a word still fits a line. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.7,
+};
+/** The limit for a label in a row of controls or on a cover, which has no room to wrap. */
+export const MAX_LABEL_FONT_SCALE = 1.4;
+
 const MIN_LINE_HEIGHT_RATIOS: Partial<Record<Language, number>> = { ar: 1.6, ja: 1.45 };
 const OVERLINE_STYLE: TextStyle = { letterSpacing: 1.4, textTransform: 'uppercase' };
 /** Arabic has no capitals, so an overline needs a larger size to be as legible. */

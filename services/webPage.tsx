@@ -1,3 +1,4 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { colors } from '@/lib/colors';
 import { openExternalUrl } from '@/lib/externalLinks';
@@ -14,6 +15,11 @@ export default function WebPage({ url, onError }: WebPageProps) {
     <WebView
       source={{ uri: url }}
       javaScriptEnabled={false}
+      startInLoadingState
+      // The default indicator has a white background.
+      renderLoading={() => (
+        <ActivityIndicator color={colors.accent} style={StyleSheet.absoluteFill} />
+      )}
       onShouldStartLoadWithRequest={shouldLoadRequest}
       onError={() => onError()}
       onHttpError={() => onError()}

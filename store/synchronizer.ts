@@ -1,5 +1,6 @@
 import { fetchSchedule } from '@/api/schedule';
 import { getRetryDelayMs } from '@/lib/backoff';
+import { pullFailed, pullSucceeded } from '@/store/connectivitySlice';
 import type { DataContext } from '@/store/dataContext';
 import { pullHighlights } from '@/store/highlights';
 import { pullProfile } from '@/store/preferences';
@@ -68,7 +69,9 @@ export function createSynchronizer(context: DataContext) {
     isPullDue = false;
     try {
       await pullServerState(context).finally(() => resendReceipts(context));
+      context.store.dispatch(pullSucceeded());
     } catch (error) {
+      context.store.dispatch(pullFailed());
       isPullDue = true;
       throw error;
     }

@@ -5,6 +5,7 @@ import Icon from '@/components/icon';
 import Text from '@/components/text';
 import { useIsPremium } from '@/hooks/premium/useIsPremium';
 import { useProfile } from '@/hooks/useProfile';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 
 /** The address is absent until the profile loads, and if the provider did not prove one. */
 export default function AccountIdentity() {
@@ -18,7 +19,11 @@ export default function AccountIdentity() {
         <Icon icon={UserRound} size={36} color="accent" />
       </View>
       {profile && <Text variant="overline">{t(`settings.account.${plan}`)}</Text>}
-      <Text selectable variant="cardTitle" className="max-w-full text-center">
+      <Text
+        selectable
+        variant="cardTitle"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        className="max-w-full text-center">
         {profile?.email ?? t('settings.account.signedIn')}
       </Text>
       <Text variant="caption" className="text-center">

@@ -9,6 +9,7 @@ import { useProgress } from '@/hooks/useProgress';
 import { COVER_ASPECT_RATIO } from '@/lib/layout';
 import { openCase } from '@/lib/navigation';
 import { getCaseFraction } from '@/lib/readingPosition';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 import type { CaseSummary } from '@/types/api';
 
 export default function CaseCard({ caseSummary }: { caseSummary: CaseSummary }) {
@@ -38,10 +39,10 @@ export default function CaseCard({ caseSummary }: { caseSummary: CaseSummary }) 
             variant="cardTitle"
             language={language}
             numberOfLines={3}
-            maxFontSizeMultiplier={1.4}>
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {title}
           </Text>
-          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {setting}
           </Text>
           {fraction !== null && <ProgressBar fraction={fraction} className="mt-1.5" />}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import BackdropFade from '@/components/backdropFade';
 
-/** Text at the foot of a cover. The fade grows with the text, so every line stays legible. */
+/** Text at the foot of a cover. The fade ends near the first line, however long the text is. */
 export default function CoverCaption({
   className,
   children,
@@ -13,7 +13,10 @@ export default function CoverCaption({
   return (
     <View>
       <View className="absolute inset-x-0 -top-14 bottom-0">
-        <BackdropFade start={0} end={0.62} />
+        <View className="h-3/5 max-h-24">
+          <BackdropFade start={0} />
+        </View>
+        <View className="flex-1 bg-background" />
       </View>
       <View className={className}>{children}</View>
     </View>

@@ -4,6 +4,7 @@ import Icon from '@/components/icon';
 import Text from '@/components/text';
 import { mergeClassNames } from '@/lib/classNames';
 import type { Language } from '@/lib/languages';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 import type { Place } from '@/types/api';
 
 const ROW_CLASS_NAME = 'flex-row gap-3 border-b border-border py-3.5';
@@ -35,7 +36,7 @@ export default function PlaceRow({
         <Text
           variant="captionStrong"
           color={isSelected ? 'background' : 'onAccent'}
-          maxFontSizeMultiplier={1.4}>
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
           {number}
         </Text>
       </View>

@@ -10,6 +10,7 @@ import { usePlayback, usePositionSec, useSpeed } from '@/hooks/player/usePlaybac
 import { MAX_CONTENT_WIDTH } from '@/lib/layout';
 import { openPlayer } from '@/lib/navigation';
 import { formatDuration } from '@/lib/playback';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 import { usePlaybackController } from '@/providers/playback';
 import { useAppSelector } from '@/store/hooks';
 import { getChapterTitle, selectHasMiniPlayer, type Playback } from '@/store/playbackSlice';
@@ -19,7 +20,11 @@ function TimeLeft({ durationSec }: { durationSec: number }) {
   const speed = useSpeed();
   const time = formatDuration(durationSec - usePositionSec(durationSec));
   return (
-    <Text variant="caption" numberOfLines={1} style={{ fontVariant: ['tabular-nums'] }}>
+    <Text
+      variant="caption"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      style={{ fontVariant: ['tabular-nums'] }}>
       {t('player.mini.timeLeft', { time, speed })}
     </Text>
   );
@@ -29,12 +34,21 @@ function StatusLine({ playback: { status, track } }: { playback: Playback }) {
   const { t } = useTranslation();
   if (status === 'failed' || status === 'locked' || status === 'ended') {
     return (
-      <Text variant="caption" color={status === 'ended' ? 'textMuted' : 'note'} numberOfLines={1}>
+      <Text
+        variant="caption"
+        color={status === 'ended' ? 'textMuted' : 'note'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {t(`player.mini.${status}`)}
       </Text>
     );
   }
-  if (!track) return <Text variant="caption">{t('common.loading')}</Text>;
+  if (!track)
+    return (
+      <Text variant="caption" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+        {t('common.loading')}
+      </Text>
+    );
   return <TimeLeft durationSec={track.durationSec} />;
 }
 
@@ -66,7 +80,11 @@ export default function MiniPlayer({ bottomInset = 0 }: { bottomInset?: number }
             <CoverImage url={caseDetail.cover.thumbnailUrl} />
           </View>
           <View className="flex-1 items-start">
-            <Text variant="bodyStrong" language={caseDetail.language} numberOfLines={1}>
+            <Text
+              variant="bodyStrong"
+              language={caseDetail.language}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
               {title}
             </Text>
             <StatusLine playback={playback} />

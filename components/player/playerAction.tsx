@@ -3,6 +3,7 @@ import { Pressable } from 'react-native';
 import Icon from '@/components/icon';
 import Text from '@/components/text';
 import { mergeClassNames } from '@/lib/classNames';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 
 /** One of the buttons at the bottom of the Player. */
 export default function PlayerAction({
@@ -30,7 +31,11 @@ export default function PlayerAction({
         isDisabled && 'opacity-40'
       )}>
       <Icon icon={icon} color={value ? 'accent' : 'text'} />
-      <Text variant="caption" color={value ? 'accent' : 'textMuted'} className="text-center">
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        color={value ? 'accent' : 'textMuted'}
+        className="text-center">
         {value ?? label}
       </Text>
     </Pressable>

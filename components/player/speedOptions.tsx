@@ -4,6 +4,7 @@ import Text from '@/components/text';
 import { useSpeed } from '@/hooks/player/usePlayback';
 import { mergeClassNames } from '@/lib/classNames';
 import { SPEEDS } from '@/lib/playback';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 import { usePlaybackController } from '@/providers/playback';
 
 export default function SpeedOptions() {
@@ -21,12 +22,13 @@ export default function SpeedOptions() {
             aria-checked={isSelected}
             onPress={() => controller.setSpeed(speed)}
             className={mergeClassNames(
-              'min-h-11 min-w-[18%] grow items-center justify-center rounded-xl border active:opacity-70',
+              'min-h-11 min-w-[16%] grow items-center justify-center rounded-xl border active:opacity-70',
               isSelected ? 'border-accentFill bg-accentFill' : 'border-borderStrong'
             )}>
             <Text
               variant={isSelected ? 'bodyStrong' : 'body'}
-              color={isSelected ? 'onAccent' : 'text'}>
+              color={isSelected ? 'onAccent' : 'text'}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
               {t('player.speedValue', { speed })}
             </Text>
           </Pressable>

@@ -27,14 +27,17 @@ export default function PaywallFooter({ checkout }: { checkout?: Checkout }) {
           onPress={checkout.restorePurchases}
         />
       )}
-      {(['terms', 'privacy'] as const).map((page) => (
-        <FooterAction
-          key={page}
-          role="link"
-          label={t(`premium.legal.${page}`)}
-          onPress={() => router.push(`/${page}`)}
-        />
-      ))}
+      {/* The two links wrap together. */}
+      <View className="max-w-full flex-row flex-wrap justify-center">
+        {(['terms', 'privacy'] as const).map((page) => (
+          <FooterAction
+            key={page}
+            role="link"
+            label={t(`premium.legal.${page}`)}
+            onPress={() => router.push(`/${page}`)}
+          />
+        ))}
+      </View>
     </View>
   );
 }

@@ -26,13 +26,13 @@ export default function PlanOption({
       label={[name, price, saving].filter(Boolean).join(', ')}
       isSelected={isSelected}
       onSelect={onSelect}>
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-0.5">
-        <Text variant="bodyStrong">{name}</Text>
-        {saving !== null && <Badge label={saving} variant="note" />}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-0.5">
+        <View className="max-w-full flex-row flex-wrap items-center gap-x-2.5">
+          <Text variant="bodyStrong">{name}</Text>
+          {saving !== null && <Badge label={saving} variant="note" />}
+        </View>
+        <Text variant="bodyStrong">{price}</Text>
       </View>
-      <Text variant="bodyStrong" className="max-w-[55%]">
-        {price}
-      </Text>
     </RadioCard>
   );
 }

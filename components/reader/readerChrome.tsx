@@ -12,6 +12,7 @@ import Screen from '@/components/screen';
 import Text from '@/components/text';
 import type { useTextSelection } from '@/hooks/highlights/useTextSelection';
 import type { useReaderBars } from '@/hooks/reader/useReaderBars';
+import { MAX_BAR_FONT_SCALE } from '@/lib/readerLayout';
 import type { ReaderAction, ReaderLayoutProps } from '@/types/reader';
 
 /** The screen of either layout: `children` under the two bars, or under the selection bar. */
@@ -75,7 +76,10 @@ export default function ReaderChrome({
                   onSeek={(offset) => position.jumpTo({ chapterIndex, offset })}
                 />
               ) : (
-                <Text variant="caption" className="text-center">
+                <Text
+                  variant="caption"
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                  className="text-center">
                   {t('reader.chapterOfCount', { number: chapterIndex + 1, total: chapterCount })}
                 </Text>
               )}

@@ -2,7 +2,7 @@ import AArrowDown from 'lucide-react-native/icons/a-arrow-down';
 import AArrowUp from 'lucide-react-native/icons/a-arrow-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import IconButton from '@/components/iconButton';
 import SettingOptions from '@/components/reader/settingOptions';
 import Sheet from '@/components/sheet';
@@ -14,6 +14,7 @@ import { getPageStyle, PAGE_COLORS, type PageStyle } from '@/lib/pageStyle';
 import { LINE_SPACINGS, MAX_TEXT_SIZE, MIN_TEXT_SIZE, PAGE_THEMES } from '@/lib/preferences';
 
 const SAMPLE_LINE_GAPS = { compact: 3, regular: 5, relaxed: 7 };
+const PREVIEW_HEIGHT = 112;
 
 function LineSpacingSample({ gap }: { gap: number }) {
   return (
@@ -29,12 +30,17 @@ function LineSpacingSample({ gap }: { gap: number }) {
 function PagePreview({ pageStyle }: { pageStyle: PageStyle }) {
   const { t } = useTranslation();
   const { colors, fontSize, lineHeight } = pageStyle;
+  const { fontScale } = useWindowDimensions();
+  const lineCount = 2 * lineHeight * fontScale <= PREVIEW_HEIGHT ? 2 : 1;
   return (
     <View
       aria-hidden
-      className="h-28 justify-center overflow-hidden rounded-card px-4"
-      style={{ backgroundColor: colors.background }}>
-      <Text variant="prose" numberOfLines={2} style={{ color: colors.text, fontSize, lineHeight }}>
+      className="justify-center overflow-hidden rounded-card px-4"
+      style={{ height: PREVIEW_HEIGHT, backgroundColor: colors.background }}>
+      <Text
+        variant="prose"
+        numberOfLines={lineCount}
+        style={{ color: colors.text, fontSize, lineHeight }}>
         {t('reader.settings.sampleText')}
       </Text>
     </View>

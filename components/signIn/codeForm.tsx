@@ -53,7 +53,9 @@ export default function CodeForm({ email, onSignedIn }: { email: string; onSigne
         <Text role="heading" variant="title">
           {t('signIn.codeTitle')}
         </Text>
-        <Text color="textMuted">{t('signIn.codeMessage', { email })}</Text>
+        <Text color="textMuted" className="max-w-full">
+          {t('signIn.codeMessage', { email })}
+        </Text>
       </View>
       <CodeInput code={code} hasError={!!verification.fieldError} onChange={changeCode} />
       <FieldError message={verification.fieldError ?? codeRequest.fieldError} />

@@ -4,6 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import HeaderBar from '@/components/headerBar';
 import Text from '@/components/text';
 import type { Language } from '@/lib/languages';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 
 export default function TabTitleBar({
   title,
@@ -28,7 +29,7 @@ export default function TabTitleBar({
           variant={variant}
           language={language}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}>
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
           {title}
         </Text>
       </View>

@@ -31,8 +31,9 @@ async function waitForVisibleImages(page: Page): Promise<void> {
   await page.waitForFunction(() =>
     Array.from(document.images)
       .filter((image) => {
-        const { top, left, right } = image.getBoundingClientRect();
-        return image.checkVisibility() && top < innerHeight && left < innerWidth && right > 0;
+        const { top, bottom, left, right } = image.getBoundingClientRect();
+        const isInWindow = top < innerHeight && bottom > 0 && left < innerWidth && right > 0;
+        return isInWindow && image.checkVisibility();
       })
       .every((image) => image.complete)
   );

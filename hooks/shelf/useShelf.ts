@@ -18,6 +18,7 @@ export function useShelf() {
   const savedCaseIds = useAppSelector(selectSavedCaseIds);
   const highlights = useAppSelector(selectHighlights);
   const isFetched = useAppSelector((state) => state.shelf.isFetched);
+  const hasPullFailed = useAppSelector((state) => state.connectivity.hasPullFailed);
 
   const entries = useMemo<Record<ShelfSection, ShelfEntry[]>>(() => {
     const casesById = new Map(data?.items.map((caseSummary) => [caseSummary.id, caseSummary]));
@@ -38,7 +39,7 @@ export function useShelf() {
 
   function getStatus() {
     if (isFetched && data) return 'loaded';
-    return isOffline || isError ? 'failed' : 'loading';
+    return isOffline || isError || hasPullFailed ? 'failed' : 'loading';
   }
 
   return { entries, status: getStatus(), refreshShelf } as const;

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { ActivityIndicator, Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
 import WebPage from '@/services/webPage';
 
@@ -18,6 +18,13 @@ test('loads its own page', () => {
 
   expect(source).toEqual({ uri: PAGE_URL });
   expect(onShouldStartLoadWithRequest({ url: PAGE_URL })).toBe(true);
+});
+
+test('shows an activity indicator until the page has loaded', () => {
+  const { startInLoadingState, renderLoading } = renderWebViewProps();
+
+  expect(startInLoadingState).toBe(true);
+  expect(renderLoading().type).toBe(ActivityIndicator);
 });
 
 test('opens a link outside the app', () => {
