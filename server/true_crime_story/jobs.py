@@ -18,7 +18,7 @@ from true_crime_story.database import Database
 from true_crime_story.devices.models import Device
 from true_crime_story.devices.service import delete_excess_guest_devices
 from true_crime_story.services import Services
-from true_crime_story.subscriptions.refresh import refresh_overdue_subscriptions
+from true_crime_story.subscriptions.refresh import refresh_subscriptions
 
 logger = logging.getLogger(__name__)
 
@@ -60,7 +60,7 @@ def schedule_jobs(database: Database, services: Services) -> Iterator[None]:
         revoke_orphaned_apple_tokens, "interval", [database, services.identity_verifier], hours=1
     )
     scheduler.add_job(
-        refresh_overdue_subscriptions,
+        refresh_subscriptions,
         "interval",
         [database, services.receipt_verifiers, services.clock],
         minutes=10,

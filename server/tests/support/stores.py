@@ -63,6 +63,9 @@ class MockAppStore:
     def renew_purchase(self, **transaction_fields):
         self.set_purchase(expiresDate=get_milliseconds(RENEWED_PERIOD_END), **transaction_fields)
 
+    def refund_purchase(self):
+        self.set_purchase(status=5)
+
     async def send_notification(self, notification_type="DID_RENEW", *, chain=APPLE_CHAIN, **data):
         defaults = {
             "bundleId": APP_IDENTIFIER,
@@ -103,6 +106,9 @@ class MockGooglePlay:
 
     def renew_purchase(self):
         self.set_purchase(item={"expiryTime": RENEWED_PERIOD_END.isoformat()})
+
+    def refund_purchase(self):
+        self.set_purchase(state="EXPIRED", item={"autoRenewingPlan": {}})
 
     async def send_notification(self, content=None, *, key=FIRST_KEY, **claims):
         """Push `content`, a renewal by default, with a token whose `claims` are overridden."""

@@ -1,4 +1,4 @@
-"""Finds the renewals whose store notification was lost."""
+"""Finds the renewals and refunds whose store notification was lost."""
 
 import logging
 from collections.abc import Mapping
@@ -17,23 +17,28 @@ from true_crime_story.subscriptions.service import RUNNING_STATUSES, save_purcha
 
 logger = logging.getLogger(__name__)
 
-RUNNING_FETCH_INTERVAL = timedelta(hours=1)
+OVERDUE_FETCH_INTERVAL = timedelta(hours=1)
 PAST_DUE_FETCH_INTERVAL = timedelta(days=1)
 # Neither store retries a payment for longer.
 MAX_TIME_SINCE_PERIOD_END = timedelta(days=60)
+REFUND_CHECK_INTERVAL = timedelta(days=1)
+# Per store and run. It bounds the run's duration and its share of the store's quota.
+MAX_REFUND_CHECK_COUNT = 100
 
 
-async def refresh_overdue_subscriptions(
+async def refresh_subscriptions(
     database: Database, verifiers: Mapping[Store, ReceiptVerifier], clock: Clock
 ) -> None:
-    """Fetch each subscription whose period ended without a final status from its store."""
+    """Fetch the subscriptions whose period ended without a final status, then current ones."""
     # This transaction only holds the lock, so that one process spends the stores' quotas.
     async with database.begin_transaction() as session:
         if not await try_acquire_lock(session, "subscription-refresh"):
             return
-        for subscription in await _list_overdue_subscriptions(
-            session, now=clock.get_current_time()
-        ):
+        now = clock.get_current_time()
+        subscriptions = await _list_overdue_subscriptions(session, now=now)
+        for store in verifiers:
+            subscriptions += await _list_unchecked_subscriptions(session, store=store, now=now)
+        for subscription in subscriptions:
             if verifier := verifiers.get(subscription.store):
                 try:
                     await _refresh_subscription(
@@ -47,7 +52,7 @@ async def _list_overdue_subscriptions(
     session: AsyncSession, *, now: datetime
 ) -> list[Subscription]:
     is_running_and_due = Subscription.status.in_(RUNNING_STATUSES) & (
-        Subscription.fetched_at <= now - RUNNING_FETCH_INTERVAL
+        Subscription.fetched_at <= now - OVERDUE_FETCH_INTERVAL
     )
     is_unpaid_and_due = (Subscription.status == SubscriptionStatus.PAST_DUE) & (
         Subscription.fetched_at <= now - PAST_DUE_FETCH_INTERVAL
@@ -55,6 +60,24 @@ async def _list_overdue_subscriptions(
     query = select(Subscription).where(
         Subscription.current_period_end.between(now - MAX_TIME_SINCE_PERIOD_END, now),
         is_running_and_due | is_unpaid_and_due,
+    )
+    return list(await session.scalars(query))
+
+
+async def _list_unchecked_subscriptions(
+    session: AsyncSession, *, store: Store, now: datetime
+) -> list[Subscription]:
+    """Return subscriptions within their period, which only a refund ends early, oldest first."""
+    query = (
+        select(Subscription)
+        .where(
+            Subscription.store == store,
+            Subscription.status.in_(RUNNING_STATUSES),
+            Subscription.current_period_end > now,
+            Subscription.fetched_at <= now - REFUND_CHECK_INTERVAL,
+        )
+        .order_by(Subscription.fetched_at)
+        .limit(MAX_REFUND_CHECK_COUNT)
     )
     return list(await session.scalars(query))
 

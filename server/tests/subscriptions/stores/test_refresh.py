@@ -6,12 +6,12 @@ import pytest
 
 from tests.support.receipts import has_premium, post_receipt
 from tests.support.stores import PERIOD_END
-from true_crime_story.subscriptions.refresh import refresh_overdue_subscriptions
+from true_crime_story.subscriptions.refresh import refresh_subscriptions
 
 
 @pytest.fixture
 def run_refresh(database, services, clock):
-    return partial(refresh_overdue_subscriptions, database, services.receipt_verifiers, clock)
+    return partial(refresh_subscriptions, database, services.receipt_verifiers, clock)
 
 
 @pytest.fixture
@@ -66,9 +66,41 @@ async def test_run_after_an_outage_finds_the_renewal(
     assert await has_premium(client, subscriber)
 
 
+async def test_refund_is_found_after_a_day(client, subscriber, store, clock, run_refresh):
+    store.refund_purchase()
+    clock.advance(days=1)
+
+    await run_refresh()
+
+    assert not await has_premium(client, subscriber)
+
+
+async def test_check_of_a_paid_subscription_keeps_premium(client, subscriber, clock, run_refresh):
+    clock.advance(days=1)
+
+    await run_refresh()
+
+    assert await has_premium(client, subscriber)
+
+
+async def test_check_during_an_outage_keeps_premium(
+    client, subscriber, store_server, clock, run_refresh
+):
+    store_server.is_failing = True
+    clock.advance(days=1)
+
+    await run_refresh()
+
+    assert await has_premium(client, subscriber)
+
+
 @pytest.mark.usefixtures("subscriber")
-async def test_subscription_within_its_period_is_not_fetched(store_server, clock, run_refresh):
-    clock.advance(days=7)
+async def test_subscription_within_its_period_is_not_fetched_twice_in_a_day(
+    store_server, clock, run_refresh
+):
+    clock.advance(days=1)
+    await run_refresh()
+    clock.advance(hours=23)
     store_server.requested_paths.clear()
 
     await run_refresh()
