@@ -9,6 +9,8 @@ from tempfile import NamedTemporaryFile
 from typing import BinaryIO
 
 ILLUSTRATION_URL_PREFIX = "/media/illustrations"
+ILLUSTRATION_DIRECTORY_NAME = "illustrations"
+SOURCE_DIRECTORY_NAME = "sources"
 FILE_MODE = 0o644
 
 
@@ -24,10 +26,10 @@ class MediaStorage:
         self._media_directory = media_directory
 
     def get_illustration_path(self, file_name: str) -> Path:
-        return self._media_directory / "illustrations" / file_name
+        return self._media_directory / ILLUSTRATION_DIRECTORY_NAME / file_name
 
     def get_source_path(self, content_hash: str) -> Path:
-        return self._media_directory / "sources" / content_hash
+        return self._media_directory / SOURCE_DIRECTORY_NAME / content_hash
 
     def save_illustration_file(self, file_name: str, content: bytes) -> None:
         _write_atomically(self.get_illustration_path(file_name), io.BytesIO(content))
@@ -39,6 +41,18 @@ class MediaStorage:
             with path.open("rb") as file:
                 _write_atomically(self.get_source_path(content_hash), file)
         return content_hash
+
+    def list_file_paths(self) -> set[str]:
+        """Return the paths of the illustration and source files, relative to the directory."""
+        return {
+            f"{directory_name}/{path.name}"
+            for directory_name in (ILLUSTRATION_DIRECTORY_NAME, SOURCE_DIRECTORY_NAME)
+            for path in (self._media_directory / directory_name).glob("*")
+            if path.is_file()
+        }
+
+    def delete_file(self, relative_path: str) -> None:
+        (self._media_directory / relative_path).unlink(missing_ok=True)
 
 
 def _write_atomically(path: Path, content: BinaryIO) -> None:

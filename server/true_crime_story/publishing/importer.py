@@ -16,6 +16,7 @@ from true_crime_story.publishing.case_rows import CaseRowBuilder
 from true_crime_story.publishing.correction_rules import check_correction, check_slug
 from true_crime_story.publishing.scheduling import lock_publishing, set_release_time
 from true_crime_story.publishing.source_files import SourceFiles
+from true_crime_story.publishing.unused_media import block_media_purge, mark_media_as_used
 
 
 @dataclass(frozen=True)
@@ -42,6 +43,7 @@ async def import_case(
     """
     parsed_case = await anyio.to_thread.run_sync(parse_case, files)
     check_slug(parsed_case, expected_slug)
+    await block_media_purge(session)
     new_case = await anyio.to_thread.run_sync(CaseRowBuilder(parsed_case, storage).build_case)
     source_files = await anyio.to_thread.run_sync(_save_source_files, storage, files, new_case.id)
 
@@ -58,6 +60,7 @@ async def import_case(
     await session.execute(delete(CaseSourceFile).where(CaseSourceFile.case_id == case.id))
     session.add_all(source_files)
     await session.flush()
+    await mark_media_as_used(session, case_id=case.id)
     return ImportResult(case, is_changed)
 
 

@@ -20,3 +20,13 @@ class CaseChange(Base):
     )
     description: Mapped[str]
     created_at: Mapped[datetime]
+
+
+class UnusedMediaFile(Base):
+    """A file in the media directory that no case uses, and that awaits its deletion."""
+
+    __tablename__ = "unused_media_files"
+
+    # Relative to the media directory.
+    path: Mapped[str] = mapped_column(primary_key=True)
+    unused_since: Mapped[datetime]
