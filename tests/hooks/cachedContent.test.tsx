@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { addYears } from 'date-fns/addYears';
 import { testRouter } from 'expo-router/testing-library';
 import { Text } from 'react-native';
 import { CHAPTERS, WEEKLY_CASE } from '@/dev/standIns/api/caseData';
@@ -13,7 +14,6 @@ import { signInWithEmail } from '@/tests/support/signInSteps';
 import type { CaseDetail } from '@/types/api';
 
 const CHAPTER = CHAPTERS[0]!;
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 function ContentScreen() {
   const caseDetail = useCase(WEEKLY_CASE.id).data;
@@ -42,7 +42,7 @@ test('a cached case shows while its request is still in flight', async () => {
 test('a cached chapter shows offline a year later', async () => {
   const { api, restartApp } = await renderContent();
   api.isReachable = false;
-  jest.setSystemTime(Date.now() + YEAR_MS);
+  jest.setSystemTime(addYears(Date.now(), 1));
 
   await restartApp('/content');
 
@@ -51,7 +51,7 @@ test('a cached chapter shows offline a year later', async () => {
 
 test('a cached case is revalidated after the device clock was set back', async () => {
   const { api, restartApp } = await renderContent();
-  jest.setSystemTime(Date.now() - YEAR_MS);
+  jest.setSystemTime(addYears(Date.now(), -1));
 
   await restartApp('/content');
 

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { PROFILE } from '@/dev/standIns/api/accountData';
-import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
+import { createApiWithProfile } from '@/tests/support/profile';
 import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 import type { WebPageProps } from '@/types/webPage';
@@ -31,8 +30,7 @@ test.each([
 });
 
 test('asks for a legal page in the language of the interface', async () => {
-  const api = new ApiStandIn();
-  api.setHandler('GET /me', () => ({ ...PROFILE, language: 'de' }));
+  const api = createApiWithProfile({ language: 'de' });
 
   await renderApp({ url: '/privacy', isSignedIn: true, api, services: { WebPage } });
 

@@ -1,31 +1,27 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, within } from '@testing-library/react-native';
-import { PROFILE, SUBSCRIPTION } from '@/dev/standIns/api/accountData';
+import { screen } from '@testing-library/react-native';
+import { SUBSCRIPTION } from '@/dev/standIns/api/accountData';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { advanceTime, emitAppStateChange, emitNetworkChange } from '@/tests/support/device';
+import { pressButton, signOut } from '@/tests/support/interactions';
+import { createApiWithProfile } from '@/tests/support/profile';
+import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
-
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
 function renderAccount(api = new ApiStandIn()) {
   return renderApp({ url: '/account', isSignedIn: true, api });
 }
 
-async function pressButton({ user }: RenderedApp, name: string) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime(10);
-}
-
-async function confirmDeletion(app: RenderedApp) {
-  await pressButton(app, 'Delete account');
-  await pressButton(app, 'Delete permanently');
+async function confirmDeletion() {
+  await pressButton('Delete account');
+  await pressButton('Delete permanently');
 }
 
 test('the account card in Settings opens the screen', async () => {
   const app = await renderApp({ url: '/settings', isSignedIn: true });
 
-  await pressButton(app, 'reader@example.com');
+  await pressButton('reader@example.com');
 
   expect(app.getPathname()).toBe('/account');
 });
@@ -34,8 +30,7 @@ test.each([
   ['reader@example.com', 'reader@example.com'],
   [null, 'Signed in'],
 ])('with the address %s the screen shows "%s"', async (email, expectedText) => {
-  const api = new ApiStandIn();
-  api.setHandler('GET /me', () => ({ ...PROFILE, email }));
+  const api = createApiWithProfile({ email });
 
   await renderAccount(api);
 
@@ -49,31 +44,27 @@ test('a guest is sent to Settings', async () => {
 });
 
 test('signing out returns to Settings as a guest', async () => {
-  const app = await renderAccount();
-  await pressButton(app, 'Sign out');
+  await renderAccount();
 
-  await app.user.press(
-    within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' })
-  );
-  await advanceTime(10);
+  await signOut();
 
-  expect(screen.getByRole('button', { name: 'Sign in or create an account' })).toBeOnTheScreen();
+  expect(getButton('Sign in or create an account')).toBeOnTheScreen();
 });
 
 describe('deletion', () => {
   test('the confirmation says that billing continues', async () => {
-    const app = await renderAccount();
+    await renderAccount();
 
-    await pressButton(app, 'Delete account');
+    await pressButton('Delete account');
 
     expect(screen.getByText(/billing continues until you cancel/)).toBeOnTheScreen();
   });
 
   test('keeping the account sends no request', async () => {
     const app = await renderAccount();
-    await pressButton(app, 'Delete account');
+    await pressButton('Delete account');
 
-    await pressButton(app, 'Keep my account');
+    await pressButton('Keep my account');
 
     expect(app.api.getRequests('DELETE /me')).toEqual([]);
   });
@@ -81,7 +72,7 @@ describe('deletion', () => {
   test('returns to Settings with a confirmation', async () => {
     const app = await renderAccount();
 
-    await confirmDeletion(app);
+    await confirmDeletion();
 
     expect(app.api.getRequests('DELETE /me')).toMatchObject([{ token: 'token-1' }]);
     expect(app.getPathname()).toBe('/settings');
@@ -91,7 +82,7 @@ describe('deletion', () => {
   test("clears the account's data from the device", async () => {
     const app = await renderAccount();
 
-    await confirmDeletion(app);
+    await confirmDeletion();
 
     const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     expect(JSON.stringify(entries)).not.toMatch(/user-1|reader@example\.com/);
@@ -99,18 +90,17 @@ describe('deletion', () => {
   });
 
   test("the billing note links to a subscriber's store", async () => {
-    const api = new ApiStandIn();
-    api.setHandler('GET /me', () => ({ ...PROFILE, subscription: SUBSCRIPTION }));
+    const api = createApiWithProfile({ subscription: SUBSCRIPTION });
 
     await renderAccount(api);
 
-    expect(screen.getByRole('button', { name: 'Manage in the App Store' })).toBeOnTheScreen();
+    expect(getButton('Manage in the App Store')).toBeOnTheScreen();
   });
 
   test('after a lost response, session_expired confirms it', async () => {
     const app = await renderAccount();
     app.api.isReachable = false;
-    await confirmDeletion(app);
+    await confirmDeletion();
 
     app.api.setHandler('GET /me', () => throwApiError(401, 'session_expired'));
     app.api.isReachable = true;
@@ -124,7 +114,7 @@ describe('deletion', () => {
   test('a request that never arrived does not turn a later expiry into a deletion', async () => {
     const app = await renderAccount();
     app.api.isReachable = false;
-    await confirmDeletion(app);
+    await confirmDeletion();
     app.api.isReachable = true;
     await emitAppStateChange('active');
     await advanceTime(10);
@@ -141,7 +131,7 @@ describe('deletion', () => {
 
     await emitNetworkChange(false);
 
-    expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+    expect(getButton('Delete account')).toBeDisabled();
     expect(screen.getByText('You need a connection to delete your account.')).toBeOnTheScreen();
   });
 
@@ -149,7 +139,7 @@ describe('deletion', () => {
     const app = await renderAccount();
     app.api.isReachable = false;
 
-    await confirmDeletion(app);
+    await confirmDeletion();
 
     expect(screen.getByText(/Can’t reach the server to delete/)).toBeOnTheScreen();
     expect(await app.services.tokenStorage.getToken()).toBe('token-1');
@@ -162,7 +152,7 @@ describe('deletion', () => {
     const app = await renderAccount();
     app.api.setHandler('DELETE /me', () => throwApiError(status, code));
 
-    await confirmDeletion(app);
+    await confirmDeletion();
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { testRouter } from 'expo-router/testing-library';
 import Button from '@/components/button';
 import { useRequireAccount } from '@/hooks/useRequireAccount';
+import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 import { signInWithEmail } from '@/tests/support/signInSteps';
 
@@ -19,14 +20,14 @@ function renderGatedScreen({ isSignedIn = false } = {}) {
 test('the gate is absent until an action needs an account', async () => {
   await renderGatedScreen();
 
-  expect(screen.getByRole('button', { name: 'Save case' })).toBeOnTheScreen();
+  expect(getButton('Save case')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Create free account' })).toBeNull();
 });
 
 test('an account runs the action at once', async () => {
   const { user } = await renderGatedScreen({ isSignedIn: true });
 
-  await user.press(screen.getByRole('button', { name: 'Save case' }));
+  await user.press(getButton('Save case'));
 
   expect(saveCase).toHaveBeenCalledTimes(1);
 });
@@ -34,16 +35,16 @@ test('an account runs the action at once', async () => {
 test('a guest gets the gate instead of the action', async () => {
   const { user } = await renderGatedScreen();
 
-  await user.press(screen.getByRole('button', { name: 'Save case' }));
+  await user.press(getButton('Save case'));
 
-  expect(screen.getByRole('button', { name: 'Create free account' })).toBeOnTheScreen();
+  expect(getButton('Create free account')).toBeOnTheScreen();
   expect(saveCase).not.toHaveBeenCalled();
 });
 
 test('the action completes after sign-in, on the screen that it started from', async () => {
   const { user, getPathname } = await renderGatedScreen();
-  await user.press(screen.getByRole('button', { name: 'Save case' }));
-  await user.press(screen.getByRole('button', { name: 'Create free account' }));
+  await user.press(getButton('Save case'));
+  await user.press(getButton('Create free account'));
 
   await signInWithEmail();
 
@@ -53,9 +54,9 @@ test('the action completes after sign-in, on the screen that it started from', a
 
 test('an abandoned action does not run at a later sign-in', async () => {
   const { user } = await renderGatedScreen();
-  await user.press(screen.getByRole('button', { name: 'Save case' }));
-  await user.press(screen.getByRole('button', { name: 'Create free account' }));
-  await user.press(screen.getByRole('button', { name: 'Close' }));
+  await user.press(getButton('Save case'));
+  await user.press(getButton('Create free account'));
+  await user.press(getButton('Close'));
 
   testRouter.push('/sign-in');
   await signInWithEmail();
@@ -65,7 +66,7 @@ test('an abandoned action does not run at a later sign-in', async () => {
 
 test('the gate closes when a link opens another screen', async () => {
   const { user } = await renderGatedScreen();
-  await user.press(screen.getByRole('button', { name: 'Save case' }));
+  await user.press(getButton('Save case'));
 
   testRouter.push('/about');
 
@@ -74,7 +75,7 @@ test('the gate closes when a link opens another screen', async () => {
 
 test('an action that a link interrupted does not run at a later sign-in', async () => {
   const { user } = await renderGatedScreen();
-  await user.press(screen.getByRole('button', { name: 'Save case' }));
+  await user.press(getButton('Save case'));
   testRouter.push('/about');
 
   testRouter.push('/sign-in');

@@ -3,12 +3,12 @@ import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { WEEKLY_CASE_FILE } from '@/dev/standIns/api/caseFileData';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { openTab, renderCaseFile } from '@/tests/support/caseFile';
-import { advanceTime } from '@/tests/support/device';
+import { advanceTime, QUERY_RETRY_DURATION_MS } from '@/tests/support/device';
+import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 import { signInWithEmail } from '@/tests/support/signInSteps';
 
 const FILE_URL = '/case/weekly-case/file';
-const RETRY_DURATION_MS = 2000;
 
 test('an older case shows its evidence and sources to an account', async () => {
   await renderCaseFile('older-case', 'Evidence');
@@ -62,7 +62,7 @@ test('a missing translation shows a notice', async () => {
 test('a guest gets the file after signing in at the gate', async () => {
   const { user } = await renderApp({ url: FILE_URL });
 
-  await user.press(screen.getByRole('button', { name: 'Create free account' }));
+  await user.press(getButton('Create free account'));
   await signInWithEmail();
 
   expect(await screen.findByText('The oilskins')).toBeOnTheScreen();
@@ -78,10 +78,10 @@ test('a failed load can be retried', async () => {
   const api = new ApiStandIn();
   api.setHandler('GET /casefiles/{case_id}', () => throwApiError(500, 'internal_error'));
   const { user } = await renderApp({ url: FILE_URL, isSignedIn: true, api });
-  await advanceTime(RETRY_DURATION_MS);
+  await advanceTime(QUERY_RETRY_DURATION_MS);
   api.resetHandler('GET /casefiles/{case_id}');
 
-  await user.press(screen.getByRole('button', { name: 'Try again' }));
+  await user.press(getButton('Try again'));
 
   expect(await screen.findByText('The oilskins')).toBeOnTheScreen();
 });

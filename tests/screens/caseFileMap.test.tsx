@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { WEEKLY_CASE_FILE } from '@/dev/standIns/api/caseFileData';
 import { renderCaseFile } from '@/tests/support/caseFile';
+import { getButton } from '@/tests/support/queries';
 import type { CaseMapProps } from '@/types/caseMap';
 
 const MAP_LABEL = 'Map of the numbered places listed below';
@@ -41,9 +42,9 @@ test('a place without coordinates is listed as not on the map', async () => {
 test('selecting a place offers the way back to all places', async () => {
   const { user } = await renderMapTab();
 
-  await user.press(screen.getByRole('button', { name: /Breasclete/ }));
+  await user.press(getButton(/Breasclete/));
 
-  expect(screen.getByRole('button', { name: 'Show all places' })).toBeOnTheScreen();
+  expect(getButton('Show all places')).toBeOnTheScreen();
 });
 
 test('failed tiles leave the list', async () => {

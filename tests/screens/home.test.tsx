@@ -9,12 +9,13 @@ import {
   WEEKLY_CASE,
 } from '@/dev/standIns/api/caseData';
 import { advanceTime, TABLET_WINDOW } from '@/tests/support/device';
+import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
 test('features the weekly case', async () => {
   await renderApp();
 
-  expect(screen.getByRole('button', { name: /^This week\. The Dark Light/ })).toBeOnTheScreen();
+  expect(getButton(/^This week\. The Dark Light/)).toBeOnTheScreen();
 });
 
 test('shows the featured case once, beside the recent cases, on a tablet', async () => {
@@ -31,7 +32,7 @@ test('features the latest case in a week without a release', async () => {
 
   await renderApp({ api });
 
-  expect(screen.getByRole('button', { name: /^Latest case\. The Mary Celeste/ })).toBeOnTheScreen();
+  expect(getButton(/^Latest case\. The Mary Celeste/)).toBeOnTheScreen();
 });
 
 test('counts down by the server clock when the device clock is a day ahead', async () => {
@@ -99,7 +100,7 @@ test('offers to continue with the chapter and percentage last read', async () =>
   await renderApp({ api, isSignedIn: true });
 
   const name = 'Continue reading. The Mary Celeste. Chapter 2. 50% read';
-  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  expect(getButton(name)).toBeOnTheScreen();
 });
 
 test('shows the cached cases at a start without a connection', async () => {

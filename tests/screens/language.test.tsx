@@ -1,8 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { PROFILE } from '@/dev/standIns/api/accountData';
-import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { createMemoryLayoutDirection } from '@/dev/standIns/memoryLayoutDirection';
 import { SilentAudioPlayer } from '@/dev/standIns/silentAudioPlayer';
 import { RELOAD_DELAY_MS } from '@/hooks/useDirectionSwitch';
@@ -12,27 +10,28 @@ import {
   emitNetworkChange,
   setDeviceLanguages,
 } from '@/tests/support/device';
+import { createApiWithProfile, setProfile } from '@/tests/support/profile';
 import { createProgress } from '@/tests/support/progress';
-import { getTab } from '@/tests/support/queries';
-import { renderApp } from '@/tests/support/renderApp';
+import { getButton, getTab } from '@/tests/support/queries';
+import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
 import { signInWithEmail } from '@/tests/support/signInSteps';
 
 jest.mock('expo-localization');
 
-async function startApp(options: Parameters<typeof renderApp>[0] = {}) {
+async function startApp(options: RenderAppOptions = {}) {
   const layoutDirection = createMemoryLayoutDirection('ltr');
   const reload = jest.spyOn(layoutDirection, 'reloadWithDirection');
   const services = { ...options.services, layoutDirection };
   const app = await renderApp({ url: '/settings', ...options, services });
 
   async function chooseLanguage(name: string) {
-    await app.user.press(screen.getByRole('button', { name: 'Language, English' }));
+    await app.user.press(getButton('Language, English'));
     await app.user.press(screen.getByRole('radio', { name }));
     await advanceTime(RELOAD_DELAY_MS);
   }
 
   async function receiveArabicFromAnotherDevice() {
-    app.api.setHandler('GET /me', () => ({ ...PROFILE, language: 'ar' }));
+    setProfile(app.api, { language: 'ar' });
     await emitAppStateChange('active');
     await advanceTime(RELOAD_DELAY_MS);
   }
@@ -48,7 +47,7 @@ describe('the first launch', () => {
 
     await startApp();
 
-    expect(screen.getByRole('button', { name: 'Sprache, Deutsch' })).toBeOnTheScreen();
+    expect(getButton('Sprache, Deutsch')).toBeOnTheScreen();
   });
 
   test("uses English when the app has none of the device's languages", async () => {
@@ -56,7 +55,7 @@ describe('the first launch', () => {
 
     await startApp();
 
-    expect(screen.getByRole('button', { name: 'Language, English' })).toBeOnTheScreen();
+    expect(getButton('Language, English')).toBeOnTheScreen();
   });
 });
 
@@ -66,7 +65,7 @@ describe('a language of the same direction', () => {
 
     await chooseLanguage('Русский');
 
-    expect(screen.getByRole('button', { name: 'Язык, Русский' })).toBeOnTheScreen();
+    expect(getButton('Язык, Русский')).toBeOnTheScreen();
     expect(reload).not.toHaveBeenCalled();
   });
 
@@ -86,7 +85,7 @@ describe('a language of the same direction', () => {
 
     await restartApp('/settings');
 
-    expect(screen.getByRole('button', { name: 'Sprache, Deutsch' })).toBeOnTheScreen();
+    expect(getButton('Sprache, Deutsch')).toBeOnTheScreen();
   });
 });
 
@@ -99,7 +98,7 @@ describe('a language of the other direction', () => {
     await advanceTime(RELOAD_DELAY_MS);
 
     expect(reload.mock.calls).toEqual([['rtl']]);
-    expect(screen.getByRole('button', { name: 'اللغة, العربية' })).toBeOnTheScreen();
+    expect(getButton('اللغة, العربية')).toBeOnTheScreen();
   });
 
   test('does not reload again when the first reload had no effect', async () => {
@@ -127,7 +126,7 @@ describe('a language of the other direction', () => {
     multiSet.mockImplementation(storeEntries);
 
     expect(reload).not.toHaveBeenCalled();
-    expect(screen.getByRole('button', { name: 'اللغة, العربية' })).toBeOnTheScreen();
+    expect(getButton('اللغة, العربية')).toBeOnTheScreen();
   });
 
   test('sends a queued write after the reload', async () => {
@@ -141,8 +140,7 @@ describe('a language of the other direction', () => {
   });
 
   test("closes the sign-in screen before it reloads for the account's language", async () => {
-    const api = new ApiStandIn();
-    api.setHandler('GET /me', () => ({ ...PROFILE, language: 'ar' }));
+    const api = createApiWithProfile({ language: 'ar' });
     const { restartApp } = await startApp({ api });
     await act(async () => router.push('/sign-in'));
     await signInWithEmail();
@@ -150,12 +148,12 @@ describe('a language of the other direction', () => {
 
     await restartApp();
 
-    expect(screen.getByRole('button', { name: 'اللغة, العربية' })).toBeOnTheScreen();
+    expect(getButton('اللغة, العربية')).toBeOnTheScreen();
   });
 
   test('waits with the reload until the app is in the foreground', async () => {
     const { api, reload } = await startApp({ isSignedIn: true });
-    api.setHandler('GET /me', () => ({ ...PROFILE, language: 'ar' }));
+    setProfile(api, { language: 'ar' });
     await emitAppStateChange('active');
 
     await emitAppStateChange('background');
@@ -169,7 +167,7 @@ describe('a language of the other direction', () => {
     app.api.setHandler('GET /progress', () => ({
       items: app.api.getRequests('PUT /progress').map(({ body }) => createProgress(body)),
     }));
-    await app.user.press(screen.getByRole('button', { name: 'Read chapter 3' }));
+    await app.user.press(getButton('Read chapter 3'));
     await app.receiveArabicFromAnotherDevice();
 
     await app.restartApp();

@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { OLDER_CASE, WEEKLY_CASE } from '@/dev/standIns/api/caseData';
 import { advanceTime } from '@/tests/support/device';
+import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
 async function searchLibrary(query: string) {
   const { user } = await renderApp({ url: '/library' });
-  await user.press(screen.getByRole('button', { name: 'Search by title' }));
+  await user.press(getButton('Search by title'));
   await user.type(screen.getByLabelText('Search by title'), query);
   return user;
 }
@@ -42,7 +43,7 @@ test('says when no title matches', async () => {
 test('shows every case again when the search closes', async () => {
   const user = await searchLibrary('zodiac');
 
-  await user.press(screen.getByRole('button', { name: 'Close search' }));
+  await user.press(getButton('Close search'));
 
   expect(screen.getByText(WEEKLY_CASE.title)).toBeOnTheScreen();
 });

@@ -1,11 +1,14 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { PROFILE, SIGN_IN_RESULT } from '@/dev/standIns/api/accountData';
+import { SIGN_IN_RESULT } from '@/dev/standIns/api/accountData';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { GUEST_CASES, OLDER_CASE } from '@/dev/standIns/api/caseData';
 import { FakePushService } from '@/dev/standIns/fakePushService';
 import { advanceTime, emitAppStateChange, emitNetworkChange } from '@/tests/support/device';
+import { pressElement, signOut } from '@/tests/support/interactions';
+import { createApiWithProfile, setProfile } from '@/tests/support/profile';
 import { createProgress } from '@/tests/support/progress';
+import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 import { signInWithEmail } from '@/tests/support/signInSteps';
 
@@ -28,19 +31,6 @@ async function renderWithPrompt({
 
 function getToggle() {
   return screen.getByRole('switch', { name: /New-case alerts/ });
-}
-
-async function pressElement(element: ReturnType<typeof getToggle>) {
-  fireEvent.press(element);
-  await advanceTime(10);
-}
-
-async function signOut() {
-  await pressElement(screen.getByRole('button', { name: 'Sign out' }));
-  await pressElement(
-    within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' })
-  );
-  await advanceTime(50);
 }
 
 describe('the toggle', () => {
@@ -95,8 +85,7 @@ describe('the toggle', () => {
   });
 
   test('on a new device neither prompts nor changes an account that has alertsOn', async () => {
-    const api = new ApiStandIn();
-    api.setHandler('GET /me', () => ({ ...PROFILE, alertsOn: true }));
+    const api = createApiWithProfile({ alertsOn: true });
 
     const { prompt } = await renderWithPrompt({ api, isSignedIn: true });
 
@@ -110,7 +99,7 @@ test('a change of language replaces the notifications', async () => {
   const { api, pushService } = await renderWithPrompt({ isSignedIn: true });
   await pressElement(getToggle());
 
-  api.setHandler('GET /me', () => ({ ...PROFILE, alertsOn: true, language: 'de' }));
+  setProfile(api, { alertsOn: true, language: 'de' });
   await emitAppStateChange('active');
 
   expect(pushService.pendingNotifications).toMatchObject([{ title: 'Fall 03 ist geöffnet' }]);
@@ -120,15 +109,15 @@ describe('the bell', () => {
   test('turns the alerts on', async () => {
     await renderWithPrompt({ url: '/' });
 
-    await pressElement(screen.getByRole('button', { name: 'Turn on new-case alerts' }));
+    await pressElement(getButton('Turn on new-case alerts'));
 
-    expect(screen.getByRole('button', { name: 'Turn off new-case alerts' })).toBeOnTheScreen();
+    expect(getButton('Turn off new-case alerts')).toBeOnTheScreen();
   });
 
   test('offers the system settings after a denial', async () => {
     await renderWithPrompt({ url: '/', isGranted: false });
 
-    await pressElement(screen.getByRole('button', { name: 'Turn on new-case alerts' }));
+    await pressElement(getButton('Turn on new-case alerts'));
 
     expect(screen.getByRole('button', SETTINGS_LINK)).toBeOnTheScreen();
   });
@@ -153,7 +142,7 @@ describe('the device token', () => {
 
   test('is registered for the account after sign-in', async () => {
     const { api } = await renderWithPrompt();
-    api.setHandler('GET /me', () => ({ ...PROFILE, alertsOn: true }));
+    setProfile(api, { alertsOn: true });
     await pressElement(getToggle());
 
     act(() => router.push('/sign-in'));

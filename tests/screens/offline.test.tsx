@@ -6,6 +6,7 @@ import { DOWNLOAD_DELAY_MS } from '@/store/downloads/downloader';
 import { createDeferred } from '@/tests/support/deferred';
 import { advanceTime, emitAppStateChange, emitNetworkChange } from '@/tests/support/device';
 import { createProgress } from '@/tests/support/progress';
+import { getButton } from '@/tests/support/queries';
 import { layOutChapter, emitScroll, waitForProgressWrite } from '@/tests/support/reader';
 import { renderApp } from '@/tests/support/renderApp';
 
@@ -97,7 +98,7 @@ describe('when only chapter requests fail', () => {
 
     await emitAppStateChange('active');
 
-    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(getButton('Try again')).toBeOnTheScreen();
   });
 
   test('the refetches back off', async () => {
@@ -113,11 +114,9 @@ describe('the Downloads screen', () => {
   test('opens from Settings and lists the stored case with its size', async () => {
     const { user } = await renderWithDownloads('/settings');
 
-    await user.press(screen.getByRole('button', { name: /^Downloads, 1 case/ }));
+    await user.press(getButton(/^Downloads, 1 case/));
 
-    expect(
-      screen.getByRole('button', { name: new RegExp(`^${WEEKLY_CASE.title}, [\\d.]+ KB`) })
-    ).toBeOnTheScreen();
+    expect(getButton(new RegExp(`^${WEEKLY_CASE.title}, [\\d.]+ KB`))).toBeOnTheScreen();
   });
 
   test.each([
@@ -126,8 +125,8 @@ describe('the Downloads screen', () => {
   ])('"%s" clears the download once it is confirmed', async (action, confirmation) => {
     const { user } = await renderWithDownloads('/downloads');
 
-    await user.press(screen.getByRole('button', { name: action }));
-    await user.press(screen.getByRole('button', { name: confirmation }));
+    await user.press(getButton(action));
+    await user.press(getButton(confirmation));
 
     expect(screen.getByRole('heading', { name: 'No downloads' })).toBeOnTheScreen();
   });
@@ -139,7 +138,7 @@ describe('an unsent write', () => {
     app.api.isReachable = false;
     await emitNetworkChange(false);
     await app.user.press(screen.getAllByRole('radio')[0]!);
-    await app.user.press(screen.getByRole('button', { name: /SUBMIT/i }));
+    await app.user.press(getButton(/SUBMIT/i));
     await advanceTime();
     return app;
   }

@@ -1,13 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { PROFILE } from '@/dev/standIns/api/accountData';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { UNLOCK_RESULT } from '@/dev/standIns/api/caseFileData';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { createFakeBilling, type FakePurchaseOutcome } from '@/dev/standIns/fakeBilling';
 import { renderCaseFile } from '@/tests/support/caseFile';
 import { advanceTime, emitAppStateChange } from '@/tests/support/device';
-import { acceptReceipts, createSubscriberApi, pressControl } from '@/tests/support/premium';
-import { renderApp } from '@/tests/support/renderApp';
+import { pressButton, pressElement } from '@/tests/support/interactions';
+import { acceptReceipts, createSubscriberApi } from '@/tests/support/premium';
+import { createApiWithProfile, setProfile } from '@/tests/support/profile';
+import { getButton } from '@/tests/support/queries';
+import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
 import { signInWithEmail } from '@/tests/support/signInSteps';
 
 const RECEIPT_ROUTE = 'POST /subscriptions/receipt';
@@ -18,7 +20,7 @@ function createBilling(outcome: FakePurchaseOutcome = 'success') {
   return createFakeBilling('app_store', async () => outcome);
 }
 
-async function renderPaywall(options?: Parameters<typeof renderApp>[0]) {
+async function renderPaywall(options?: RenderAppOptions) {
   const app = await renderApp({ url: '/paywall', isSignedIn: true, ...options });
   acceptReceipts(app.api);
   return app;
@@ -35,17 +37,16 @@ describe('plans', () => {
   test('the renewal terms follow the selection', async () => {
     await renderPaywall();
 
-    await pressControl(/Monthly/, 'radio');
+    await pressElement(screen.getByRole('radio', { name: /Monthly/ }));
 
     expect(screen.getByText(/then \$4\.99 a month\. Renews until you cancel/)).toBeOnTheScreen();
   });
 
   test('an account that used its trial buys without one', async () => {
-    const api = new ApiStandIn();
-    api.setHandler('GET /me', () => ({ ...PROFILE, trialUsed: true }));
+    const api = createApiWithProfile({ trialUsed: true });
     await renderPaywall({ api });
 
-    await pressControl('Subscribe');
+    await pressButton('Subscribe');
 
     expect(api.getRequests(RECEIPT_ROUTE)[0]?.body.receipt).toMatch(/^dev:paid:yearly:/);
   });
@@ -57,9 +58,9 @@ describe('plans', () => {
     await advanceTime(2_000);
     getPlans.mockRestore();
 
-    await pressControl('Try again');
+    await pressButton('Try again');
 
-    expect(screen.getByRole('button', { name: START_TRIAL })).toBeOnTheScreen();
+    expect(getButton(START_TRIAL)).toBeOnTheScreen();
   });
 
   test('are not offered to a subscriber', async () => {
@@ -81,10 +82,10 @@ describe('purchase', () => {
   test("opens the older case's file from its gate", async () => {
     const { api } = await renderCaseFile('older-case', 'Timeline');
     acceptReceipts(api);
-    await pressControl('Open every file with Premium');
+    await pressButton('Open every file with Premium');
 
-    await pressControl(START_TRIAL);
-    await pressControl('Continue');
+    await pressButton(START_TRIAL);
+    await pressButton('Continue');
 
     expect(screen.getByText('The relief boat arrives.')).toBeOnTheScreen();
   });
@@ -93,9 +94,9 @@ describe('purchase', () => {
     const billing = createBilling();
     const purchase = jest.spyOn(billing, 'purchase');
     await renderPaywall({ services: { billing } });
-    await pressControl(/Monthly/, 'radio');
+    await pressElement(screen.getByRole('radio', { name: /Monthly/ }));
 
-    await pressControl(START_TRIAL);
+    await pressButton(START_TRIAL);
 
     expect(purchase.mock.calls).toEqual([
       [{ planId: 'monthly', userId: 'user-1', includesTrial: true }],
@@ -109,7 +110,7 @@ describe('purchase', () => {
   ] as const)('the store outcome %s sends no receipt and shows "%s"', async (outcome, title) => {
     const { api } = await renderPaywall({ services: { billing: createBilling(outcome) } });
 
-    await pressControl(START_TRIAL);
+    await pressButton(START_TRIAL);
 
     expect(screen.getByText(title)).toBeOnTheScreen();
     expect(api.getRequests(RECEIPT_ROUTE)).toEqual([]);
@@ -118,11 +119,11 @@ describe('purchase', () => {
   test('a guest signs in and returns to the plans', async () => {
     await renderPaywall({ isSignedIn: false });
 
-    await pressControl('Sign in to subscribe');
+    await pressButton('Sign in to subscribe');
     await signInWithEmail();
     await advanceTime(50);
 
-    expect(screen.getByRole('button', { name: START_TRIAL })).toBeOnTheScreen();
+    expect(getButton(START_TRIAL)).toBeOnTheScreen();
   });
 });
 
@@ -131,7 +132,7 @@ describe('receipt', () => {
     const { api } = await renderPaywall();
     api.isReachable = false;
 
-    await pressControl(START_TRIAL);
+    await pressButton(START_TRIAL);
 
     expect(screen.getByText('Your purchase is saved')).toBeOnTheScreen();
     expect(screen.queryByRole('radio')).toBeNull();
@@ -140,7 +141,7 @@ describe('receipt', () => {
   test('that did not reach the server is sent after a restart', async () => {
     const { api, restartApp } = await renderPaywall();
     api.isReachable = false;
-    await pressControl(START_TRIAL);
+    await pressButton(START_TRIAL);
     api.isReachable = true;
 
     await restartApp('/paywall');
@@ -151,7 +152,7 @@ describe('receipt', () => {
   test('is sent again after a store outage', async () => {
     const { api } = await renderPaywall();
     api.setHandler(RECEIPT_ROUTE, () => throwApiError(503, 'provider_unavailable'));
-    await pressControl(START_TRIAL);
+    await pressButton(START_TRIAL);
     acceptReceipts(api);
 
     await advanceTime(5_000);
@@ -167,7 +168,7 @@ describe('receipt', () => {
     const { api } = await renderPaywall();
     api.setHandler(RECEIPT_ROUTE, () => throwApiError(status, code));
 
-    await pressControl(START_TRIAL);
+    await pressButton(START_TRIAL);
     await emitAppStateChange('active');
     await advanceTime(50);
 
@@ -181,7 +182,7 @@ describe('restore', () => {
     await createBilling().purchase({ planId: 'yearly', userId: 'user-1', includesTrial: false });
     await renderPaywall();
 
-    await pressControl('Restore purchases');
+    await pressButton('Restore purchases');
 
     expect(screen.getByText(PREMIUM_TITLE)).toBeOnTheScreen();
   });
@@ -189,7 +190,7 @@ describe('restore', () => {
   test('says when there is no purchase', async () => {
     await renderPaywall();
 
-    await pressControl('Restore purchases');
+    await pressButton('Restore purchases');
 
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });
@@ -199,8 +200,8 @@ describe('weekly unlock', () => {
   test('opens the case that led to the Paywall, also without a store', async () => {
     const url = '/paywall?caseId=older-case';
     const { api } = await renderPaywall({ url, services: { billing: null } });
-    await pressControl('Use weekly unlock');
-    api.setHandler('GET /me', () => ({ ...PROFILE, weeklyUnlock: UNLOCK_RESULT.weeklyUnlock }));
+    await pressButton('Use weekly unlock');
+    setProfile(api, { weeklyUnlock: UNLOCK_RESULT.weeklyUnlock });
 
     fireEvent.press(screen.getAllByRole('button', { name: 'Use weekly unlock' }).at(-1)!);
     await advanceTime(50);
@@ -211,7 +212,7 @@ describe('weekly unlock', () => {
   test('is not offered once it is used', async () => {
     const api = new ApiStandIn();
     const weeklyUnlock = { ...UNLOCK_RESULT.weeklyUnlock, caseId: 'another-case' };
-    api.setHandler('GET /me', () => ({ ...PROFILE, weeklyUnlock }));
+    setProfile(api, { weeklyUnlock });
 
     await renderPaywall({ url: '/paywall?caseId=older-case', api });
 
@@ -225,7 +226,7 @@ test.each([
 ])('the %s link opens %s', async (name, expectedPathname) => {
   const { getPathname } = await renderPaywall();
 
-  await pressControl(name, 'link');
+  await pressElement(screen.getByRole('link', { name }));
 
   expect(getPathname()).toBe(expectedPathname);
 });

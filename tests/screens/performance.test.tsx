@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 import CaseCard from '@/components/case/caseCard';
@@ -26,8 +27,6 @@ jest.mock('@/components/highlights/textRunRenderer', () => {
   const actual = jest.requireActual('@/components/highlights/textRunRenderer');
   return { ...actual, __esModule: true, default: jest.fn(actual.default) };
 });
-
-const MINUTE_MS = 60_000;
 
 function getRenderCounts() {
   return {
@@ -93,7 +92,7 @@ test('a countdown tick renders no card', async () => {
   await renderApp();
   const countsBefore = getRenderCounts();
 
-  await advanceTime(MINUTE_MS);
+  await advanceTime(millisecondsInMinute);
 
   expect(screen.getByRole('timer', { name: /59 min/ })).toBeOnTheScreen();
   expect(getRenderCounts()).toEqual(countsBefore);

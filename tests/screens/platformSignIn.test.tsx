@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { createDeferred } from '@/tests/support/deferred';
-import { advanceTime } from '@/tests/support/device';
+import { pressElement } from '@/tests/support/interactions';
 import { renderApp } from '@/tests/support/renderApp';
 import type { PlatformSignIn } from '@/types/services';
 
@@ -14,8 +14,7 @@ function renderSignIn(overrides: Partial<PlatformSignIn> = {}) {
 }
 
 async function pressProviderButton(name: string) {
-  fireEvent.press(screen.getByLabelText(`Continue with ${name}`));
-  await advanceTime(10);
+  await pressElement(screen.getByLabelText(`Continue with ${name}`));
 }
 
 test.each(['Apple', 'Google'])('%s signs the reader in and closes the screen', async (name) => {

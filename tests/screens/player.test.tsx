@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { PROFILE } from '@/dev/standIns/api/accountData';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { WEEKLY_CASE } from '@/dev/standIns/api/caseData';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
@@ -9,11 +8,13 @@ import * as readHereModule from '@/hooks/player/useReadHere';
 import { i18n } from '@/lib/i18n';
 import { advanceTime } from '@/tests/support/device';
 import { AUDIO_ROUTE } from '@/tests/support/playback';
-import { renderApp } from '@/tests/support/renderApp';
+import { createApiWithProfile } from '@/tests/support/profile';
+import { getButton } from '@/tests/support/queries';
+import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
 import { signInWithEmail } from '@/tests/support/signInSteps';
 import type { AudioPlayerStatus } from '@/types/audioPlayer';
 
-async function pressListen(options?: Parameters<typeof renderApp>[0]) {
+async function pressListen(options?: RenderAppOptions) {
   const player = new SilentAudioPlayer();
   const app = await renderApp({
     url: '/case/weekly-case',
@@ -46,7 +47,7 @@ test('Listen plays the chapter that is open in the reader', async () => {
 test('the pause button is busy while the audio buffers', async () => {
   await pressListen();
 
-  expect(screen.getByRole('button', { name: 'Pause' })).toBeBusy();
+  expect(getButton('Pause')).toBeBusy();
 });
 
 test('a tick updates the seek bar without rendering the Player', async () => {
@@ -133,8 +134,7 @@ test('Try again continues a failed stream at the same position', async () => {
 });
 
 test('a case without audio in its language plays in English on request', async () => {
-  const api = new ApiStandIn();
-  api.setHandler('GET /me', () => ({ ...PROFILE, language: 'de' }));
+  const api = createApiWithProfile({ language: 'de' });
   api.setHandler('GET /cases/{case_id}', ({ query }) => ({
     ...WEEKLY_CASE,
     language: query.lang === 'de' ? 'de' : 'en',
@@ -185,9 +185,7 @@ test('downloaded audio shows on the Downloads screen', async () => {
 
   await act(async () => router.navigate('/downloads'));
 
-  expect(
-    screen.getByRole('button', { name: /^The Dark Light.*Audio is on this device/ })
-  ).toBeOnTheScreen();
+  expect(getButton(/^The Dark Light.*Audio is on this device/)).toBeOnTheScreen();
 });
 
 test('Remove audio offers the download again', async () => {
@@ -196,5 +194,5 @@ test('Remove audio offers the download again', async () => {
 
   await press('Remove audio');
 
-  expect(screen.getByRole('button', { name: 'Download' })).toBeOnTheScreen();
+  expect(getButton('Download')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { WEEKLY_CASE } from '@/dev/standIns/api/caseData';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
-import { advanceTime } from '@/tests/support/device';
+import { advanceTime, QUERY_RETRY_DURATION_MS } from '@/tests/support/device';
 import { getButton } from '@/tests/support/queries';
 import { emitScroll, layOutChapter, renderReader } from '@/tests/support/reader';
 import { signInWithEmail } from '@/tests/support/signInSteps';
@@ -13,8 +13,6 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
-
-const RETRY_DURATION_MS = 5000;
 
 /** The element that holds the style of `text`, which its sentence spans inherit. */
 function getTextRun(text: string) {
@@ -165,7 +163,7 @@ describe('load states', () => {
     api.isReachable = false;
 
     await renderReader({ api });
-    await advanceTime(RETRY_DURATION_MS);
+    await advanceTime(QUERY_RETRY_DURATION_MS);
 
     expect(screen.getByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
   });
@@ -175,7 +173,7 @@ describe('load states', () => {
     api.isReachable = false;
 
     await restartApp('/case/weekly-case');
-    await advanceTime(RETRY_DURATION_MS);
+    await advanceTime(QUERY_RETRY_DURATION_MS);
 
     expect(screen.getByText('The first paragraph of chapter 1.')).toBeOnTheScreen();
   });

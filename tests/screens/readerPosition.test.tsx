@@ -4,6 +4,7 @@ import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { TOP_BAR_HEIGHT } from '@/lib/readerLayout';
 import { advanceTime, emitAppStateChange } from '@/tests/support/device';
 import { createProgress, getSentPositions } from '@/tests/support/progress';
+import { getButton } from '@/tests/support/queries';
 import {
   BLOCK_HEIGHT,
   emitScroll,
@@ -116,7 +117,7 @@ describe('writing', () => {
     await emitScroll(getSecondBlockScrollY());
     fireEvent.press(screen.getByTestId('chapter-page'));
 
-    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+    fireEvent.press(getButton('Back'));
     await waitForProgressWrite();
 
     expect(getSentPositions(api)).toEqual([[0, SECOND_BLOCK_OFFSET]]);
@@ -139,8 +140,8 @@ describe('writing', () => {
 
   test('does not save a locked chapter as the position', async () => {
     const { user, restartApp } = await renderReader();
-    await user.press(screen.getByRole('button', { name: 'Read chapter 2' }));
-    await user.press(screen.getByRole('button', { name: 'Read chapter 3' }));
+    await user.press(getButton('Read chapter 2'));
+    await user.press(getButton('Read chapter 3'));
     await waitForProgressWrite();
 
     await restartApp('/case/weekly-case');
@@ -155,7 +156,7 @@ describe('when another device went further', () => {
   test('continues from the furthest chapter on request', async () => {
     const { user } = await renderSignedInReader(storedProgress);
 
-    await user.press(screen.getByRole('button', { name: 'Continue from chapter 4' }));
+    await user.press(getButton('Continue from chapter 4'));
 
     expect(await screen.findByText('The first paragraph of chapter 4.')).toBeOnTheScreen();
   });
@@ -163,7 +164,7 @@ describe('when another device went further', () => {
   test('drops the offer when it is declined', async () => {
     const { user } = await renderSignedInReader(storedProgress);
 
-    await user.press(screen.getByRole('button', { name: 'Not now' }));
+    await user.press(getButton('Not now'));
 
     expect(screen.queryByText(/Continue from/)).toBeNull();
   });
@@ -172,7 +173,7 @@ describe('when another device went further', () => {
 test('makes no offer to continue after the reader goes back a chapter', async () => {
   const { user } = await renderSignedInReader({ chapterIndex: 2 });
 
-  await user.press(screen.getByRole('button', { name: 'Previous chapter' }));
+  await user.press(getButton('Previous chapter'));
 
   expect(screen.queryByText(/Continue from/)).toBeNull();
 });

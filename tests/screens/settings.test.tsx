@@ -1,11 +1,13 @@
-import { render, screen, within } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import SettingsRow from '@/components/settings/settingsRow';
-import { PROFILE } from '@/dev/standIns/api/accountData';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { NEXT_RELEASE_AT } from '@/dev/standIns/api/caseData';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { advanceTime } from '@/tests/support/device';
+import { signOut } from '@/tests/support/interactions';
+import { createApiWithProfile } from '@/tests/support/profile';
+import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
 function renderSettings(api = new ApiStandIn()) {
@@ -15,7 +17,7 @@ function renderSettings(api = new ApiStandIn()) {
 test('a guest opens the sign-in screen from the account card', async () => {
   const { user, getPathname } = await renderApp({ url: '/settings' });
 
-  await user.press(screen.getByRole('button', { name: 'Sign in or create an account' }));
+  await user.press(getButton('Sign in or create an account'));
 
   expect(getPathname()).toBe('/sign-in');
 });
@@ -30,8 +32,7 @@ test.each([
   [null, 'Free account'],
   [NEXT_RELEASE_AT, 'Premium'],
 ])('with premiumUntil %s the account card shows "%s"', async (premiumUntil, expectedPlan) => {
-  const api = new ApiStandIn();
-  api.setHandler('GET /me', () => ({ ...PROFILE, premiumUntil }));
+  const api = createApiWithProfile({ premiumUntil });
 
   await renderSettings(api);
 
@@ -40,8 +41,7 @@ test.each([
 });
 
 test('the account card shows a free account once Premium ends offline', async () => {
-  const api = new ApiStandIn();
-  api.setHandler('GET /me', () => ({ ...PROFILE, premiumUntil: '2027-01-11T12:01:00.000Z' }));
+  const api = createApiWithProfile({ premiumUntil: '2027-01-11T12:01:00.000Z' });
   await renderSettings(api);
   api.isReachable = false;
 
@@ -56,35 +56,31 @@ test('after the session expires, the account card asks to sign in again', async 
 
   await renderSettings(api);
 
-  expect(screen.getByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
+  expect(getButton('Sign in again')).toBeOnTheScreen();
 });
 
 test('the text size row shows the size chosen in its sheet', async () => {
   const { user } = await renderSettings();
-  await user.press(screen.getByRole('button', { name: 'Text size, 18' }));
+  await user.press(getButton('Text size, 18'));
 
-  await user.press(screen.getByRole('button', { name: 'Larger text' }));
+  await user.press(getButton('Larger text'));
 
   expect(screen.getByLabelText('Text size, 19', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('a confirmed sign-out leaves a guest', async () => {
-  const { user } = await renderSettings();
-  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+  await renderSettings();
 
-  await user.press(
-    within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' })
-  );
-  await advanceTime();
+  await signOut();
 
-  expect(screen.getByRole('button', { name: 'Sign in or create an account' })).toBeOnTheScreen();
+  expect(getButton('Sign in or create an account')).toBeOnTheScreen();
 });
 
 test('staying signed in keeps the session', async () => {
   const { user } = await renderSettings();
-  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+  await user.press(getButton('Sign out'));
 
-  await user.press(screen.getByRole('button', { name: 'Stay signed in' }));
+  await user.press(getButton('Stay signed in'));
 
   expect(screen.getByText('reader@example.com')).toBeOnTheScreen();
 });
@@ -92,11 +88,11 @@ test('staying signed in keeps the session', async () => {
 test('signing out with an unsent change says that it will be lost', async () => {
   const { user, api, restartApp } = await renderSettings();
   api.isReachable = false;
-  await user.press(screen.getByRole('button', { name: 'Text size, 18' }));
-  await user.press(screen.getByRole('button', { name: 'Larger text' }));
+  await user.press(getButton('Text size, 18'));
+  await user.press(getButton('Larger text'));
   await restartApp('/settings');
 
-  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+  await user.press(getButton('Sign out'));
 
   expect(screen.getByText(/1 change hasn’t reached your account yet/)).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
 import { advanceTime } from '@/tests/support/device';
-import { pressButton, renderVerdict } from '@/tests/support/verdict';
+import { pressButton } from '@/tests/support/interactions';
+import { getButton } from '@/tests/support/queries';
+import { renderVerdict } from '@/tests/support/verdict';
 
 const HIDDEN = { includeHiddenElements: true };
 
@@ -55,7 +57,7 @@ test('enables the button again when the illustration times out', async () => {
 
   await advanceTime(15_000);
 
-  expect(screen.getByRole('button', { name: 'Share card' })).toBeEnabled();
+  expect(getButton('Share card')).toBeEnabled();
 });
 
 test('reports a failed share', async () => {

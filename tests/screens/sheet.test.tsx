@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { testRouter } from 'expo-router/testing-library';
 import { createFixedScreenReader } from '@/dev/standIns/fixedScreenReader';
-import { getTab } from '@/tests/support/queries';
+import { getButton, getTab } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
@@ -11,7 +11,7 @@ async function renderLanguageSheet() {
     url: '/settings',
     services: { screenReader: createFixedScreenReader(true) },
   });
-  await app.user.press(screen.getByRole('button', { name: /^Language/ }));
+  await app.user.press(getButton(/^Language/));
   return app;
 }
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { advanceTime } from '@/tests/support/device';
+import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 import { enterCode, signInWithEmail, submitEmail } from '@/tests/support/signInSteps';
 
@@ -103,7 +104,7 @@ describe('code step', () => {
     await enterCode();
     api.isReachable = true;
 
-    await user.press(screen.getByRole('button', { name: 'Sign in' }));
+    await user.press(getButton('Sign in'));
     await advanceTime(10);
 
     expect(await services.tokenStorage.getToken()).toBe('token-1');
@@ -122,7 +123,7 @@ describe('code step', () => {
     const { api, user } = await renderCodeStep();
     await advanceTime(30_000);
 
-    await user.press(screen.getByRole('button', { name: 'Send a new code' }));
+    await user.press(getButton('Send a new code'));
     await advanceTime(10);
 
     expect(api.getRequests('POST /auth/email/request')).toHaveLength(2);
@@ -132,7 +133,7 @@ describe('code step', () => {
   test('going back keeps the address for correction', async () => {
     const { user } = await renderCodeStep();
 
-    await user.press(screen.getByRole('button', { name: 'Change email address' }));
+    await user.press(getButton('Change email address'));
 
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue('reader@example.com');
   });

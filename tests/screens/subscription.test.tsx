@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderCaseFile } from '@/tests/support/caseFile';
 import { advanceTime } from '@/tests/support/device';
-import { createSubscriberApi, pressControl } from '@/tests/support/premium';
+import { pressButton } from '@/tests/support/interactions';
+import { createSubscriberApi } from '@/tests/support/premium';
 import { renderApp } from '@/tests/support/renderApp';
 import type { SubscriptionDetails } from '@/types/api';
 
@@ -13,7 +14,7 @@ function renderSubscription(changes?: Partial<SubscriptionDetails>) {
 test('the Settings row opens the Paywall for a reader without a subscription', async () => {
   const { getPathname } = await renderApp({ url: '/settings', isSignedIn: true });
 
-  await pressControl(/^Subscription/);
+  await pressButton(/^Subscription/);
 
   expect(getPathname()).toBe('/paywall');
 });
@@ -21,7 +22,7 @@ test('the Settings row opens the Paywall for a reader without a subscription', a
 test("the Settings row opens a subscriber's plan", async () => {
   await renderApp({ url: '/settings', isSignedIn: true, api: createSubscriberApi() });
 
-  await pressControl('Subscription, Active');
+  await pressButton('Subscription, Active');
 
   expect(screen.getByText('Yearly plan')).toBeOnTheScreen();
 });
@@ -48,7 +49,7 @@ test('a payment problem is explained', async () => {
 test('a refunded subscription leads to the plans', async () => {
   const { getPathname } = await renderSubscription({ status: 'canceled' });
 
-  await pressControl('See plans');
+  await pressButton('See plans');
 
   expect(getPathname()).toBe('/paywall');
 });
@@ -63,7 +64,7 @@ test.each([
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderSubscription({ store });
 
-  await pressControl(/^Manage in/);
+  await pressButton(/^Manage in/);
 
   expect(openUrl).toHaveBeenLastCalledWith(expect.stringContaining(url));
 });

@@ -4,10 +4,11 @@ import { router } from 'expo-router';
 import { BackHandler } from 'react-native';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { advanceTime, emitNetworkChange } from '@/tests/support/device';
+import { pressButton } from '@/tests/support/interactions';
+import { getButton } from '@/tests/support/queries';
 import { signInWithEmail } from '@/tests/support/signInSteps';
 import {
   createResults,
-  pressButton,
   QUARREL_ID,
   renderVerdict,
   sendServerEvent,
@@ -29,7 +30,7 @@ describe('voting', () => {
   test('disables Submit until an option is chosen', async () => {
     await renderVerdict();
 
-    expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+    expect(getButton('Submit')).toBeDisabled();
   });
 
   test('requests no results before the vote', async () => {
@@ -94,7 +95,7 @@ describe('voting', () => {
     await submitOption('A quarrel');
 
     expect(screen.getByText(/that option was removed/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Submit' })).toBeOnTheScreen();
+    expect(getButton('Submit')).toBeOnTheScreen();
   });
 
   test('completes a guest’s vote after sign-in', async () => {

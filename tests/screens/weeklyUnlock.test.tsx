@@ -1,11 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { PROFILE } from '@/dev/standIns/api/accountData';
-import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { UNLOCK_RESULT, UNLOCKED_CASE_FILE } from '@/dev/standIns/api/caseFileData';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { renderCaseFile } from '@/tests/support/caseFile';
-import { advanceTime, emitNetworkChange } from '@/tests/support/device';
+import { advanceTime, emitNetworkChange, QUERY_RETRY_DURATION_MS } from '@/tests/support/device';
+import { pressElement } from '@/tests/support/interactions';
+import { createApiWithProfile, setProfile } from '@/tests/support/profile';
+import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
 jest.mock('expo-haptics', () => ({
@@ -14,19 +15,11 @@ jest.mock('expo-haptics', () => ({
 }));
 
 const TIMELINE_EVENT = 'The relief boat arrives.';
-const RETRY_DURATION_MS = 2000;
 const USED_UNLOCK = { ...UNLOCK_RESULT.weeklyUnlock, caseId: 'another-case' };
-
-function createApiWithProfile(changes: Partial<typeof PROFILE>) {
-  const api = new ApiStandIn();
-  api.setHandler('GET /me', () => ({ ...PROFILE, ...changes }));
-  return api;
-}
 
 /** The confirmation's button has the gate's label, and follows it in the tree. */
 async function pressUnlockButton() {
-  fireEvent.press(screen.getAllByRole('button', { name: 'Use weekly unlock' }).at(-1)!);
-  await advanceTime(50);
+  await pressElement(screen.getAllByRole('button', { name: 'Use weekly unlock' }).at(-1)!);
 }
 
 async function confirmUnlock() {
@@ -39,7 +32,7 @@ describe('the gate', () => {
     const { api, user } = await renderCaseFile('older-case', 'Timeline');
     await pressUnlockButton();
 
-    await user.press(screen.getByRole('button', { name: 'Not now' }));
+    await user.press(getButton('Not now'));
 
     expect(screen.queryByText('Unlock The Mary Celeste?')).toBeNull();
     expect(api.getRequests('POST /unlocks')).toEqual([]);
@@ -76,7 +69,7 @@ describe('the gate', () => {
   test('an unlock that another device used is refused with the countdown', async () => {
     const { api } = await renderCaseFile('older-case', 'Timeline');
     api.setHandler('POST /unlocks', () => throwApiError(409, 'weekly_unlock_used'));
-    api.setHandler('GET /me', () => ({ ...PROFILE, weeklyUnlock: USED_UNLOCK }));
+    setProfile(api, { weeklyUnlock: USED_UNLOCK });
 
     await confirmUnlock();
 
@@ -110,9 +103,9 @@ describe('the gate', () => {
     });
 
     await confirmUnlock();
-    await advanceTime(RETRY_DURATION_MS);
+    await advanceTime(QUERY_RETRY_DURATION_MS);
 
-    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(getButton('Try again')).toBeOnTheScreen();
     expect(screen.queryByText('The timeline is locked')).toBeNull();
   });
 });

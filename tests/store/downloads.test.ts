@@ -18,7 +18,7 @@ import { tokenChanged } from '@/store/sessionSlice';
 import { enqueueWrite } from '@/store/writes/enqueueWrite';
 import { createDeferred } from '@/tests/support/deferred';
 import { advanceTime, emitNetworkChange } from '@/tests/support/device';
-import { startDataLayer } from '@/tests/support/startDataLayer';
+import { startDataLayer, type StartOptions } from '@/tests/support/startDataLayer';
 
 jest.mock('@/lib/toast');
 
@@ -28,7 +28,7 @@ const WEEKLY_CHAPTER_IDS = WEEKLY_CASE.chapters.map(({ id }) => id);
 const waitForDownloads = () => advanceTime(DOWNLOAD_DELAY_MS);
 
 /** Starts the downloader with the case list loaded, before its first pass. */
-async function startDownloads(options?: Parameters<typeof startDataLayer>[0]) {
+async function startDownloads(options?: StartOptions) {
   const app = await startDataLayer(options);
   const { queryCache, api } = app.dataLayer;
   const fetchCaseList = () => queryCache.queryClient.fetchQuery(createCasesQuery(api, 'en'));

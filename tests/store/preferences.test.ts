@@ -1,7 +1,8 @@
-import { PROFILE, SIGN_IN_RESULT } from '@/dev/standIns/api/accountData';
+import { SIGN_IN_RESULT } from '@/dev/standIns/api/accountData';
 import { updatePreferences } from '@/store/preferences';
 import { startSession } from '@/store/session';
 import { advanceTime, emitNetworkChange } from '@/tests/support/device';
+import { setProfile } from '@/tests/support/profile';
 import { startDataLayer } from '@/tests/support/startDataLayer';
 
 async function startGuestWithLargeText() {
@@ -30,7 +31,7 @@ test("a new account takes the guest's preferences", async () => {
 
 test("an existing account's preferences replace the guest's", async () => {
   const { dataLayer, api, getState } = await startGuestWithLargeText();
-  api.setHandler('GET /me', () => ({ ...PROFILE, textSize: 16 }));
+  setProfile(api, { textSize: 16 });
 
   await startSession(dataLayer, SIGN_IN_RESULT);
   await advanceTime();
@@ -54,7 +55,7 @@ test("an offline change combines with another device's change to another field",
   const { dataLayer, api, getState } = await startDataLayer();
   await emitNetworkChange(false);
   updatePreferences(dataLayer, { textSize: 24 });
-  api.setHandler('GET /me', () => ({ ...PROFILE, pageTheme: 'black' }));
+  setProfile(api, { pageTheme: 'black' });
 
   await emitNetworkChange(true);
 

@@ -5,6 +5,10 @@ import { AppState, Dimensions, type AppStateStatus } from 'react-native';
 
 export const PHONE_WINDOW = { width: 390, height: 844 };
 export const TABLET_WINDOW = { width: 1180, height: 820 };
+/** Covers an animation frame and the renders that follow it. */
+export const FRAME_DURATION_MS = 50;
+/** Covers a failed query's automatic retry. */
+export const QUERY_RETRY_DURATION_MS = 2000;
 
 export type WindowSize = { width: number; height: number; fontScale?: number };
 

@@ -3,13 +3,13 @@ import type { SilentAudioPlayer } from '@/dev/standIns/silentAudioPlayer';
 import { startAudioDownloader } from '@/store/downloads/audioDownloader';
 import { createPlaybackController } from '@/store/playback/controller';
 import { advanceTime } from '@/tests/support/device';
-import { startDataLayer } from '@/tests/support/startDataLayer';
+import { startDataLayer, type StartOptions } from '@/tests/support/startDataLayer';
 import type { AudioPlayerStatus } from '@/types/audioPlayer';
 
 export const AUDIO_ROUTE = 'GET /chapters/{chapter_id}/audio';
 
 /** Starts the data layer, the playback controller and the audio downloader, without a screen. */
-export async function startController(options?: Parameters<typeof startDataLayer>[0]) {
+export async function startController(options?: StartOptions) {
   const app = await startDataLayer(options);
   const player = app.services.audioPlayer as SilentAudioPlayer;
   const controller = createPlaybackController(app.dataLayer, player);

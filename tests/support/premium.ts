@@ -1,8 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { PROFILE, SUBSCRIPTION } from '@/dev/standIns/api/accountData';
+import { SUBSCRIPTION } from '@/dev/standIns/api/accountData';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { LOCKED_CASE_FILE, UNLOCKED_CASE_FILE } from '@/dev/standIns/api/caseFileData';
-import { advanceTime } from '@/tests/support/device';
+import { setProfile } from '@/tests/support/profile';
 import type { SubscriptionDetails } from '@/types/api';
 
 /** Makes the account a subscriber, with full access to the older case until the period's end. */
@@ -11,7 +10,7 @@ export function setSubscription(api: ApiStandIn, changes: Partial<SubscriptionDe
   const isPremium = ['trialing', 'active'].includes(subscription.status);
   const premiumUntil = isPremium ? subscription.currentPeriodEnd : null;
   const access = { badge: 'premium', hasFullAccess: true, fullAccessUntil: premiumUntil } as const;
-  api.setHandler('GET /me', () => ({ ...PROFILE, premiumUntil, subscription }));
+  setProfile(api, { premiumUntil, subscription });
   api.setHandler('GET /casefiles/{case_id}', () =>
     isPremium ? { ...UNLOCKED_CASE_FILE, access } : LOCKED_CASE_FILE
   );
@@ -26,10 +25,4 @@ export function createSubscriberApi(changes?: Partial<SubscriptionDetails>): Api
 
 export function acceptReceipts(api: ApiStandIn): void {
   api.setHandler('POST /subscriptions/receipt', () => setSubscription(api));
-}
-
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(10);
-  await advanceTime(50);
 }

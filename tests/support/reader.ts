@@ -1,14 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { SAVE_DELAY_MS } from '@/hooks/reader/useDeferredSave';
-import { advanceTime } from '@/tests/support/device';
-import { renderApp } from '@/tests/support/renderApp';
+import { advanceTime, FRAME_DURATION_MS } from '@/tests/support/device';
+import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
 
 export const HEADER_HEIGHT = 600;
 export const BLOCK_HEIGHT = 1000;
 const VIEWPORT_HEIGHT = 800;
 const FOOTER_HEIGHT = 400;
-const FRAME_DURATION_MS = 50;
 
 let contentHeight = 0;
 
@@ -55,7 +54,7 @@ export async function waitForProgressWrite(): Promise<void> {
 export async function renderReader({
   chapter,
   ...options
-}: Parameters<typeof renderApp>[0] & { chapter?: number } = {}) {
+}: RenderAppOptions & { chapter?: number } = {}) {
   const query = chapter === undefined ? '' : `?chapter=${chapter}`;
   const app = await renderApp({ url: `/case/weekly-case${query}`, ...options });
   await advanceTime(FRAME_DURATION_MS);

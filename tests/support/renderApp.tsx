@@ -12,7 +12,7 @@ import type { Services } from '@/types/services';
 /** Long enough for a cached query's restore, refetch and save, which are separate timers. */
 const STARTUP_DURATION_MS = 50;
 
-type RenderAppOptions = {
+export type RenderAppOptions = {
   url?: string;
   isSignedIn?: boolean;
   /** Pass a stand-in to set its handlers before the first request. */

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from '@/tests/support/device';
+import { getButton } from '@/tests/support/queries';
 
 export async function submitEmail(email = 'reader@example.com'): Promise<void> {
   fireEvent.changeText(screen.getByLabelText('Email address'), email);
-  fireEvent.press(screen.getByRole('button', { name: 'Continue with email' }));
+  fireEvent.press(getButton('Continue with email'));
   await advanceTime(10);
 }
 

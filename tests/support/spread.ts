@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_LINE_COUNT } from '@/components/spread/chapterMeasurer';
 import { TURN_DURATION_MS } from '@/hooks/spread/useSpreadPosition';
-import { advanceTime } from '@/tests/support/device';
+import { advanceTime, FRAME_DURATION_MS } from '@/tests/support/device';
+import { getButton } from '@/tests/support/queries';
 
 const LINE_HEIGHT = 30;
 const SCREEN_HEIGHT = 820;
 const HEADER_HEIGHT = 120;
-const FRAME_DURATION_MS = 50;
 /** Page 1 starts the first paragraph and page 2 ends it; the other three blocks get a page each. */
 const BLOCK_HEIGHTS = [900, 600, 600, 600];
 const TEXT_HEIGHTS = [900, 540, 600];
@@ -32,7 +32,7 @@ export async function layOutSpread(): Promise<void> {
 /** Taps an edge `count` times, and lays out each chapter that a turn opens. */
 export async function turnPages(name: 'Next page' | 'Previous page', count = 1): Promise<void> {
   for (let turnIndex = 0; turnIndex < count; turnIndex++) {
-    fireEvent.press(screen.getByRole('button', { name }));
+    fireEvent.press(getButton(name));
     await advanceTime(TURN_DURATION_MS);
     await layOutSpread();
   }

@@ -9,7 +9,7 @@ import type { Services } from '@/types/services';
 /** Longer than any backoff delay of the synchronizer. */
 export const RETRY_DELAY_MS = 60_000;
 
-type StartOptions = {
+export type StartOptions = {
   isSignedIn?: boolean;
   api?: ApiStandIn;
   services?: Services;

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { SERVER_TIME } from '@/dev/standIns/api/caseData';
 import { advanceTime } from '@/tests/support/device';
+import { pressButton } from '@/tests/support/interactions';
 import { renderApp } from '@/tests/support/renderApp';
 import type { ServerEvent, VoteResults } from '@/types/api';
 
@@ -37,12 +38,6 @@ export async function renderVerdict({
   const app = await renderApp({ url, isSignedIn, api });
   await advanceTime(50);
   return app;
-}
-
-export async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-  await advanceTime(50);
 }
 
 export async function submitOption(name: string): Promise<void> {
