@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from tests.support.back_office import get_page_text, submit_form
@@ -9,6 +11,7 @@ from tests.support.case_files import (
 )
 from tests.support.clock import WEEK_START
 from tests.support.votes import send_vote
+from true_crime_story.back_office import overview
 from true_crime_story.clock import WEEK
 
 
@@ -61,6 +64,32 @@ async def test_calendar_counts_votes_and_unlocks(editor, client, account, publis
     await client.post("/unlocks", json={"caseId": str(case.id)}, headers=account.headers)
 
     assert "Released 1 vote 1 unlock" in get_page_text(await editor.get("/editor/"))
+
+
+@pytest.fixture
+async def two_pages_of_cases(publish_case, draft, monkeypatch):
+    monkeypatch.setattr(overview, "EARLIER_RELEASES_PER_PAGE", 2)
+    for age in range(4):
+        await publish_case(f"age-{age}", release_at=WEEK_START - age * WEEK)
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_slugs"),
+    [("", ["age-1", "age-2"]), ("?page=2", ["age-3"]), (f"?page={10**30}", ["age-3"])],
+)
+async def test_calendar_lists_one_page_of_earlier_releases(
+    editor, two_pages_of_cases, query, expected_slugs
+):
+    page = await editor.get(f"/editor/{query}")
+
+    slugs = re.findall(r'href="/editor/cases/([\w-]+)"', page.text)
+    assert slugs == ["age-0", "draft", *expected_slugs]
+
+
+async def test_calendar_links_to_each_page(editor, two_pages_of_cases):
+    page = await editor.get("/editor/")
+
+    assert re.findall(r'href="/editor/\?page=(\d+)', page.text) == ["1", "2"]
 
 
 @pytest.mark.parametrize("section", ["", "/chapters/1", "/case-file"])

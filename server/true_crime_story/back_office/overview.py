@@ -1,5 +1,6 @@
 """What the calendar and a case's page show: status, missing content, counts and history."""
 
+import math
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -19,6 +20,7 @@ from true_crime_story.votes.models import VoteCount
 
 MIN_CALENDAR_WEEK_COUNT = 5
 SCHEDULING_WEEK_COUNT = 53
+EARLIER_RELEASES_PER_PAGE = 26
 OVERVIEW_LOAD_OPTIONS = (selectinload(Case.translations), selectinload(Case.verdict_options))
 
 
@@ -45,7 +47,10 @@ class Calendar:
     # The current week comes first. None marks an empty Friday.
     overviews_by_friday: dict[datetime, CaseOverview | None]
     drafts: list[CaseOverview]
+    # One page of them, newest first. Pages are numbered from 1.
     earlier_releases: list[CaseOverview]
+    page_number: int
+    page_count: int
 
 
 def find_translation(case: Case, language: Language) -> CaseTranslation | None:
@@ -56,17 +61,36 @@ def get_english_translation(case: Case) -> CaseTranslation:
     return next(item for item in case.translations if item.language == Language.EN)
 
 
-async def load_calendar(session: AsyncSession, *, now: datetime) -> Calendar:
-    query = select(Case).options(*OVERVIEW_LOAD_OPTIONS).order_by(Case.release_at.desc(), Case.slug)
+async def load_calendar(session: AsyncSession, *, page_number: int, now: datetime) -> Calendar:
+    """A `page_number` past the last page selects the last."""
+    week_start = get_week_start(now)
+    is_earlier = Case.release_at < week_start
+    earlier_count = (await session.execute(select(func.count()).where(is_earlier))).scalar_one()
+    page_count = max(1, math.ceil(earlier_count / EARLIER_RELEASES_PER_PAGE))
+    page_number = min(page_number, page_count)
+    page_case_ids = (
+        select(Case.id)
+        .where(is_earlier)
+        .order_by(Case.release_at.desc())
+        .offset((page_number - 1) * EARLIER_RELEASES_PER_PAGE)
+        .limit(EARLIER_RELEASES_PER_PAGE)
+    )
+    query = (
+        select(Case)
+        .where(Case.release_at.is_(None) | ~is_earlier | Case.id.in_(page_case_ids))
+        .options(*OVERVIEW_LOAD_OPTIONS)
+        .order_by(Case.release_at.desc(), Case.slug)
+    )
     overviews = await build_overviews(session, cases=list(await session.scalars(query)), now=now)
     dated_overviews = {item.case.release_at: item for item in overviews if item.case.release_at}
-    week_start = get_week_start(now)
     last_week_index = (max(dated_overviews, default=week_start) - week_start) // WEEK
     fridays = _list_fridays(now, max(MIN_CALENDAR_WEEK_COUNT, last_week_index + 2))
     return Calendar(
         overviews_by_friday={friday: dated_overviews.get(friday) for friday in fridays},
         drafts=[item for item in overviews if item.status == CaseStatus.DRAFT],
         earlier_releases=[item for friday, item in dated_overviews.items() if friday < week_start],
+        page_number=page_number,
+        page_count=page_count,
     )
 
 

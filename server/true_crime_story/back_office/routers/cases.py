@@ -1,8 +1,9 @@
 """The calendar and a case's page."""
 
 from datetime import datetime
+from typing import Annotated
 
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, Query, Request, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from true_crime_story.back_office import overview
@@ -14,8 +15,10 @@ router = APIRouter()
 
 
 @router.get("/")
-async def show_calendar(request: Request, session: ReadSession, now: Now) -> Response:
-    calendar = await overview.load_calendar(session, now=now)
+async def show_calendar(
+    request: Request, session: ReadSession, now: Now, page: Annotated[int, Query(ge=1)] = 1
+) -> Response:
+    calendar = await overview.load_calendar(session, page_number=page, now=now)
     return render_page(request, "calendar.html", calendar=calendar)
 
 

@@ -14,6 +14,7 @@ from true_crime_story.back_office.dependencies import load_case
 from true_crime_story.back_office.rendering import NO_STORE_HEADERS
 from true_crime_story.dependencies import ReadSession
 from true_crime_story.media.dependencies import AppStorage
+from true_crime_story.publishing.case_layout import AUDIO_PATTERN
 from true_crime_story.publishing.importer import load_source_files
 from true_crime_story.publishing.source_files import SourceFiles, open_source_files
 
@@ -45,9 +46,11 @@ async def _create_archive_response(name: str, files: SourceFiles) -> Response:
 def _write_archive(files: SourceFiles) -> IO[bytes]:
     """The file has no name, so an interrupted download leaves nothing on disk."""
     output = TemporaryFile()  # noqa: SIM115  # `_read_chunks` closes it.
-    with zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED, strict_timestamps=False) as archive:
+    with zipfile.ZipFile(output, "w", strict_timestamps=False) as archive:
         for path, file in files.items():
-            archive.write(file, path)
+            # Audio is compressed already, so deflating it would only cost time.
+            is_audio = AUDIO_PATTERN.fullmatch(path)
+            archive.write(file, path, zipfile.ZIP_STORED if is_audio else zipfile.ZIP_DEFLATED)
     output.seek(0)
     return output
 

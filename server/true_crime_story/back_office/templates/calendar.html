@@ -86,8 +86,15 @@
     </section>
 
     {% if calendar.earlier_releases %}
-      <section class="stack">
+      <section id="earlier" class="stack">
         <h2>Released earlier</h2>
+        {% if calendar.page_count > 1 %}
+          <nav class="tabs" aria-label="Pages of earlier releases, newest first">
+            {% for number in range(1, calendar.page_count + 1) %}
+              <a href="/editor/?page={{ number }}#earlier" {% if number == calendar.page_number %}aria-current="page"{% endif %}>{{ number }}</a>
+            {% endfor %}
+          </nav>
+        {% endif %}
         {% for overview in calendar.earlier_releases %}
           {{ render_week(overview.case.release_at, overview) }}
         {% endfor %}
