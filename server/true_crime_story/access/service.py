@@ -34,6 +34,13 @@ def get_case_access(
             has_full_access=True,
             full_access_until=max(week_end, reader.premium_until or week_end),
         )
+    return get_archive_access(reader)
+
+
+def get_archive_access(reader: Reader | None) -> CaseAccess:
+    """Return the access to every case that is past its week and that `reader` has not unlocked."""
+    if reader is None:
+        return GUEST_ACCESS
     if reader.premium_until:
         return CaseAccess(
             badge=AccessBadge.PREMIUM, has_full_access=True, full_access_until=reader.premium_until

@@ -8,10 +8,12 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import selectinload
 
+from true_crime_story.cases.case_list import CaseListTemplate
 from true_crime_story.cases.entries import CatalogCase, CatalogChapter, build_catalog_case
 from true_crime_story.cases.models import Case, Chapter
 from true_crime_story.database import Database
 from true_crime_story.errors import ApiError, ErrorCode
+from true_crime_story.language import Language
 
 # Bounds the memory, and the time without a request served, that one load takes.
 LOAD_BATCH_SIZE = 10
@@ -36,6 +38,7 @@ class Catalog:
         self._cases_by_id: dict[UUID, CatalogCase] = {}
         self._numbers_by_case_id: dict[UUID, int] = {}
         self._chapters_by_id: dict[UUID, CatalogChapter] = {}
+        self._list_templates: dict[Language, CaseListTemplate] = {}
 
     def list_released_cases(self, now: datetime) -> list[CatalogCase]:
         """Return them oldest first."""
@@ -43,6 +46,14 @@ class Catalog:
 
     def list_scheduled_cases(self, now: datetime) -> list[CatalogCase]:
         return self._cases[self._count_released_cases(now) :]
+
+    def get_list_template(self, language: Language, now: datetime) -> CaseListTemplate:
+        """Build it on first use, and again after a release or a change of any case."""
+        template = self._list_templates.get(language)
+        if template is None or len(template.cases) != self._count_released_cases(now):
+            template = CaseListTemplate(self.list_released_cases(now), language)
+            self._list_templates[language] = template
+        return template
 
     def get_case_number(self, case: CatalogCase) -> int:
         return self._numbers_by_case_id[case.id]
@@ -97,6 +108,7 @@ class Catalog:
         self._cases_by_id = {case.id: case for case in cases}
         self._numbers_by_case_id = {case.id: number for number, case in enumerate(self._cases, 1)}
         self._chapters_by_id = {chapter.id: chapter for case in cases for chapter in case.chapters}
+        self._list_templates = {}
 
 
 def _parse_id(value: UUID | str) -> UUID | None:

@@ -1,16 +1,14 @@
 """Responses for JSON that is already serialized."""
 
-import functools
-import hashlib
+from collections.abc import Callable
 
 from fastapi import Request, Response
 
-from true_crime_story.cases.compression import compress_json, decompress_json
+from true_crime_story.cases.compression import decompress_json
 
 JSON_MEDIA_TYPE = "application/json"
 # Responses depend on the reader, so a shared cache must not store them.
 PRIVATE_HEADERS = {"Cache-Control": "private, no-cache", "Vary": "Accept-Encoding, Authorization"}
-COMPRESSED_BODY_CACHE_SIZE = 20
 
 
 def create_json_response(body: bytes) -> Response:
@@ -24,18 +22,15 @@ def create_gzip_response(request: Request, gzip_body: bytes) -> Response:
     return Response(gzip_body, media_type=JSON_MEDIA_TYPE, headers=headers)
 
 
-def create_conditional_response(request: Request, body: bytes) -> Response:
-    """Answer 304 if the client has `body` already, and compress it otherwise."""
-    entity_tag = f'"{hashlib.sha256(body).hexdigest()[:32]}"'
+def create_conditional_response(
+    request: Request, *, content_hash: str, create_gzip_body: Callable[[], bytes]
+) -> Response:
+    """Answer 304, without creating the body, if the client has this content already."""
+    entity_tag = f'"{content_hash[:32]}"'
     if entity_tag in request.headers.get("If-None-Match", ""):
         response = Response(status_code=304, headers=PRIVATE_HEADERS)
     else:
-        response = create_gzip_response(request, _compress_with_cache(body))
+        response = create_gzip_response(request, create_gzip_body())
     # Weak, because the compressed and the plain representation share it.
     response.headers["ETag"] = f"W/{entity_tag}"
     return response
-
-
-@functools.lru_cache(COMPRESSED_BODY_CACHE_SIZE)
-def _compress_with_cache(body: bytes) -> bytes:
-    return compress_json(body)

@@ -1,11 +1,12 @@
 """Content routes. They answer from the catalog and open no session.
 
 Path ids are strings, so that a malformed id is answered like an unknown one.
-Guests' routes await their dependencies directly, as each `Depends` adds a tenth to their time.
+The routes await their dependencies directly, as each `Depends` adds a tenth to their time.
 """
 
 from fastapi import APIRouter, Request, Response
 
+from true_crime_story.access.reader import Reader
 from true_crime_story.accounts.dependencies import (
     CURRENT_READER_ERRORS,
     OPTIONAL_READER_ERRORS,
@@ -13,24 +14,27 @@ from true_crime_story.accounts.dependencies import (
     get_optional_reader,
 )
 from true_crime_story.cases import service
-from true_crime_story.cases.dependencies import AppCatalog, get_catalog
+from true_crime_story.cases.case_list import build_case_list, compress_case_list
+from true_crime_story.cases.dependencies import get_catalog
 from true_crime_story.cases.responses import (
     create_conditional_response,
     create_gzip_response,
     create_json_response,
 )
 from true_crime_story.cases.schemas import CaseDetail, CaseFile, CaseList, Chapter, Schedule
-from true_crime_story.dependencies import Now, get_current_time
+from true_crime_story.dependencies import get_current_time
 from true_crime_story.errors import ErrorCode, describe_errors
 from true_crime_story.language import Language
 
 router = APIRouter(tags=["cases"])
 
 
-async def _create_serializer(request: Request, language: Language) -> service.CaseSerializer:
+async def _create_serializer(
+    request: Request, reader: Reader | None, language: Language
+) -> service.CaseSerializer:
     return service.CaseSerializer(
         catalog=await get_catalog(request),
-        reader=await get_optional_reader(request),
+        reader=reader,
         language=language,
         now=await get_current_time(request),
     )
@@ -55,8 +59,15 @@ async def get_schedule(request: Request, response: Response) -> Schedule:
 )
 async def list_cases(request: Request, lang: Language = Language.EN) -> Response:
     """List every released case, newest first."""
-    serializer = await _create_serializer(request, lang)
-    return create_conditional_response(request, serializer.serialize_case_list())
+    catalog = await get_catalog(request)
+    reader = await get_optional_reader(request)
+    now = await get_current_time(request)
+    case_list = build_case_list(catalog.get_list_template(lang, now), reader=reader, now=now)
+    return create_conditional_response(
+        request,
+        content_hash=case_list.compute_hash(),
+        create_gzip_body=lambda: compress_case_list(case_list),
+    )
 
 
 @router.get(
@@ -65,7 +76,7 @@ async def list_cases(request: Request, lang: Language = Language.EN) -> Response
     responses=describe_errors(*OPTIONAL_READER_ERRORS, ErrorCode.CASE_NOT_FOUND),
 )
 async def get_case(case_id: str, request: Request, lang: Language = Language.EN) -> Response:
-    serializer = await _create_serializer(request, lang)
+    serializer = await _create_serializer(request, await get_optional_reader(request), lang)
     return create_json_response(serializer.serialize_case_detail(case_id))
 
 
@@ -91,12 +102,8 @@ async def get_chapter(chapter_id: str, request: Request) -> Response:
     responses=describe_errors(*CURRENT_READER_ERRORS, ErrorCode.CASE_NOT_FOUND),
 )
 async def get_case_file(
-    case_id: str,
-    catalog: AppCatalog,
-    reader: CurrentReader,
-    now: Now,
-    lang: Language = Language.EN,
+    case_id: str, request: Request, reader: CurrentReader, lang: Language = Language.EN
 ) -> Response:
     """Any account gets the evidence. The other sections need full access."""
-    serializer = service.CaseSerializer(catalog=catalog, reader=reader, language=lang, now=now)
+    serializer = await _create_serializer(request, reader, lang)
     return create_json_response(serializer.serialize_case_file(case_id))

@@ -1,7 +1,5 @@
 """Selects the part of the catalog that a reader may see, as serialized JSON."""
 
-import functools
-from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
 
@@ -10,13 +8,11 @@ from true_crime_story.access.schemas import CaseAccess
 from true_crime_story.access.service import can_read_chapter, get_case_access
 from true_crime_story.cases.catalog import Catalog
 from true_crime_story.cases.compression import decompress_json
+from true_crime_story.cases.context import add_context, select_language
 from true_crime_story.cases.entries import CatalogCase, CatalogChapter
-from true_crime_story.cases.schemas import CaseContext, Schedule
+from true_crime_story.cases.schemas import Schedule
 from true_crime_story.errors import ApiError, ErrorCode
 from true_crime_story.language import Language
-
-# Holds the case lists of guests and of accounts without Premium, for ten years of cases.
-CONTEXT_CACHE_SIZE = 4096
 
 
 def get_schedule(*, catalog: Catalog, now: datetime) -> Schedule:
@@ -50,24 +46,16 @@ class CaseSerializer:
     language: Language
     now: datetime
 
-    def serialize_case_list(self) -> bytes:
-        items = []
-        for case in reversed(self.catalog.list_released_cases(self.now)):
-            language = self._select_language(case.translations)
-            content = case.translations[language].summary_json
-            items.append(self._add_context(content, case, language, self._get_access(case)))
-        return b'{"items":[' + b",".join(items) + b"]}"
-
     def serialize_case_detail(self, case_id: str) -> bytes:
         case = self.catalog.get_released_case(case_id, self.now)
-        language = self._select_language(case.translations)
+        language = select_language(self.language, case.translations)
         translation = case.translations[language]
         content = translation.account_detail_json if self.reader else translation.guest_detail_json
         return self._add_context(content, case, language, self._get_access(case))
 
     def serialize_case_file(self, case_id: str) -> bytes:
         case = self.catalog.get_released_case(case_id, self.now)
-        language = self._select_language(case.case_files)
+        language = select_language(self.language, case.case_files)
         case_file = case.case_files[language]
         access = self._get_access(case)
         content = decompress_json(
@@ -77,9 +65,6 @@ class CaseSerializer:
         )
         return self._add_context(content, case, language, access)
 
-    def _select_language(self, available: Mapping[Language, object]) -> Language:
-        return self.language if self.language in available else Language.EN
-
     def _get_access(self, case: CatalogCase) -> CaseAccess:
         return get_case_access(
             reader=self.reader, case_id=case.id, release_at=case.release_at, now=self.now
@@ -88,13 +73,9 @@ class CaseSerializer:
     def _add_context(
         self, content_json: bytes, case: CatalogCase, language: Language, access: CaseAccess
     ) -> bytes:
-        """Add the fields of `CaseContext` to a JSON object, without parsing it."""
-        number = self.catalog.get_case_number(case)
-        context_json = _serialize_context(number, language != self.language, access)
-        return content_json.removesuffix(b"}") + b"," + context_json.removeprefix(b"{")
-
-
-@functools.lru_cache(CONTEXT_CACHE_SIZE)
-def _serialize_context(number: int, is_fallback: bool, access: CaseAccess) -> bytes:
-    context = CaseContext(number=number, is_fallback=is_fallback, access=access)
-    return context.model_dump_json().encode()
+        return add_context(
+            content_json,
+            number=self.catalog.get_case_number(case),
+            is_fallback=language != self.language,
+            access=access,
+        )

@@ -1,0 +1,20 @@
+"""The parts of a case's JSON that depend on the request."""
+
+from collections.abc import Container
+
+from true_crime_story.access.schemas import CaseAccess
+from true_crime_story.cases.schemas import CaseContext
+from true_crime_story.language import Language
+
+
+def select_language(requested: Language, available: Container[Language]) -> Language:
+    return requested if requested in available else Language.EN
+
+
+def add_context(
+    content_json: bytes, *, number: int, is_fallback: bool, access: CaseAccess
+) -> bytes:
+    """Add the fields of `CaseContext` to a JSON object, without parsing it."""
+    context = CaseContext(number=number, is_fallback=is_fallback, access=access)
+    context_json = context.model_dump_json().encode()
+    return content_json.removesuffix(b"}") + b"," + context_json.removeprefix(b"{")
