@@ -112,7 +112,8 @@ async def _add_vote(session: AsyncSession, *, user_id: UUID, case_id: UUID, now:
         select(VerdictOption.id).where(VerdictOption.case_id == case_id, VerdictOption.index == 0)
     )
     vote = VoteUpdate(option_id=first_option.scalar_one(), updated_at=now)
-    await save_vote(session, user_id=user_id, case_id=case_id, vote=vote, now=now)
+    connection = await session.connection()
+    await save_vote(connection, user_id=user_id, case_id=case_id, vote=vote, now=now)
 
 
 async def _add_subscription(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:

@@ -2,8 +2,11 @@
 
 import asyncio
 
+from tests.support.clock import WEEK_START
 from tests.support.errors import get_error
 from tests.support.votes import send_vote
+from tests.support.writes import fetch_items, save_case
+from true_crime_story.clock import WEEK
 
 
 async def test_simultaneous_requests_each_get_their_own_reader(client, sign_in):
@@ -39,3 +42,28 @@ async def test_results_of_a_voter_do_not_reach_a_non_voter(client, account, sign
     )
 
     assert list(map(get_error, responses)) == [(200, None), (403, "vote_required")]
+
+
+async def test_simultaneous_lists_each_hold_their_own_records(client, sign_in, case):
+    accounts = [await sign_in() for _ in range(3)]
+    await save_case(client, accounts[1], case.id)
+
+    lists = await asyncio.gather(*(fetch_items(client, item, "/shelf") for item in accounts))
+
+    assert list(map(len, lists)) == [0, 1, 0]
+
+
+async def test_vote_on_one_case_does_not_open_the_results_of_another(
+    client, account, sign_in, case, publish_case
+):
+    other_case = await publish_case("other", release_at=WEEK_START - WEEK)
+    other_account = await sign_in()
+    await send_vote(client, account, case, 0)
+    await send_vote(client, other_account, other_case, 0)
+
+    responses = await asyncio.gather(
+        client.get(f"/votes/{other_case.id}/results", headers=account.headers),
+        client.get(f"/votes/{case.id}/results", headers=other_account.headers),
+    )
+
+    assert list(map(get_error, responses)) == [(403, "vote_required")] * 2

@@ -6,7 +6,6 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from true_crime_story import health
-from true_crime_story.access.reader import ReaderLoader
 from true_crime_story.accounts.router import router as accounts_router
 from true_crime_story.audio.router import router as audio_router
 from true_crime_story.back_office.app import create_back_office
@@ -35,7 +34,6 @@ from true_crime_story.settings import Settings
 from true_crime_story.shelf.router import router as shelf_router
 from true_crime_story.subscriptions.router import router as subscriptions_router
 from true_crime_story.unlocks.router import router as unlocks_router
-from true_crime_story.votes.counts import ResultsLoader
 from true_crime_story.votes.router import router as votes_router
 
 MAX_BODY_BYTES = 64 * 1024
@@ -67,9 +65,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     event_hub = EventHub(database, catalog, services.clock)
 
     @asynccontextmanager
-    async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-        app.state.reader_loader = ReaderLoader(database, services.clock)
-        app.state.results_loader = ResultsLoader(database)
+    async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         with schedule_jobs(database, services):
             async with run_polling(
                 catalog.refresh_cases, event_hub.publish_catalog_changes, event_hub.publish_results

@@ -16,6 +16,8 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase, Session
 
+from true_crime_story.batch_queries import BatchLoader
+
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
@@ -77,10 +79,18 @@ class Database:
         )
         self.write_engine = _create_engine(database_url, pool_pre_ping=True)
         self._write_session_factory = async_sessionmaker(self.write_engine, expire_on_commit=False)
+        self._autocommit_write_engine = self.write_engine.execution_options(
+            isolation_level="AUTOCOMMIT"
+        )
+        self.batch_loader = BatchLoader(self.read_engine)
 
     def connect_autocommit(self) -> AsyncConnection:
         """Return a connection for reads, which saves the round trips of BEGIN and COMMIT."""
         return self.read_engine.connect()
+
+    def connect_for_single_write(self) -> AsyncConnection:
+        """Return a connection of the write pool on which each statement commits by itself."""
+        return self._autocommit_write_engine.connect()
 
     def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Return a session that commits on exit, or rolls back on an exception."""

@@ -1,7 +1,7 @@
 """The base of every API schema, and field types that admit only what PostgreSQL can store."""
 
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, Self
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
@@ -21,6 +21,11 @@ class Schema(BaseModel):
         allow_inf_nan=False,
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def validate_row(cls, row: object) -> Self:
+        """Read `row` by field name only. Trying each alias first takes several times as long."""
+        return cls.model_validate(row, by_alias=False, by_name=True)
 
 
 def _normalize_timestamp(value: datetime) -> datetime:

@@ -54,3 +54,14 @@ async def test_subscription_of_another_reader_opens_nothing(client, database, ac
     await add_subscription(database, await sign_in(), until=PERIOD_END)
 
     assert await get_premium_until(client, account) is None
+
+
+async def test_profile_prefers_the_purchase_that_gives_premium(client, database, account):
+    await add_subscription(
+        database, account, until=PERIOD_END + timedelta(days=1), status="canceled"
+    )
+    await add_subscription(database, account, until=PERIOD_END)
+
+    profile = (await client.get("/me", headers=account.headers)).json()
+
+    assert profile["subscription"]["status"] == "active"

@@ -4,8 +4,8 @@ import pytest
 from httpx2 import AsyncClient, TransportError
 from sqlalchemy import func, select
 
-from tests.support.votes import fetch_counts, send_vote
-from true_crime_story.votes.models import Vote
+from tests.support.votes import send_vote
+from true_crime_story.votes.models import Vote, VoteCount
 
 VOTER_COUNT = 60
 ACKNOWLEDGEMENTS_BEFORE_KILL = 10
@@ -39,13 +39,14 @@ async def test_every_acknowledged_write_is_stored(acknowledged_voters, database)
     assert {voter.user_id for voter in acknowledged_voters} <= stored_user_ids
 
 
-async def test_interrupted_votes_leave_exact_counts(
-    acknowledged_voters, client, account, case, database
-):
-    # This vote waits for any that PostgreSQL is still committing.
-    await send_vote(client, account, case, 0)
+async def test_interrupted_votes_leave_exact_counts(acknowledged_voters, database):
+    # One query, because PostgreSQL can still be running the votes that it has received.
+    query = select(
+        select(func.count()).select_from(Vote).scalar_subquery(),
+        select(func.sum(VoteCount.vote_count)).scalar_subquery(),
+    )
 
-    async with database.begin_transaction() as session:
-        vote_count = await session.scalar(select(func.count()).select_from(Vote))
+    async with database.connect_autocommit() as connection:
+        expected_count, stored_count = (await connection.execute(query)).one()
 
-    assert await fetch_counts(client, account, case) == [vote_count, 0, 0]
+    assert stored_count == expected_count

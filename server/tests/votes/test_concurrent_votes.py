@@ -3,12 +3,20 @@ import random
 from collections import Counter
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import delete, select, text
 
 from tests.support.clock import WEEK_START
+from tests.support.errors import get_error
 from tests.support.votes import fetch_counts, send_vote
+from true_crime_story.accounts.models import User
+from true_crime_story.cases.models import Case, VerdictOption
 from true_crime_story.clock import WEEK
 from true_crime_story.votes.models import Vote, VoteCount
+
+LOCK_WAIT_TIMEOUT_SECONDS = 20
+LOCK_WAIT_QUERY = text(
+    "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 def create_vote_requests(client, accounts, cases):
@@ -24,6 +32,46 @@ def create_vote_requests(client, accounts, cases):
 async def send_in_random_order(requests):
     random.Random(1).shuffle(requests)
     return await asyncio.gather(*requests)
+
+
+async def wait_until_blocked(database):
+    async with (
+        asyncio.timeout(LOCK_WAIT_TIMEOUT_SECONDS),
+        database.connect_autocommit() as connection,
+    ):
+        while not await connection.scalar(LOCK_WAIT_QUERY):
+            pass
+
+
+async def vote_during_deletion(client, database, account, case, deletion):
+    """Run `deletion`, let the vote wait for it, and then lock the case as its callers do."""
+    async with database.begin_transaction() as session:
+        await session.execute(deletion)
+        vote_task = asyncio.create_task(send_vote(client, account, case, 0))
+        await wait_until_blocked(database)
+        # NOWAIT fails if the waiting vote holds the case's lock, which would be a deadlock.
+        await session.execute(select(Case.id).with_for_update(key_share=True, nowait=True))
+    return await vote_task
+
+
+async def test_vote_waits_for_its_account_deletion_without_a_deadlock(
+    client, database, account, case
+):
+    deletion = delete(User).where(User.id == account.user_id)
+
+    response = await vote_during_deletion(client, database, account, case, deletion)
+
+    assert get_error(response) == (401, "session_expired")
+
+
+async def test_vote_waits_for_its_option_removal_without_a_deadlock(
+    client, database, account, case
+):
+    deletion = delete(VerdictOption).where(VerdictOption.id == case.verdict_options[0].id)
+
+    response = await vote_during_deletion(client, database, account, case, deletion)
+
+    assert get_error(response) == (404, "option_not_found")
 
 
 async def test_concurrent_votes_and_changes_leave_exact_counts(client, sign_in, case):

@@ -8,7 +8,7 @@ from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPBearer
 from fastapi.security.utils import get_authorization_scheme_param
 
-from true_crime_story.access.reader import Reader, ReaderLoader
+from true_crime_story.access.reader import Reader, load_token_owner
 from true_crime_story.accounts.rate_limits import enforce_hourly_limit
 from true_crime_story.accounts.tokens import decode_token
 from true_crime_story.dependencies import (
@@ -16,6 +16,7 @@ from true_crime_story.dependencies import (
     Now,
     WriteSession,
     get_current_time,
+    get_database,
     get_settings,
 )
 from true_crime_story.errors import ApiError, ErrorCode
@@ -33,8 +34,9 @@ def get_bearer_token(request: Request) -> str:
 
 
 async def load_reader(connection: HTTPConnection, token_id: UUID) -> Reader:
-    reader_loader: ReaderLoader = connection.app.state.reader_loader
-    return await reader_loader.load_reader(token_id)
+    database = await get_database(connection)
+    now = await get_current_time(connection)
+    return await load_token_owner(database.batch_loader, token_id=token_id, now=now)
 
 
 async def authenticate_token(connection: HTTPConnection, token: str) -> Reader:

@@ -11,6 +11,7 @@ from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from true_crime_story.accounts.models import SessionToken
+from true_crime_story.database import Database
 from true_crime_story.errors import ApiError, ErrorCode
 
 TOKEN_LIFETIME = timedelta(days=180)
@@ -35,9 +36,9 @@ async def issue_token(
 
 
 async def renew_token_if_due(
-    session: AsyncSession, *, token: str, secret: SecretStr, now: datetime
+    database: Database, *, token: str, secret: SecretStr, now: datetime
 ) -> str | None:
-    """Return a replacement for a `token` older than RENEWAL_AGE.
+    """Return a replacement for a `token` older than RENEWAL_AGE. Only that needs a query.
 
     The age comes from the JWT, not the row, so a client that missed a renewal gets another.
     """
@@ -46,11 +47,12 @@ async def renew_token_if_due(
     if now - issued_at < RENEWAL_AGE:
         return None
     renewed = TokenClaims(claims.token_id, now + TOKEN_LIFETIME)
-    await session.execute(
-        update(SessionToken)
-        .where(SessionToken.id == renewed.token_id)
-        .values(expires_at=renewed.expires_at)
-    )
+    async with database.begin_transaction() as session:
+        await session.execute(
+            update(SessionToken)
+            .where(SessionToken.id == renewed.token_id)
+            .values(expires_at=renewed.expires_at)
+        )
     return encode_token(renewed, secret=secret)
 
 

@@ -15,8 +15,7 @@ router = APIRouter(
 @router.get("")
 async def list_highlights(reader: CurrentReader, database: AppDatabase) -> HighlightList:
     """Return the reader's highlights in every case and language, the newest first."""
-    async with database.connect_autocommit() as connection:
-        items = await service.list_highlights(connection, user_id=reader.user_id)
+    items = await service.list_highlights(database.batch_loader, user_id=reader.user_id)
     return HighlightList(items=items)
 
 

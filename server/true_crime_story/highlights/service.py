@@ -1,10 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, false, func, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy import ColumnElement, false, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from true_crime_story.accounts.models import User
+from true_crime_story.batch_queries import BatchLoader, BatchQuery
 from true_crime_story.cases.models import Chapter
 from true_crime_story.errors import ApiError, ErrorCode
 from true_crime_story.highlights import schemas
@@ -32,9 +33,10 @@ HIGHLIGHT_UPSERT = build_upsert(
 RECORDS_QUERY = select(
     Highlight.__table__, Chapter.case_id, Chapter.index.label("chapter_index"), Chapter.language
 ).join_from(Highlight, Chapter)
-USER_RECORDS_QUERY = RECORDS_QUERY.where(
-    Highlight.user_id == bindparam("user_id"), ~Highlight.is_deleted
-).order_by(Highlight.created_at.desc(), Highlight.id)
+USER_RECORDS_QUERY = BatchQuery(
+    RECORDS_QUERY.where(~Highlight.is_deleted).order_by(Highlight.created_at.desc(), Highlight.id),
+    Highlight.user_id,
+)
 
 
 async def save_highlight(
@@ -59,12 +61,12 @@ async def save_highlight(
     await _check_highlight_limit(session, user_id=user_id, chapter_id=highlight.chapter_id)
 
     record = await session.execute(RECORDS_QUERY.where(Highlight.id == highlight.id))
-    return schemas.Highlight.model_validate(record.one())
+    return schemas.Highlight.validate_row(record.one())
 
 
-async def list_highlights(connection: AsyncConnection, *, user_id: UUID) -> list[schemas.Highlight]:
-    rows = await connection.execute(USER_RECORDS_QUERY, {"user_id": user_id})
-    return [schemas.Highlight.model_validate(row) for row in rows]
+async def list_highlights(loader: BatchLoader, *, user_id: UUID) -> list[schemas.Highlight]:
+    rows = await loader.load_rows(USER_RECORDS_QUERY, user_id)
+    return [schemas.Highlight.validate_row(row) for row in rows]
 
 
 async def _check_highlight_limit(session: AsyncSession, *, user_id: UUID, chapter_id: UUID) -> None:

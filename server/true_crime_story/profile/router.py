@@ -28,26 +28,28 @@ async def get_profile(
     request: Request,
     response: Response,
     reader: CurrentReader,
-    session: WriteSession,
+    database: AppDatabase,
     settings: AppSettings,
     now: Now,
 ) -> Profile:
     """Return the reader's preferences and entitlements, and renew a token that is due."""
     renewed_token = await renew_token_if_due(
-        session, token=get_bearer_token(request), secret=settings.session_secret, now=now
+        database, token=get_bearer_token(request), secret=settings.session_secret, now=now
     )
     if renewed_token:
         response.headers[RENEWED_TOKEN_HEADER] = renewed_token
     response.headers["Cache-Control"] = "no-store"
-    return await service.load_profile(session, reader=reader, now=now)
+    return await service.load_profile(database.batch_loader, reader=reader, now=now)
 
 
 @router.patch("")
 async def update_profile(
-    body: ProfileUpdate, reader: CurrentReader, session: WriteSession, now: Now
+    body: ProfileUpdate, reader: CurrentReader, database: AppDatabase, now: Now
 ) -> Profile:
-    await service.update_preferences(session, user_id=reader.user_id, changes=body)
-    return await service.load_profile(session, reader=reader, now=now)
+    # Committed first, because the profile is read on another connection.
+    async with database.begin_transaction() as session:
+        await service.update_preferences(session, user_id=reader.user_id, changes=body)
+    return await service.load_profile(database.batch_loader, reader=reader, now=now)
 
 
 @router.delete("", status_code=204)

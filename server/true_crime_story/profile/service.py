@@ -1,20 +1,27 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from true_crime_story.access.reader import Reader
 from true_crime_story.accounts.models import EmailCode, User
+from true_crime_story.batch_queries import BatchLoader, BatchQuery
 from true_crime_story.errors import ApiError, ErrorCode
 from true_crime_story.profile.schemas import Profile, ProfileUpdate
 from true_crime_story.subscriptions.service import load_subscription_details
 from true_crime_story.unlocks.service import load_weekly_unlock
 from true_crime_story.votes.service import delete_votes
 
+USER_QUERY = BatchQuery(select(User), User.id)
+DELETED_ACCOUNT_DETAIL = "The account was deleted."
 
-async def load_profile(session: AsyncSession, *, reader: Reader, now: datetime) -> Profile:
-    user = await _load_user(session, user_id=reader.user_id)
+
+async def load_profile(loader: BatchLoader, *, reader: Reader, now: datetime) -> Profile:
+    users = await loader.load_rows(USER_QUERY, reader.user_id)
+    if not users:
+        raise ApiError(ErrorCode.SESSION_EXPIRED, DELETED_ACCOUNT_DETAIL)
+    [user] = users
     return Profile(
         id=user.id,
         email=user.email,
@@ -25,8 +32,8 @@ async def load_profile(session: AsyncSession, *, reader: Reader, now: datetime) 
         alerts_on=user.alerts_on,
         premium_until=reader.premium_until,
         trial_used=user.trial_used,
-        subscription=await load_subscription_details(session, user_id=user.id, now=now),
-        weekly_unlock=await load_weekly_unlock(session, user_id=user.id, now=now),
+        subscription=await load_subscription_details(loader, user_id=user.id, now=now),
+        weekly_unlock=await load_weekly_unlock(loader, user_id=user.id, now=now),
     )
 
 
@@ -39,14 +46,9 @@ async def update_preferences(
 
 async def delete_user(session: AsyncSession, *, user_id: UUID) -> None:
     """Delete the user and, through the foreign keys, every row of theirs."""
-    user = await _load_user(session, user_id=user_id, with_lock=True)
+    user = await session.get(User, user_id, with_for_update=True)
+    if user is None:
+        raise ApiError(ErrorCode.SESSION_EXPIRED, DELETED_ACCOUNT_DETAIL)
     await delete_votes(session, user_id=user_id)
     await session.execute(delete(EmailCode).where(EmailCode.email == user.email))
     await session.delete(user)
-
-
-async def _load_user(session: AsyncSession, *, user_id: UUID, with_lock: bool = False) -> User:
-    user = await session.get(User, user_id, with_for_update=with_lock)
-    if user is None:
-        raise ApiError(ErrorCode.SESSION_EXPIRED, "The account was deleted.")
-    return user

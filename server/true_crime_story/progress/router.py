@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from true_crime_story.accounts.dependencies import CURRENT_READER_ERRORS, CurrentReader
 from true_crime_story.cases.dependencies import AppCatalog
-from true_crime_story.dependencies import Now, ReadSession, WriteSession
+from true_crime_story.dependencies import AppDatabase, Now, WriteSession
 from true_crime_story.errors import ErrorCode, describe_errors
 from true_crime_story.progress import service
 from true_crime_story.progress.schemas import ProgressUpdate, ReadingProgress, ReadingProgressList
@@ -13,9 +13,10 @@ router = APIRouter(
 
 
 @router.get("")
-async def list_progress(reader: CurrentReader, session: ReadSession) -> ReadingProgressList:
+async def list_progress(reader: CurrentReader, database: AppDatabase) -> ReadingProgressList:
     """Return the reader's position in each case, the latest first."""
-    return ReadingProgressList(items=await service.list_progress(session, user_id=reader.user_id))
+    items = await service.list_progress(database.batch_loader, user_id=reader.user_id)
+    return ReadingProgressList(items=items)
 
 
 @router.put(

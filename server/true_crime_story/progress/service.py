@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from true_crime_story.batch_queries import BatchLoader, BatchQuery
 from true_crime_story.cases.entries import CatalogCase
 from true_crime_story.errors import ApiError, ErrorCode
 from true_crime_story.last_write_wins import Columns, build_upsert, execute_upsert
@@ -21,6 +22,7 @@ def _is_further(incoming: Columns, stored: Columns) -> ColumnElement[bool]:
 PROGRESS_UPSERT = build_upsert(
     Progress, furthest_chapter_index=_is_further, furthest_offset=_is_further
 )
+PROGRESS_QUERY = BatchQuery(select(Progress).order_by(Progress.updated_at.desc()), Progress.user_id)
 
 
 async def save_progress(
@@ -42,11 +44,9 @@ async def save_progress(
         "furthest_offset": progress.offset,
     }
     stored = await execute_upsert(session, PROGRESS_UPSERT, values=values, now=now)
-    return ReadingProgress.model_validate(stored)
+    return ReadingProgress.validate_row(stored)
 
 
-async def list_progress(session: AsyncSession, *, user_id: UUID) -> list[ReadingProgress]:
-    rows = await session.scalars(
-        select(Progress).where(Progress.user_id == user_id).order_by(Progress.updated_at.desc())
-    )
-    return [ReadingProgress.model_validate(row) for row in rows]
+async def list_progress(loader: BatchLoader, *, user_id: UUID) -> list[ReadingProgress]:
+    rows = await loader.load_rows(PROGRESS_QUERY, user_id)
+    return [ReadingProgress.validate_row(row) for row in rows]

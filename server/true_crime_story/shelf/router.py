@@ -20,8 +20,7 @@ router = APIRouter(
 @router.get("")
 async def list_shelf_items(reader: CurrentReader, database: AppDatabase) -> ShelfItemList:
     """Return the reader's saved cases, the latest first."""
-    async with database.connect_autocommit() as connection:
-        items = await service.list_shelf_items(connection, user_id=reader.user_id)
+    items = await service.list_shelf_items(database.batch_loader, user_id=reader.user_id)
     return ShelfItemList(items=items)
 
 

@@ -1,18 +1,20 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from true_crime_story.batch_queries import BatchLoader, BatchQuery
 from true_crime_story.last_write_wins import build_upsert, execute_upsert
 from true_crime_story.shelf import schemas
 from true_crime_story.shelf.models import ShelfItem
 
 SHELF_ITEM_UPSERT = build_upsert(ShelfItem)
-SHELF_ITEMS_QUERY = (
+SHELF_ITEMS_QUERY = BatchQuery(
     select(ShelfItem)
-    .where(ShelfItem.user_id == bindparam("user_id"), ~ShelfItem.is_deleted)
-    .order_by(ShelfItem.updated_at.desc(), ShelfItem.case_id)
+    .where(~ShelfItem.is_deleted)
+    .order_by(ShelfItem.updated_at.desc(), ShelfItem.case_id),
+    ShelfItem.user_id,
 )
 
 
@@ -33,11 +35,9 @@ async def write_shelf_item(
         "updated_at": updated_at,
     }
     stored = await execute_upsert(session, SHELF_ITEM_UPSERT, values=values, now=now)
-    return schemas.ShelfItem.model_validate(stored)
+    return schemas.ShelfItem.validate_row(stored)
 
 
-async def list_shelf_items(
-    connection: AsyncConnection, *, user_id: UUID
-) -> list[schemas.ShelfItem]:
-    rows = await connection.execute(SHELF_ITEMS_QUERY, {"user_id": user_id})
-    return [schemas.ShelfItem.model_validate(row) for row in rows]
+async def list_shelf_items(loader: BatchLoader, *, user_id: UUID) -> list[schemas.ShelfItem]:
+    rows = await loader.load_rows(SHELF_ITEMS_QUERY, user_id)
+    return [schemas.ShelfItem.validate_row(row) for row in rows]

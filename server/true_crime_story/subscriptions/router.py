@@ -9,7 +9,7 @@ from fastapi.security.utils import get_authorization_scheme_param
 from true_crime_story.accounts.dependencies import CURRENT_READER_ERRORS, CurrentReader, load_reader
 from true_crime_story.accounts.rate_limits import enforce_hourly_limit
 from true_crime_story.database import Database
-from true_crime_story.dependencies import AppDatabase, AppServices, AppSettings, Now, ReadSession
+from true_crime_story.dependencies import AppDatabase, AppServices, AppSettings, Now
 from true_crime_story.errors import ApiError, ErrorCode, describe_errors
 from true_crime_story.services import Services
 from true_crime_story.subscriptions import service
@@ -40,7 +40,6 @@ async def submit_receipt(
     body: ReceiptRequest,
     request: Request,
     reader: CurrentReader,
-    read_session: ReadSession,
     database: AppDatabase,
     services: AppServices,
     settings: AppSettings,
@@ -70,7 +69,7 @@ async def submit_receipt(
     return ReceiptResult(
         premium_until=updated_reader.premium_until,
         subscription=await service.load_subscription_details(
-            read_session, user_id=reader.user_id, now=now
+            database.batch_loader, user_id=reader.user_id, now=now
         ),
     )
 

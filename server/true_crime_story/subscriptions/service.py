@@ -9,22 +9,27 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from true_crime_story.access.reader import GRANTS_PREMIUM
 from true_crime_story.accounts.models import User
 from true_crime_story.advisory_locks import acquire_lock
+from true_crime_story.batch_queries import BatchLoader, BatchQuery
 from true_crime_story.subscriptions.models import Store, Subscription, SubscriptionStatus
 from true_crime_story.subscriptions.purchases import Purchase
 from true_crime_story.subscriptions.schemas import SubscriptionDetails
 
 RUNNING_STATUSES = (SubscriptionStatus.TRIALING, SubscriptionStatus.ACTIVE)
+SUBSCRIPTIONS_QUERY = BatchQuery(
+    select(Subscription, GRANTS_PREMIUM.label("grants_premium")), Subscription.user_id
+)
 
 
 async def load_subscription_details(
-    session: AsyncSession, *, user_id: UUID, now: datetime
+    loader: BatchLoader, *, user_id: UUID, now: datetime
 ) -> SubscriptionDetails | None:
-    grants_premium_now = GRANTS_PREMIUM & (Subscription.current_period_end > now)
-    subscription = await session.scalar(
-        select(Subscription)
-        .where(Subscription.user_id == user_id)
-        .order_by(grants_premium_now.desc(), Subscription.current_period_end.desc())
-        .limit(1)
+    subscription = max(
+        await loader.load_rows(SUBSCRIPTIONS_QUERY, user_id),
+        key=lambda row: (
+            row.grants_premium and row.current_period_end > now,
+            row.current_period_end,
+        ),
+        default=None,
     )
     if subscription is None:
         return None

@@ -6,8 +6,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from true_crime_story.database import Base
 
-OPTION_CONSTRAINT_NAME = "fk_votes_case_id_option_id"
-
 
 class Vote(Base):
     __tablename__ = "votes"
@@ -15,7 +13,6 @@ class Vote(Base):
         ForeignKeyConstraint(
             ["case_id", "option_id"],
             ["verdict_options.case_id", "verdict_options.id"],
-            name=OPTION_CONSTRAINT_NAME,
         ),
         Index(None, "option_id"),
     )
@@ -31,7 +28,7 @@ class Vote(Base):
 
 
 class VoteCount(Base):
-    """The number of votes for an option, written only by `change_vote_counts`."""
+    """The number of votes for an option, written only through `build_count_upsert`."""
 
     __tablename__ = "vote_counts"
     __table_args__ = (

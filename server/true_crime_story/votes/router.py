@@ -1,11 +1,11 @@
-from fastapi import APIRouter, Request
+from fastapi import APIRouter
 
 from true_crime_story.accounts.dependencies import CURRENT_READER_ERRORS, CurrentReader
 from true_crime_story.cases.dependencies import AppCatalog
-from true_crime_story.dependencies import AppDatabase, Now, WriteSession
+from true_crime_story.dependencies import AppDatabase, Now
 from true_crime_story.errors import ErrorCode, describe_errors
 from true_crime_story.votes import service
-from true_crime_story.votes.counts import ResultsLoader
+from true_crime_story.votes.counts import load_results_for_voter
 from true_crime_story.votes.schemas import Vote, VoteList, VoteResults, VoteUpdate
 
 router = APIRouter(prefix="/votes", tags=["votes"])
@@ -13,8 +13,7 @@ router = APIRouter(prefix="/votes", tags=["votes"])
 
 @router.get("", responses=describe_errors(*CURRENT_READER_ERRORS))
 async def list_votes(reader: CurrentReader, database: AppDatabase) -> VoteList:
-    async with database.connect_autocommit() as connection:
-        return VoteList(items=await service.list_votes(connection, user_id=reader.user_id))
+    return VoteList(items=await service.list_votes(database.batch_loader, user_id=reader.user_id))
 
 
 @router.put(
@@ -31,14 +30,15 @@ async def save_vote(
     body: VoteUpdate,
     reader: CurrentReader,
     catalog: AppCatalog,
-    session: WriteSession,
+    database: AppDatabase,
     now: Now,
 ) -> Vote:
     """Cast or change the reader's vote, and return the stored one: the later `updatedAt` wins."""
     case = catalog.get_released_case(case_id, now)
-    return await service.save_vote(
-        session, user_id=reader.user_id, case_id=case.id, vote=body, now=now
-    )
+    async with database.connect_for_single_write() as connection:
+        return await service.save_vote(
+            connection, user_id=reader.user_id, case_id=case.id, vote=body, now=now
+        )
 
 
 @router.get(
@@ -48,8 +48,7 @@ async def save_vote(
     ),
 )
 async def get_vote_results(
-    case_id: str, request: Request, reader: CurrentReader, catalog: AppCatalog, now: Now
+    case_id: str, reader: CurrentReader, catalog: AppCatalog, database: AppDatabase, now: Now
 ) -> VoteResults:
     case = catalog.get_released_case(case_id, now)
-    results_loader: ResultsLoader = request.app.state.results_loader
-    return await results_loader.load_results_for_voter(user_id=reader.user_id, case=case)
+    return await load_results_for_voter(database.batch_loader, user_id=reader.user_id, case=case)
