@@ -51,8 +51,11 @@ class Base(DeclarativeBase):
 def keep_instance_alive(session: Session, instance: object) -> None:
     """Hold every loaded instance for as long as its session exists.
 
-    Python 3.11 can crash if the garbage collector frees an instance while `Session.close` is
-    updating its state. A rendered template leaves instances in such collectable cycles.
+    CPython 3.11 can collect garbage while it moves an object's attributes into a dict, and
+    corrupts memory if a weakref callback then sets an attribute of that object. `Session.close`
+    sets attributes of each instance's state, as does the state's callback when the instance is
+    collected, and a rendered template leaves instances in collectable cycles. Python 3.12 does
+    not have the fault, so remove this together with the support for 3.11.
     """
     session.info.setdefault("loaded_instances", []).append(instance)
 
