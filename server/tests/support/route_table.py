@@ -159,6 +159,7 @@ PUBLIC_ROWS = [
     RouteRow("GET /.well-known/apple-app-site-association", expect_for_everyone("not_found")),
     RouteRow("GET /.well-known/assetlinks.json", expect_for_everyone("not_found")),
     RouteRow("GET /case/{case_id}", expect_for_everyone(200)),
+    RouteRow("GET /", expect_for_everyone(302)),
     RouteRow("GET /latest", expect_for_everyone(302)),
     RouteRow("GET /media/previews/{case_id}.jpg", expect_for_everyone(200)),
     RouteRow("GET /terms", expect_for_everyone(200)),

@@ -48,6 +48,7 @@ async def show_case(
     )
 
 
+@router.api_route("/", methods=READ_METHODS)
 @router.api_route("/latest", methods=READ_METHODS)
 async def redirect_to_latest_case(renderer: Renderer, catalog: AppCatalog, now: Now) -> Response:
     cases = catalog.list_released_cases(now)
