@@ -83,6 +83,14 @@ async def test_problem_can_be_fixed_in_the_browser(editor):
     assert "No problems found" in get_page_text(page)
 
 
+async def test_file_opens_with_only_its_own_problems(editor):
+    review_page = await upload_files(editor, {**BROKEN_FILES, CHAPTER_PATH: "No title"})
+
+    page = await editor.get(f"{review_page.url.path}/files/case.yaml")
+
+    assert "1 problem in this file Line 2 year: A value is required." in get_page_text(page)
+
+
 async def test_file_without_a_role_can_be_left_out(editor):
     review_page = await upload_files(editor, {**CLEAN_FILES, "notes.docx": b"PK"})
 
@@ -149,6 +157,22 @@ async def test_audio_alone_is_added_and_plays_in_the_preview(editor, draft):
 
     response = await editor.get("/editor/cases/draft/preview/en/chapters/1/audio/ada")
     assert response.content == audio
+
+
+async def test_voice_directory_with_a_space_is_reported_by_its_name(editor, draft):
+    page = await upload_files(editor, {"audio/en/Ada Smith/1.mp3": build_mp3(2)}, "draft")
+
+    assert "1 problem to fix" in get_page_text(page)
+    assert "audio/en/ada smith File Rename this folder" in get_page_text(page)
+
+
+async def test_language_files_without_their_directory_are_refused(editor, case):
+    files = build_translation_files("de", "Das Licht")
+    top_level_files = {path.removeprefix("de/"): text for path, text in files.items()}
+
+    page = await upload_files(editor, top_level_files, case.slug)
+
+    assert "Put them in a folder named like de" in get_page_text(page)
 
 
 async def test_partial_archive_needs_a_chosen_case(editor):

@@ -69,6 +69,22 @@ def test_text_as_editors_save_it_gives_the_clean_case(parse_files, convert_text)
     assert case.translations == parse_files(CLEAN_FILES).translations
 
 
+@pytest.mark.parametrize(
+    ("typed_text", "expected_text"),
+    [
+        pytest.param("It~was~a~dark~and~cold~night.", "It was a dark and cold night.", id="pasted"),
+        pytest.param("He had 1~000~000~francs.", "He had 1~000~000~francs.", id="intended"),
+    ],
+)
+def test_only_intended_no_break_spaces_are_kept(parse_files, typed_text, expected_text):
+    chapter = "# Title\n\n" + typed_text.replace("~", "\u00a0")
+
+    case = parse_files(CLEAN_FILES | {"en/01-no-answer.md": chapter})
+
+    [block] = case.translations["en"].chapters[0].text.blocks
+    assert block.text == expected_text.replace("~", "\u00a0")
+
+
 @pytest.mark.parametrize(("encoding", "line"), [("cp1252", 3), ("utf-16", 1), ("utf-16-le", 3)])
 def test_text_in_another_encoding_is_refused_by_name(list_problems, encoding, line):
     path = "en/01-no-answer.md"

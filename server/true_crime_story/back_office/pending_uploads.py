@@ -80,13 +80,7 @@ class UploadStorage:
                 shutil.copyfileobj(archive, output)
             with open_source_files(archive_path) as files:
                 upload.is_partial = MANIFEST_PATH not in files
-                if not files:
-                    raise InvalidCaseError(Problem(ARCHIVE_NAME, None, "The archive is empty."))
-                if upload.is_partial and upload.target_slug is None:
-                    message = (
-                        "There is no case.yaml at the top of the archive. To add one language "
-                        "or audio to a case, choose that case in the list."
-                    )
+                if message := _describe_unusable_archive(upload, files):
                     raise InvalidCaseError(Problem(ARCHIVE_NAME, None, message))
                 self._save_files(upload, files)
 
@@ -105,3 +99,20 @@ class UploadStorage:
             if directory.name < now.date().isoformat():
                 # Another process can be deleting the same directory.
                 shutil.rmtree(directory, ignore_errors=True)
+
+
+def _describe_unusable_archive(upload: PendingUpload, files: SourceFiles) -> str | None:
+    """Return the reason why no fix in the browser could make a case of `files`, if there is one."""
+    if not files:
+        return "The archive is empty."
+    if not any("/" in path for path in files):
+        return (
+            "These files are not in one of a case’s folders. Put them in a folder named like "
+            "de or illustrations, and zip that folder."
+        )
+    if upload.is_partial and upload.target_slug is None:
+        return (
+            "There is no case.yaml at the top of the archive. To add one language or audio to a "
+            "case, choose that case in the list."
+        )
+    return None

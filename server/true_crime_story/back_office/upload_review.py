@@ -18,7 +18,7 @@ from true_crime_story.publishing.correction_rules import check_correction, check
 from true_crime_story.publishing.file_changes import FileChange, list_file_changes
 from true_crime_story.publishing.importer import load_source_files
 from true_crime_story.publishing.partial_updates import overlay_files
-from true_crime_story.publishing.problems import Problem
+from true_crime_story.publishing.problems import InvalidCaseError, Problem
 from true_crime_story.publishing.scheduling import is_released
 from true_crime_story.publishing.source_files import SourceFiles
 
@@ -78,6 +78,14 @@ async def review_files(
     return UploadReview(
         parsed_case, stored_case, stored_case is not None and is_released(stored_case, now), changes
     )
+
+
+def find_file_problems(files: SourceFiles, path: str) -> list[Problem]:
+    try:
+        parse_case(files)
+    except InvalidCaseError as error:
+        return [problem for problem in error.problems if problem.path == path]
+    return []
 
 
 def group_problems(problems: list[Problem], files: SourceFiles) -> list[FileProblems]:

@@ -10,7 +10,7 @@ from true_crime_story.publishing.case_layout import (
     LanguageLayout,
     find_numbering_problems,
 )
-from true_crime_story.publishing.manifests import CaseManifest, TranslationManifest
+from true_crime_story.publishing.manifests import KEY_PATTERN, CaseManifest, TranslationManifest
 from true_crime_story.publishing.problems import Problem
 from true_crime_story.publishing.yaml_documents import Location, YamlDocument
 
@@ -28,12 +28,23 @@ def find_chapter_problems(layout: CaseLayout) -> Iterator[Problem]:
             message = f"Chapters: {len(language_layout.chapters)} here, {chapter_count} in English."
             yield Problem(language, None, message)
         for voice_id, audio_files in language_layout.audio_by_voice_id.items():
+            if not KEY_PATTERN.fullmatch(voice_id):
+                message = (
+                    "Rename this folder with only the letters a to z, digits and hyphens, "
+                    "such as ada-smith."
+                )
+                yield Problem(f"audio/{language}/{voice_id}", None, message)
             for previous_file, file in zip([None, *audio_files], audio_files, strict=False):
                 if not 1 <= file.number <= chapter_count:
                     yield Problem(file.path, None, f"There is no chapter {file.number}.")
                 elif previous_file and previous_file.number == file.number:
                     message = f"The voice {voice_id} has two files for chapter {file.number}."
                     yield Problem(file.path, None, message)
+
+
+def list_valid_voice_ids(layout: LanguageLayout) -> list[str]:
+    """`find_chapter_problems` reports the others, which a manifest could not name."""
+    return [voice_id for voice_id in layout.audio_by_voice_id if KEY_PATTERN.fullmatch(voice_id)]
 
 
 def find_manifest_problems(case: CaseDocument, chapter_count: int) -> Iterator[Problem]:
@@ -53,7 +64,7 @@ def find_translation_problems(
     yield from _find_repeated_keys(translation, "evidence", [item.key for item in content.evidence])
     yield from _find_repeated_keys(translation, "theories", [item.key for item in content.theories])
     yield from _find_missing_keys(
-        translation, ("voices",), content.voices, layout.audio_by_voice_id
+        translation, ("voices",), content.voices, list_valid_voice_ids(layout)
     )
 
 

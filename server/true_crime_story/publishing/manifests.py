@@ -8,6 +8,7 @@ from pydantic import AfterValidator, BaseModel, ConfigDict, Field, HttpUrl, mode
 
 from true_crime_story.publishing import limits
 
+KEY_PATTERN = re.compile(r"[a-z0-9]+(?:[-_][a-z0-9]+)*")
 PARTIAL_DATE_PATTERN = re.compile(r"(\d{4})(?:-(\d{1,2})(?:-(\d{1,2}))?)?", re.ASCII)
 
 
@@ -16,11 +17,15 @@ def normalize_partial_date(value: str) -> str:
     if match is None:
         raise ValueError(f"Write {value!r} in the form 1900-12-26, 1900-12 or 1900")
     year, month, day = (int(part or 1) for part in match.groups())
+    try:
+        full_date = date(year, month, day)
+    except ValueError as error:
+        raise ValueError(f"There is no date {value}. The order is year, month, day") from error
     part_count = value.count("-") + 1
-    return "-".join(date(year, month, day).isoformat().split("-")[:part_count])
+    return "-".join(full_date.isoformat().split("-")[:part_count])
 
 
-Key = Annotated[str, Field(pattern=r"^[a-z0-9]+(?:[-_][a-z0-9]+)*$", max_length=80)]
+Key = Annotated[str, Field(pattern=f"^{KEY_PATTERN.pattern}$", max_length=80)]
 ShortText = Annotated[str, Field(min_length=1, max_length=limits.MAX_SHORT_TEXT_LENGTH)]
 LongText = Annotated[str, Field(min_length=1, max_length=limits.MAX_LONG_TEXT_LENGTH)]
 PartialDate = Annotated[str, AfterValidator(normalize_partial_date)]

@@ -7,6 +7,7 @@ from true_crime_story.publishing.case_layout import (
     classify_files,
     get_translation_path,
 )
+from true_crime_story.publishing.cross_checks import list_valid_voice_ids
 from true_crime_story.publishing.manifests import TranslationManifest
 from true_crime_story.publishing.source_files import SourceFiles, read_text
 from true_crime_story.publishing.yaml_documents import parse_yaml_document
@@ -34,7 +35,7 @@ def name_new_voices(stored_files: SourceFiles, new_files: SourceFiles) -> dict[s
         voices = _read_voices(stored_files, language)
         new_voices = {
             voice_id: voice_id.replace("-", " ").replace("_", " ").title()
-            for voice_id in layout.audio_by_voice_id
+            for voice_id in list_valid_voice_ids(layout)
             if voice_id not in voices
         }
         if new_voices:

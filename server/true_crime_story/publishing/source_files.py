@@ -21,6 +21,10 @@ CASE_DIRECTORY_NAMES = {*Language, "illustrations", "audio"}
 SYSTEM_FILE_NAMES = {"__macosx", "thumbs.db", "desktop.ini"}
 TEXT_SUFFIXES = (".md", ".yaml")
 ZIP_UTF8_FLAG = 0x800
+NO_BREAK_SPACE = "\u00a0"
+UNBROKEN_TEXT_PATTERN = re.compile(r"[^ \n]+")
+# Between two ordinary spaces. Typography needs a few, as in a name with initials or a large number.
+MAX_NO_BREAK_SPACE_COUNT = 5
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b-\x1f\x7f-\x9f\ufffe\uffff]")
 
 
@@ -53,7 +57,14 @@ def read_text(files: SourceFiles, path: str) -> str:
             "and save the file as plain text with the UTF-8 encoding."
         )
         raise InvalidCaseError(Problem(path, line, message))
-    return unicodedata.normalize("NFC", text)
+    return UNBROKEN_TEXT_PATTERN.sub(_restore_spaces, unicodedata.normalize("NFC", text))
+
+
+def _restore_spaces(match: re.Match[str]) -> str:
+    """Text pasted from a web page can have only no-break spaces, so that it could never wrap."""
+    text = match[0]
+    is_pasted = text.count(NO_BREAK_SPACE) > MAX_NO_BREAK_SPACE_COUNT
+    return text.replace(NO_BREAK_SPACE, " ") if is_pasted else text
 
 
 def _is_system_file(name: str) -> bool:
@@ -105,7 +116,9 @@ def _unpack_archive(archive_path: Path, output_directory: Path) -> list[tuple[st
                 files.append((_decode_member_name(member), output_path))
             return files
     except (zipfile.BadZipFile, zlib.error, EOFError, RuntimeError, ValueError) as error:
-        message = f"The file cannot be read as a ZIP archive without a password: {error}."
+        message = (
+            "The file cannot be read as a ZIP archive. Zip the folder again, without a password."
+        )
         raise InvalidCaseError(Problem(archive_path.name, None, message)) from error
 
 

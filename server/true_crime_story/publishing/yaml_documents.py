@@ -2,8 +2,9 @@
 
 import re
 import unicodedata
+from collections.abc import Mapping
 from dataclasses import dataclass
-from typing import Generic, TypeVar
+from typing import Any, Generic, TypeVar
 
 import yaml
 from pydantic import BaseModel, ValidationError
@@ -17,11 +18,27 @@ NULL_SCALARS = {"", "~", "null"}
 NUMBER_SIGN_PATTERN = re.compile(r" #\S")
 SPACING_HINT = "Use ordinary spaces, not tabs or no-break spaces, to indent and after a colon."
 QUOTING_HINT = 'Put a value in quotation marks if it contains ": " or starts with a symbol.'
+NUMBER_HINT = "Write a number with a decimal point and no unit, such as 58.288 or -7.59."
+URL_HINT = "Write a whole web address, such as https://example.com/report."
+# The placeholders are the keys of the pydantic error's context.
 MESSAGES_BY_ERROR_TYPE = {
     "missing": "A value is required.",
     "extra_forbidden": "This key is unknown. Check its spelling and indentation.",
     "string_type": f"Text is expected. {QUOTING_HINT}",
     "model_type": "Keys with values are expected.",
+    "dict_type": "Keys with values are expected.",
+    "list_type": "A list is expected. Start each entry on its own line, with a hyphen and a space.",
+    "int_parsing": "Write a whole number, in the digits 0 to 9.",
+    "float_parsing": NUMBER_HINT,
+    "finite_number": NUMBER_HINT,
+    "bool_parsing": "Write true or false.",
+    "url_parsing": URL_HINT,
+    "url_scheme": URL_HINT,
+    "string_too_short": "A value is required.",
+    "string_too_long": "The text is too long: the limit is {max_length} characters.",
+    "too_long": "The list is too long: the limit is {max_length} entries.",
+    "greater_than_equal": "The lowest possible value is {ge:g}.",
+    "less_than_equal": "The highest possible value is {le:g}.",
     "string_pattern_mismatch": "Use only lower-case letters, digits and hyphens.",
 }
 
@@ -51,12 +68,7 @@ def parse_yaml_document(path: str, text: str, model: type[ModelT]) -> YamlDocume
         content = model.model_validate(values)
     except ValidationError as error:
         problems = [
-            _create_problem(
-                path,
-                converter.lines,
-                details["loc"],
-                _describe_error(details["type"], details["msg"]),
-            )
+            _create_problem(path, converter.lines, details["loc"], _describe_error(details))
             for details in error.errors()
         ]
         raise InvalidCaseError(*converter.problems, *problems) from error
@@ -64,8 +76,10 @@ def parse_yaml_document(path: str, text: str, model: type[ModelT]) -> YamlDocume
     return YamlDocument(path, content, converter.lines)
 
 
-def _describe_error(error_type: str, message: str) -> str:
-    return MESSAGES_BY_ERROR_TYPE.get(error_type, message.removeprefix("Value error, ") + ".")
+def _describe_error(details: Mapping[str, Any]) -> str:
+    if message := MESSAGES_BY_ERROR_TYPE.get(details["type"]):
+        return message.format_map(details.get("ctx", {}))
+    return f"{details['msg'].removeprefix('Value error, ')}."
 
 
 def _create_problem(

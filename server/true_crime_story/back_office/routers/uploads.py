@@ -17,7 +17,12 @@ from true_crime_story.back_office.editors import Editor
 from true_crime_story.back_office.models import PendingUpload
 from true_crime_story.back_office.pending_uploads import UploadStorage
 from true_crime_story.back_office.rendering import URL_PREFIX, redirect_to, render_page
-from true_crime_story.back_office.upload_review import group_problems, resolve_files, review_files
+from true_crime_story.back_office.upload_review import (
+    find_file_problems,
+    group_problems,
+    resolve_files,
+    review_files,
+)
 from true_crime_story.cases.models import Case, CaseTranslation
 from true_crime_story.dependencies import AppSettings, Now, ReadSession, WriteSession
 from true_crime_story.language import Language
@@ -147,6 +152,7 @@ async def show_upload_file(
     text = read_editable_text(files, path)
     if text is None:
         raise HTTPException(404)
+    problems = await anyio.to_thread.run_sync(find_file_problems, files, path)
     return render_page(
         request,
         "file_editor.html",
@@ -155,7 +161,7 @@ async def show_upload_file(
         is_upload=True,
         path=path,
         text=text,
-        problems=[],
+        problems=problems,
     )
 
 

@@ -66,6 +66,8 @@ summary {
   padding: 1.25rem;
   font: 1rem/1.7 var(--mono);
   resize: vertical;
+  /* Each line takes its own direction, so that markup stays readable in an Arabic file. */
+  unicode-bidi: plaintext;
 }
 .option-actions {
   gap: 0 0.25rem;
@@ -83,4 +85,14 @@ summary {
   font: 1.5rem var(--mono);
   letter-spacing: 0.3em;
   text-align: center;
+}
+
+@media (width < 40rem) {
+  .line-entry {
+    grid-template-columns: minmax(0, 1fr);
+    gap: 0.25rem;
+  }
+  .source-text {
+    padding: 0.75rem;
+  }
 }

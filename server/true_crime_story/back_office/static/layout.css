@@ -76,6 +76,9 @@
 .banner.error > .icon {
   color: var(--accent);
 }
+.banner a {
+  margin-inline-end: 0.375rem;
+}
 main > .banner {
   margin-bottom: 1.5rem;
 }
@@ -183,6 +186,18 @@ progress {
   }
   .top-bar .muted,
   .top-bar .eyebrow {
+    display: none;
+  }
+}
+@media (width < 40rem) {
+  .action-bar {
+    gap: 0.5rem;
+    padding-block: 0.75rem;
+  }
+  .action-bar .button:not(.quiet) {
+    padding-inline: 0.75rem;
+  }
+  .action-bar .icon {
     display: none;
   }
 }

@@ -69,7 +69,9 @@
                   {{ option.labels_by_language.en }}
                   {% if overview.status == "released" %}<span class="small muted">{{ vote_count | format_count("vote") }}</span>{% endif %}
                 </p>
-                <progress value="{{ vote_count }}" max="{{ overview.vote_count or 1 }}" aria-hidden="true"></progress>
+                {% if overview.status == "released" %}
+                  <progress value="{{ vote_count }}" max="{{ overview.vote_count or 1 }}" aria-hidden="true"></progress>
+                {% endif %}
               </div>
             {% else %}
               <p class="muted">No options yet. Readers vote on what happened, so a case needs at least two.</p>

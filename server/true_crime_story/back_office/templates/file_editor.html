@@ -3,14 +3,16 @@
 {% if is_upload %}{% set section = "upload" %}{% endif %}
 {% block title %}Correct {{ path }}{% endblock %}
 {% block content %}
-  <form class="stack" method="post" data-guard-changes {% if problems %}data-unsaved{% endif %}>
+  <form class="stack" method="post" data-guard-changes {% if problems and not is_upload %}data-unsaved{% endif %}>
     {{ render_csrf_field() }}
     {% if not is_upload %}<input type="hidden" name="base_hash" value="{{ base_hash }}">{% endif %}
     {{ render_back_link(parent_url, parent_title) }}
     <h1>{{ "Correct a chapter" if path.endswith(".md") else "Correct a file" }}</h1>
     {% if problems %}
       {% call render_banner("error") %}
-        <strong>Not saved yet. Your text is still below.</strong>
+        <strong>
+          {% if is_upload %}{{ problems | length | format_count("problem") }} in this file{% else %}Not saved yet. Your text is still below.{% endif %}
+        </strong>
         {% for problem in problems %}
           <p>
             {% if problem.path != path %}
