@@ -25,6 +25,7 @@ from true_crime_story.links.rendering import LINKS_PACKAGE
 from true_crime_story.links.router import router as links_router
 from true_crime_story.logs import RequestLogMiddleware
 from true_crime_story.media.router import router as media_router
+from true_crime_story.media.storage import MediaStorage
 from true_crime_story.pages.rendering import PAGES_PACKAGE, PackageStaticFiles
 from true_crime_story.polling import run_polling
 from true_crime_story.profile.router import router as profile_router
@@ -66,7 +67,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        with schedule_jobs(database, services):
+        with schedule_jobs(database, MediaStorage(settings.media_directory), services):
             async with run_polling(
                 catalog.refresh_cases, event_hub.publish_catalog_changes, event_hub.publish_results
             ):

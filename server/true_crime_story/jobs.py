@@ -17,6 +17,8 @@ from true_crime_story.clock import Clock
 from true_crime_story.database import Database
 from true_crime_story.devices.models import Device
 from true_crime_story.devices.service import delete_excess_guest_devices
+from true_crime_story.media.storage import MediaStorage
+from true_crime_story.publishing.unused_media import purge_unused_media
 from true_crime_story.services import Services
 from true_crime_story.subscriptions.refresh import refresh_subscriptions
 
@@ -53,7 +55,7 @@ async def run_maintenance(database: Database, clock: Clock) -> None:
 
 
 @contextmanager
-def schedule_jobs(database: Database, services: Services) -> Iterator[None]:
+def schedule_jobs(database: Database, storage: MediaStorage, services: Services) -> Iterator[None]:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     scheduler.add_job(run_maintenance, "interval", [database, services.clock], minutes=1)
     scheduler.add_job(
@@ -65,6 +67,7 @@ def schedule_jobs(database: Database, services: Services) -> Iterator[None]:
         [database, services.receipt_verifiers, services.clock],
         minutes=10,
     )
+    scheduler.add_job(purge_unused_media, "cron", [database, storage, services.clock], hour=3)
     scheduler.start()
     try:
         yield
