@@ -25,6 +25,8 @@ function selectLinkedLine() {
   textarea.blur();
   textarea.focus();
   textarea.setSelectionRange(start, start + (lines[lineNumber - 1] ?? '').length);
+  // The list of problems can push the selected line behind the action bar.
+  textarea.scrollIntoView({ block: 'nearest' });
 }
 
 function showUploadError(form, message) {

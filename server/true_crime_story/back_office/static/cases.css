@@ -120,4 +120,23 @@ tbody tr {
   .case-header .cover {
     width: 7rem;
   }
+  table {
+    font-size: 0.8125rem;
+  }
+  th,
+  td {
+    padding: 0.375rem 0.125rem;
+  }
+  thead th {
+    vertical-align: bottom;
+    white-space: normal;
+  }
+  td,
+  thead th + th {
+    text-align: center;
+  }
+  td .icon {
+    display: block;
+    margin-inline: auto;
+  }
 }

@@ -138,6 +138,8 @@ main > .banner {
   padding-block: 1rem;
   border-top: 1px solid var(--border);
   background: var(--background);
+  /* Covers the outline of a focused field that scrolls behind the bar. */
+  box-shadow: 0 2px 0 2px var(--background);
 }
 html {
   scroll-padding-bottom: 6rem;
