@@ -10,9 +10,11 @@ import Animated, {
 
 /** Pulses placeholder shapes (views with `bg-surface`) and announces them as one loading state. */
 export default function Skeleton({
+  isFullHeight = false,
   className,
   children,
 }: {
+  isFullHeight?: boolean;
   className?: string;
   children: ReactNode;
 }) {
@@ -29,7 +31,7 @@ export default function Skeleton({
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={pulseStyle}>
+      style={[pulseStyle, isFullHeight && { flex: 1 }]}>
       <View className={className}>{children}</View>
     </Animated.View>
   );

@@ -7,3 +7,8 @@ export function useIsTablet(): boolean {
   const { width, height } = useWindowDimensions();
   return Math.min(width, height) >= MIN_TABLET_SIDE;
 }
+
+export function useIsLandscapeTablet(): boolean {
+  const { width, height } = useWindowDimensions();
+  return useIsTablet() && width > height;
+}

@@ -5,7 +5,11 @@ export const GRID_GAP = 14;
 export const GRID_PADDING = GUTTER - GRID_GAP / 2;
 
 const MIN_CELL_WIDTH = 190;
+const MIN_COLUMN_COUNT = 2;
+/** A wider window gets larger covers, not more of them. */
+const MAX_COLUMN_COUNT = 4;
 
 export function getColumnCount(windowWidth: number): number {
-  return Math.max(2, Math.floor((windowWidth - 2 * GRID_PADDING) / MIN_CELL_WIDTH));
+  const fittingCount = Math.floor((windowWidth - 2 * GRID_PADDING) / MIN_CELL_WIDTH);
+  return Math.max(MIN_COLUMN_COUNT, Math.min(MAX_COLUMN_COUNT, fittingCount));
 }

@@ -33,6 +33,7 @@ export default function HomeScreen() {
   const cases = casesQuery.data?.items ?? [];
   const [featuredCase, ...olderCases] = cases;
   const featuredHeight = Math.min(width * 0.92, MAX_FEATURED_HEIGHT);
+  const gridColumnCount = isTablet ? Math.floor(width / 2 / MIN_RECENT_CELL_WIDTH) : undefined;
   const scrollViewProps = {
     ...scrollProps,
     refreshControl: <RefreshControl {...refreshProps} />,
@@ -49,7 +50,7 @@ export default function HomeScreen() {
       </View>
       <RecentCases
         cases={olderCases.slice(0, RECENT_CASE_COUNT)}
-        gridColumnCount={isTablet ? Math.floor(width / 2 / MIN_RECENT_CELL_WIDTH) : undefined}
+        gridColumnCount={gridColumnCount}
       />
     </View>
   );
@@ -63,7 +64,9 @@ export default function HomeScreen() {
         actions={<NotificationBell />}
         isScrolled={isScrolled}
       />
-      {casesQuery.isPending && <HomeSkeleton featuredHeight={featuredHeight} />}
+      {casesQuery.isPending && (
+        <HomeSkeleton featuredHeight={featuredHeight} gridColumnCount={gridColumnCount} />
+      )}
       {!casesQuery.isPending && !featuredCase && <NoCasesState onRetry={refresh} />}
       {featuredCase &&
         (isTablet ? (

@@ -5,6 +5,7 @@ import { TabBar, TabView, type TabBarItemProps } from 'react-native-tab-view';
 import Text from '@/components/text';
 import { useWritingDirection } from '@/hooks/useLanguage';
 import { colors } from '@/lib/colors';
+import { CONTENT_COLUMN_STYLE, MAX_CONTENT_WIDTH } from '@/lib/layout';
 import { TAB_ROLE } from '@/lib/tabRoles';
 
 const CASE_FILE_SECTIONS = ['evidence', 'timeline', 'map', 'theories'] as const;
@@ -62,12 +63,15 @@ export default function CaseFileTabs({
           scrollEnabled
           tabStyle={{
             width: 'auto',
-            minWidth: Math.floor(tabBarProps.layout.width / routes.length),
+            minWidth: Math.floor(
+              Math.min(tabBarProps.layout.width, MAX_CONTENT_WIDTH) / routes.length
+            ),
             paddingHorizontal: 6,
           }}
           renderTabBarItem={renderTab}
           indicatorStyle={{ backgroundColor: colors.accent }}
           style={{
+            ...CONTENT_COLUMN_STYLE,
             backgroundColor: 'transparent',
             borderBottomColor: colors.border,
             borderBottomWidth: 1,

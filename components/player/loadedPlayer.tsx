@@ -19,6 +19,7 @@ import TransportControls from '@/components/player/transportControls';
 import Screen from '@/components/screen';
 import Text from '@/components/text';
 import { useReadHere } from '@/hooks/player/useReadHere';
+import { useIsLandscapeTablet } from '@/hooks/useIsTablet';
 import { mergeClassNames } from '@/lib/classNames';
 import { getChapterTitle, type Playback } from '@/store/playbackSlice';
 
@@ -35,6 +36,7 @@ export default function LoadedPlayer({ playback }: { playback: Playback }) {
   const { caseDetail, chapterIndex, track, sleepTimer } = playback;
   const { language } = caseDetail;
   const isLandscape = width > height;
+  const isLandscapeTablet = useIsLandscapeTablet();
   const sheetProps = { playback, onClose: () => setOpenSheet(null) };
 
   return (
@@ -56,7 +58,8 @@ export default function LoadedPlayer({ playback }: { playback: Playback }) {
       <ScrollView
         contentContainerClassName={mergeClassNames(
           'grow items-center justify-center px-gutter',
-          isLandscape ? 'flex-row gap-8' : 'gap-5'
+          isLandscape ? 'flex-row gap-8' : 'gap-5',
+          isLandscapeTablet && 'gap-16'
         )}
         contentContainerStyle={{ paddingBottom: insets.bottom + 8 }}>
         <View
@@ -71,7 +74,12 @@ export default function LoadedPlayer({ playback }: { playback: Playback }) {
             <CoverImage url={caseDetail.cover.imageUrl} />
           </View>
         </View>
-        <View className={mergeClassNames('max-w-[480px] gap-3', isLandscape ? 'flex-1' : 'w-full')}>
+        <View
+          className={mergeClassNames(
+            'max-w-[480px] gap-3',
+            isLandscape ? 'flex-1' : 'w-full',
+            isLandscapeTablet && 'gap-6'
+          )}>
           <View>
             <Text role="heading" variant="heading" language={language} className="text-center">
               {getChapterTitle(playback)}

@@ -7,17 +7,23 @@ import Text from '@/components/text';
 import { usePageMargins } from '@/hooks/spread/usePageMargins';
 import { useScreenBack } from '@/hooks/useHardwareBack';
 import { useWritingDirection } from '@/hooks/useLanguage';
+import { GUTTER } from '@/lib/layout';
 
 /** With the padding of the file's own content, this clears the pane's half of the center gutter. */
 const PANE_MARGIN = 6;
+/** On a page whose text is narrower, the file uses the margins too, so that its tabs fit. */
+const MIN_CONTENT_WIDTH = 320;
 
 /** The case file in place of the trailing page. */
 export default function CaseFilePane({
   caseId,
+  textWidth,
   isBottomBarShown,
   onClose,
 }: {
   caseId: string;
+  /** The width of a page's text, which the file's content matches. */
+  textWidth: number;
   isBottomBarShown: boolean;
   onClose: () => void;
 }) {
@@ -33,9 +39,10 @@ export default function CaseFilePane({
         role="complementary"
         aria-label={t('caseFile.title')}
         onAccessibilityEscape={onClose}
-        className="flex-1"
+        className="mx-auto flex-1"
         style={{
           direction,
+          maxWidth: Math.max(textWidth, MIN_CONTENT_WIDTH) + 2 * (GUTTER + PANE_MARGIN),
           paddingHorizontal: PANE_MARGIN,
           paddingBottom: isBottomBarShown ? margins.bottom : 0,
         }}>

@@ -154,6 +154,7 @@ export default function SpreadReader({
         {caseFilePane.isOpen && (
           <CaseFilePane
             caseId={caseDetail.id}
+            textWidth={textWidth}
             isBottomBarShown={bars.isBottomBarShown}
             onClose={caseFilePane.close}
           />

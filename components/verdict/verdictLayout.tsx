@@ -4,15 +4,21 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BackdropFade from '@/components/backdropFade';
 import CoverImage from '@/components/case/coverImage';
+import CoverColumns from '@/components/coverColumns';
 import Header from '@/components/header';
 import Text from '@/components/text';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
+import { useIsLandscapeTablet } from '@/hooks/useIsTablet';
+import { mergeClassNames } from '@/lib/classNames';
 import { CONTENT_COLUMN_STYLE } from '@/lib/layout';
 import type { CaseDetail } from '@/types/api';
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.25;
 
-/** The illustration and the question above `children`, with `actions` fixed at the bottom. */
+/**
+ * The illustration and the question above `children`, with `actions` at the bottom. On a tablet in
+ * landscape, the illustration is beside them.
+ */
 export default function VerdictLayout({
   caseDetail,
   actions,
@@ -26,32 +32,38 @@ export default function VerdictLayout({
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { isScrolled, scrollProps } = useHeaderTint();
+  const isCoverBeside = useIsLandscapeTablet();
+  const coverUrl = caseDetail.coverIllustration.imageUrl;
 
   return (
     <View className="flex-1 bg-background">
       <Header caption={caseDetail.title} title={t('verdict.title')} isScrolled={isScrolled} />
-      <ScrollView focusable {...scrollProps}>
-        <View style={CONTENT_COLUMN_STYLE}>
-          <View style={{ height: Math.round(height * ILLUSTRATION_HEIGHT_RATIO) }}>
-            <CoverImage
-              url={caseDetail.coverIllustration.imageUrl}
-              contentPosition={{ top: '12%', left: '50%' }}
-            />
-            <BackdropFade start={0.45} end={0.98} />
-          </View>
-          <View className="-mt-3 gap-1.5 px-gutter pb-4">
-            <Text role="heading" variant="title" language={caseDetail.language}>
-              {caseDetail.verdictQuestion}
-            </Text>
-            {children}
+      <CoverColumns coverUrl={isCoverBeside ? coverUrl : undefined}>
+        <View className={mergeClassNames('flex-1', isCoverBeside && 'justify-center px-gutter')}>
+          <ScrollView focusable style={isCoverBeside && { flexGrow: 0 }} {...scrollProps}>
+            <View style={CONTENT_COLUMN_STYLE}>
+              {!isCoverBeside && (
+                <View style={{ height: Math.round(height * ILLUSTRATION_HEIGHT_RATIO) }}>
+                  <CoverImage url={coverUrl} contentPosition={{ top: '12%', left: '50%' }} />
+                  <BackdropFade start={0.45} end={0.98} />
+                </View>
+              )}
+              <View
+                className={mergeClassNames('gap-1.5 px-gutter pb-4', !isCoverBeside && '-mt-3')}>
+                <Text role="heading" variant="title" language={caseDetail.language}>
+                  {caseDetail.verdictQuestion}
+                </Text>
+                {children}
+              </View>
+            </View>
+          </ScrollView>
+          <View
+            className="flex-row flex-wrap gap-3 px-gutter pt-3"
+            style={[CONTENT_COLUMN_STYLE, { paddingBottom: insets.bottom + 16 }]}>
+            {actions}
           </View>
         </View>
-      </ScrollView>
-      <View
-        className="flex-row flex-wrap gap-3 px-gutter pt-3"
-        style={[CONTENT_COLUMN_STYLE, { paddingBottom: insets.bottom + 16 }]}>
-        {actions}
-      </View>
+      </CoverColumns>
     </View>
   );
 }

@@ -1,15 +1,34 @@
 import { View } from 'react-native';
 import Skeleton from '@/components/skeleton';
+import { useIsLandscapeTablet } from '@/hooks/useIsTablet';
 
-export default function VerdictSkeleton() {
+function BallotSkeleton() {
   return (
-    <Skeleton className="w-full max-w-[640px] gap-2.5 self-center px-gutter">
-      <View className="h-36 rounded-card bg-surface" />
+    <>
       <View className="mt-3 h-8 w-4/5 rounded-lg bg-surface" />
       <View className="mb-3 h-5 w-1/2 rounded-lg bg-surface" />
       {[0, 1, 2, 3].map((index) => (
         <View key={index} className="h-[64px] rounded-card bg-surface" />
       ))}
+    </>
+  );
+}
+
+export default function VerdictSkeleton() {
+  if (useIsLandscapeTablet()) {
+    return (
+      <Skeleton isFullHeight className="flex-1 flex-row pb-gutter ps-gutter">
+        <View className="flex-1 rounded-card bg-surface" />
+        <View className="w-1/2 justify-center gap-2.5 px-10">
+          <BallotSkeleton />
+        </View>
+      </Skeleton>
+    );
+  }
+  return (
+    <Skeleton className="w-full max-w-[640px] gap-2.5 self-center px-gutter">
+      <View className="h-36 rounded-card bg-surface" />
+      <BallotSkeleton />
     </Skeleton>
   );
 }

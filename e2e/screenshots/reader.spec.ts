@@ -30,11 +30,9 @@ test('the first chapter', async ({ page, api }) => {
 
 test('the chapter list', async ({ page, api, t }) => {
   await openCaseBySlug(page, api, SLUG);
-  await page
-    .getByRole('button', {
-      name: t(hasSpread(page) ? 'reader.nextChapter' : 'reader.footer.readChapter', { number: 2 }),
-    })
-    .click();
+  const number = hasSpread(page) ? 1 : 2;
+  await page.getByRole('button', { name: t('reader.footer.readChapter', { number }) }).click();
+  await waitForChapter(page);
   await page.getByRole('button', { name: t('reader.chapters'), exact: true }).click();
   await expect(page.getByRole('dialog')).toBeInViewport();
   await saveScreenshot(page, 'reader-chapters');
