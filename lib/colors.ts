@@ -13,8 +13,9 @@ export const colors = {
   accentFill: '#C62839',
   onAccent: '#FFFFFF',
   note: '#EBB85A',
-  mapLand: '#332E2C',
-  mapWater: '#0E1317',
+  mapLand: '#302A28',
+  mapWater: '#0F181F',
+  mapRiver: '#446073',
 } as const;
 
 export type ColorName = keyof typeof colors;

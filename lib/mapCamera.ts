@@ -89,11 +89,28 @@ export function projectToFrame(location: Coordinates, camera: MapCamera, size: S
   return { x: size.width / 2 + x * scale, y: size.height / 2 + y * scale };
 }
 
-/** The longest round distance (1, 2 or 5 × 10^n meters) that fits the bar, at the map's center. */
-export function getScaleBar({ center, zoom }: MapCamera): { meters: number; width: number } {
-  const metersPerPoint =
+/** The great-circle distance, by the haversine formula. */
+export function getDistanceMeters(first: Coordinates, second: Coordinates): number {
+  const getHaversine = (degrees: number) => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
+  const haversine =
+    getHaversine(second.latitude - first.latitude) +
+    getHaversine(second.longitude - first.longitude) *
+      Math.cos(first.latitude * RADIANS_PER_DEGREE) *
+      Math.cos(second.latitude * RADIANS_PER_DEGREE);
+  return (Math.asin(Math.sqrt(haversine)) * EQUATOR_LENGTH_METERS) / Math.PI;
+}
+
+/** The scale at the map's center. */
+export function getMetersPerPoint({ center, zoom }: MapCamera): number {
+  return (
     (EQUATOR_LENGTH_METERS * Math.cos(center[1] * RADIANS_PER_DEGREE)) /
-    (WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom);
+    (WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom)
+  );
+}
+
+/** The longest round distance (1, 2 or 5 × 10^n meters) that fits the bar, at the map's center. */
+export function getScaleBar(camera: MapCamera): { meters: number; width: number } {
+  const metersPerPoint = getMetersPerPoint(camera);
   const maxMeters = metersPerPoint * MAX_SCALE_BAR_WIDTH;
   const magnitude = 10 ** Math.floor(Math.log10(maxMeters));
   const meters = magnitude * ([5, 2].find((factor) => factor * magnitude <= maxMeters) ?? 1);

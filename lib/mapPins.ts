@@ -25,11 +25,11 @@ export function listLocations(places: Place[]): NumberedLocation[] {
   );
 }
 
-function isInFrame({ x, y }: Point, { width, height }: Size, margin: number): boolean {
+export function isInFrame({ x, y }: Point, { width, height }: Size, margin: number): boolean {
   return x >= margin && x <= width - margin && y >= margin && y <= height - margin;
 }
 
-function isClearOf(point: Point, others: Point[], minDistance: number): boolean {
+export function isClearOf(point: Point, others: Point[], minDistance: number): boolean {
   return others.every(({ x, y }) => Math.hypot(x - point.x, y - point.y) >= minDistance);
 }
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
 import { colors } from '@/lib/colors';
-import type { Size } from '@/lib/mapCamera';
+import type { Point, Size } from '@/lib/mapCamera';
 import { PIN_RADIUS, type Pin } from '@/lib/mapPins';
 import { getFontStyle } from '@/lib/typography';
 
@@ -17,21 +17,33 @@ function createGridPath({ width, height }: Size, spacing: number): string {
   ].join('');
 }
 
-/** The pins, over a grid that conveys distance where the map has no coast in view. */
+/** The pins and the towns' dots, over a grid that conveys distance where the map has no coast in view. */
 export default function MapOverlay({
   size,
   gridSpacing,
+  townAnchors,
   pins,
   selectedNumber,
 }: {
   size: Size;
   gridSpacing: number;
+  townAnchors: Point[];
   pins: Pin[];
   selectedNumber: number | null;
 }) {
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
-      <Path d={createGridPath(size, gridSpacing)} stroke={colors.text} strokeOpacity={0.06} />
+      <Path d={createGridPath(size, gridSpacing)} stroke={colors.text} strokeOpacity={0.05} />
+      {townAnchors.map(({ x, y }) => (
+        <Circle
+          key={`${x},${y}`}
+          cx={x}
+          cy={y}
+          r={2.5}
+          fill={colors.background}
+          stroke={colors.textMuted}
+        />
+      ))}
       {pins.map(({ number, anchor, head }) => (
         <G key={number}>
           <Line x1={anchor.x} y1={anchor.y} x2={head.x} y2={head.y} stroke={colors.text} />

@@ -51,6 +51,7 @@ export default function PlacesSection({
           <PlacesMap
             locations={locations}
             selectedNumber={selectedNumber}
+            language={language}
             onError={() => setHasMapFailed(true)}
           />
           <Text variant="caption" className="self-end">

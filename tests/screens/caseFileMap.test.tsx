@@ -8,8 +8,8 @@ import type { CaseMapProps } from '@/types/caseMap';
 const MAP_LABEL = 'Map of the numbered places listed below';
 const CaseMap = jest.fn((_: CaseMapProps) => null);
 
-async function renderMapTab() {
-  const app = await renderCaseFile('weekly-case', 'Map', { services: { CaseMap } });
+async function renderMapTab(api?: ApiStandIn) {
+  const app = await renderCaseFile('weekly-case', 'Map', { api, services: { CaseMap } });
   fireEvent(screen.getByLabelText(MAP_LABEL), 'layout', {
     nativeEvent: { layout: { width: 350, height: 320 } },
   });
@@ -67,4 +67,24 @@ test('a case without coordinates shows only the list', async () => {
 
   expect(screen.queryByLabelText(MAP_LABEL)).toBeNull();
   expect(screen.getByText('The west landing')).toBeOnTheScreen();
+});
+
+test('a map without towns in view points to the region’s town', async () => {
+  await renderMapTab();
+
+  expect(screen.getByText('Stornoway')).toBeOnTheScreen();
+  expect(screen.getByText('46 km')).toBeOnTheScreen();
+});
+
+test('the towns in view are named in the language of the case file', async () => {
+  const api = new ApiStandIn();
+  api.setHandler('GET /casefiles/{case_id}', () => ({
+    ...WEEKLY_CASE_FILE,
+    language: 'de' as const,
+    places: [{ ...WEEKLY_CASE_FILE.places[0]!, latitude: 48.4, longitude: 11.4 }],
+  }));
+
+  await renderMapTab(api);
+
+  expect(screen.getByText('München')).toBeOnTheScreen();
 });
