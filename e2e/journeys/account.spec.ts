@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
-import { createEmailAddress } from '@/e2e/support/apiDriver';
+import { createAuthHeaders, createEmailAddress } from '@/e2e/support/apiDriver';
+import { getButton } from '@/e2e/support/controls';
 import { expect, test } from '@/e2e/support/fixtures';
 import {
   getCodeField,
@@ -7,11 +7,8 @@ import {
   signInThroughScreen,
   submitEmail,
   submitMailedCode,
+  waitForCode,
 } from '@/e2e/support/signIn';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name });
-}
 
 test('a reader signs in from Settings and is still signed in after a restart', async ({
   page,
@@ -33,8 +30,7 @@ test('the mailed code still works after a wrong one', async ({ page, api, t }) =
   await page.goto('/sign-in');
   await submitEmail(page, email);
   await expect(getCodeField(page)).toBeAttached();
-  await expect(() => api.getLastCode(email)).toPass();
-  const wrongCode = (await api.getLastCode(email)) === '000000' ? '111111' : '000000';
+  const wrongCode = (await waitForCode(api, email)) === '000000' ? '111111' : '000000';
   await getCodeField(page).fill(wrongCode);
   await expect(page.getByText(t('signIn.errors.invalidCode'))).toBeVisible();
 
@@ -69,6 +65,6 @@ test('signing out revokes the token', async ({ page, api, t }) => {
   await getButton(page, label).click();
   await page.getByRole('dialog').getByRole('button', { name: label }).click();
 
-  const options = { headers: { Authorization: `Bearer ${token}` }, failOnStatusCode: false };
+  const options = { headers: createAuthHeaders(token), failOnStatusCode: false };
   await expect.poll(async () => (await api.request.get('/me', options)).status()).toBe(401);
 });

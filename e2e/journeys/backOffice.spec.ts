@@ -3,6 +3,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { execFileSync } from 'node:child_process';
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { pressButton } from '@/e2e/support/controls';
 import { PYTHON_PATH, SERVER_DIRECTORY } from '@/e2e/support/databases';
 import { expect, test as base } from '@/e2e/support/fixtures';
 import { waitForCode } from '@/e2e/support/signIn';
@@ -37,10 +38,6 @@ function createCaseArchive(): string {
   return `${directory}.zip`;
 }
 
-async function clickButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 async function fillEnglishText(page: Page, groupName: string, text: string): Promise<void> {
   await page.getByRole('group', { name: groupName }).getByLabel('English').fill(text);
 }
@@ -53,16 +50,16 @@ test('an editor publishes a case, and a reader sees it only from its Friday', as
   await test.step('sign in', async () => {
     await page.goto(`${api.url}/editor`);
     await page.getByLabel('Email address').fill(EDITOR_EMAIL);
-    await clickButton(page, 'Send code');
+    await pressButton(page, 'Send code');
     await page.getByLabel('Six-digit code').fill(await waitForCode(api, EDITOR_EMAIL));
-    await clickButton(page, 'Sign in');
+    await pressButton(page, 'Sign in');
     await expect(page.getByText('09:00 GMT+9').first()).toBeVisible();
   });
 
   await test.step('upload the case', async () => {
     await page.getByRole('link', { name: 'Upload a case' }).click();
     await page.getByLabel('ZIP file').setInputFiles(createCaseArchive());
-    await clickButton(page, 'Upload and check');
+    await pressButton(page, 'Upload and check');
     await expect(page.getByRole('heading', { name: '1 problem to fix' })).toBeVisible();
   });
 
@@ -70,8 +67,8 @@ test('an editor publishes a case, and a reader sees it only from its Friday', as
     await page.getByRole('link', { name: 'Line 6' }).click();
     await expect(page.getByLabel('case.yaml')).toBeFocused();
     await page.keyboard.insertText('year: 1900');
-    await clickButton(page, 'Save and check again');
-    await clickButton(page, 'Save as a draft');
+    await pressButton(page, 'Save and check again');
+    await pressButton(page, 'Save as a draft');
   });
 
   await test.step('define the verdict options', async () => {
@@ -79,14 +76,14 @@ test('an editor publishes a case, and a reader sees it only from its Friday', as
     await fillEnglishText(page, 'Question', 'What happened?');
     await fillEnglishText(page, 'Option 1', 'An accident');
     await fillEnglishText(page, 'Option 2', 'A crime');
-    await clickButton(page, 'Add an option');
+    await pressButton(page, 'Add an option');
     await fillEnglishText(page, 'Option 3', 'A hoax');
-    await clickButton(page, 'Save verdict');
+    await pressButton(page, 'Save verdict');
   });
 
   const releaseTime = await test.step('schedule it', async () => {
     const friday = await page.getByLabel('Free Friday').inputValue();
-    await clickButton(page, 'Schedule');
+    await pressButton(page, 'Schedule');
     await expect(page.getByText('The case is scheduled.')).toBeVisible();
     return new Date(friday);
   });

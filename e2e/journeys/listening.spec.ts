@@ -1,9 +1,9 @@
 import { confirmUnlock, openCaseFileTab } from '@/e2e/support/caseFile';
+import { pressButton } from '@/e2e/support/controls';
 import { expect, test } from '@/e2e/support/fixtures';
 import {
   expectAudioPlaying,
   getPositionSec,
-  pressButton,
   seekToFraction,
   startListening,
 } from '@/e2e/support/player';

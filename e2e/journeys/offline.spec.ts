@@ -7,7 +7,6 @@ import {
 import { expect, test } from '@/e2e/support/fixtures';
 import { getBlock, scrollToReadingLine, waitForChapter } from '@/e2e/support/reader';
 import { signInByApi } from '@/e2e/support/signIn';
-import type { ReadingProgress } from '@/types/api';
 
 const OLDER_CASE_SLUG = 'mary-celeste';
 
@@ -93,9 +92,7 @@ test('reading forward and back offline syncs the position and the furthest one',
   await page.unrouteAll();
   await page.goto('/');
 
-  async function fetchProgress(): Promise<ReadingProgress[]> {
-    const headers = { Authorization: `Bearer ${token}` };
-    return (await (await api.request.get('/progress', { headers })).json()).items;
-  }
-  await expect.poll(fetchProgress).toMatchObject([{ chapterIndex: 1, furthestChapterIndex: 2 }]);
+  await expect
+    .poll(() => api.getProgress(token))
+    .toMatchObject([{ chapterIndex: 1, furthestChapterIndex: 2 }]);
 });

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '@/e2e/support/controls';
 import { expect, test } from '@/e2e/support/fixtures';
 import {
   getBlock,
@@ -12,10 +13,6 @@ import {
 import { signInThroughScreen } from '@/e2e/support/signIn';
 
 const MAX_POSITION_ERROR = 3;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
-}
 
 async function readOnToChapter(page: Page, chapterNumber: number) {
   await scrollToChapterEnd(page);

@@ -1,4 +1,4 @@
-import type { ApiDriver } from '@/e2e/support/apiDriver';
+import { createAuthHeaders, type ApiDriver } from '@/e2e/support/apiDriver';
 import { expect, test } from '@/e2e/support/fixtures';
 import { chooseArabic } from '@/e2e/support/language';
 import { openCaseBySlug, waitForChapter } from '@/e2e/support/reader';
@@ -14,7 +14,6 @@ import {
 } from '@/e2e/support/spread';
 import type { Language } from '@/lib/languages';
 import { MAX_TEXT_SIZE, MIN_TEXT_SIZE } from '@/lib/preferences';
-import type { CaseDetail, Chapter } from '@/types/api';
 
 const SLUG = 'flannan-isles';
 const TABLET = { width: 1180, height: 820 };
@@ -23,10 +22,7 @@ const FOLDABLE = { width: 690, height: 830 };
 test.use({ viewport: TABLET, contextOptions: { reducedMotion: 'reduce' } });
 
 async function getSecondChapterText(api: ApiDriver, language: Language): Promise<string> {
-  const { id } = await api.getCase(SLUG);
-  const caseResponse = await api.request.get(`/cases/${id}`, { params: { lang: language } });
-  const { chapters }: CaseDetail = await caseResponse.json();
-  const chapter: Chapter = await (await api.request.get(`/chapters/${chapters[1]!.id}`)).json();
+  const chapter = await api.getChapter(SLUG, 1, language);
   expect(chapter.language).toBe(language);
   return chapter.body.map(({ text }) => text.replace(/\s/g, '')).join('');
 }
@@ -47,7 +43,7 @@ for (const { language, viewport, textSize } of LAYOUTS) {
     test('no line is cut, lost or repeated', async ({ page, api, t }) => {
       const { token } = await signInByApi(page, api);
       await api.request.patch('/me', {
-        headers: { Authorization: `Bearer ${token}` },
+        headers: createAuthHeaders(token),
         data: { language, textSize },
       });
       await openCaseBySlug(page, api, SLUG, 1);
@@ -67,16 +63,10 @@ for (const { language, viewport, textSize } of LAYOUTS) {
 
 test('ten resizes keep the stored position and the passage in view', async ({ page, api, t }) => {
   const { token } = await signInByApi(page, api);
-  async function getStoredProgress() {
-    const response = await api.request.get('/progress', {
-      headers: { Authorization: `Bearer ${token}` },
-    });
-    return (await response.json()).items;
-  }
   await openCaseBySlug(page, api, SLUG, 1);
   await turnPage(page, t);
-  await expect.poll(getStoredProgress).toHaveLength(1);
-  const expectedProgress = await getStoredProgress();
+  await expect.poll(() => api.getProgress(token)).toHaveLength(1);
+  const expectedProgress = await api.getProgress(token);
   const expectedText = await getVisibleText(page);
   const viewports = [FOLDABLE, { width: 390, height: 844 }, { width: 820, height: 1180 }];
 
@@ -90,7 +80,7 @@ test('ten resizes keep the stored position and the passage in view', async ({ pa
   }
 
   await expect.poll(() => getVisibleText(page)).toBe(expectedText);
-  expect(await getStoredProgress()).toEqual(expectedProgress);
+  expect(await api.getProgress(token)).toEqual(expectedProgress);
 });
 
 test('the case file opens beside the story, which then turns by one page', async ({

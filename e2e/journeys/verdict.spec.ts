@@ -1,29 +1,21 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@/e2e/support/fixtures';
-import { signInByApi, signInThroughScreen } from '@/e2e/support/signIn';
-import {
-  addVote,
-  downloadCard,
-  getCaseDetail,
-  getOwnResult,
-  getResults,
-  submitOption,
-  waitForResults,
-} from '@/e2e/support/verdict';
+import { createSession, signInByApi, signInThroughScreen } from '@/e2e/support/signIn';
+import { downloadCard, getOwnResult, submitOption, waitForResults } from '@/e2e/support/verdict';
 
 test('a changed verdict moves one vote and keeps the total', async ({ page, api, t }) => {
-  const { id } = await getCaseDetail(api, 'flannan-isles');
+  const { id } = await api.getCaseDetail('flannan-isles');
   const { token } = await signInByApi(page, api);
   await page.goto(`/case/${id}/verdict`);
   await submitOption(page, t, 0);
   await waitForResults(page, t);
-  const before = await getResults(api, id, token);
+  const before = await api.getResults(id, token);
 
   await page.getByRole('button', { name: t('verdict.change') }).click();
   await submitOption(page, t, 1);
   await waitForResults(page, t);
 
-  const after = await getResults(api, id, token);
+  const after = await api.getResults(id, token);
   const differences = after.options.map(
     ({ voteCount }, index) => voteCount - (before.options[index]?.voteCount ?? 0)
   );
@@ -34,7 +26,7 @@ test('a changed verdict moves one vote and keeps the total', async ({ page, api,
 });
 
 test('an offline vote is queued and syncs on reconnect', async ({ page, api, t }) => {
-  const { id, verdictOptions } = await getCaseDetail(api, 'mary-celeste');
+  const { id, verdictOptions } = await api.getCaseDetail('mary-celeste');
   const { token } = await signInByApi(page, api);
   await page.goto(`/case/${id}/verdict`);
   await expect(page.getByRole('radiogroup')).toBeVisible();
@@ -46,25 +38,26 @@ test('an offline vote is queued and syncs on reconnect', async ({ page, api, t }
   await page.context().setOffline(false);
 
   await waitForResults(page, t);
-  const votes = await api.request.get('/votes', { headers: { Authorization: `Bearer ${token}` } });
-  expect((await votes.json()).items).toMatchObject([{ optionId: verdictOptions[2]?.id }]);
+  expect(await api.getJson('/votes', token)).toMatchObject({
+    items: [{ optionId: verdictOptions[2]?.id }],
+  });
 });
 
 test('another reader’s vote changes the open results', async ({ page, api, t }) => {
-  const caseDetail = await getCaseDetail(api, 'dyatlov-pass');
+  const caseDetail = await api.getCaseDetail('dyatlov-pass');
   const { token } = await signInByApi(page, api);
   await page.goto(`/case/${caseDetail.id}/verdict`);
   await submitOption(page, t, 0);
   await waitForResults(page, t);
-  const { totalCount } = await getResults(api, caseDetail.id, token);
+  const { totalCount } = await api.getResults(caseDetail.id, token);
 
-  await addVote(api, caseDetail, 1);
+  await api.putVote(caseDetail, 1, (await createSession(api)).token);
 
   await expect(page.getByText(`${totalCount + 1} readers have voted`)).toBeVisible();
 });
 
 test('a second device shows the reader’s own choice', async ({ page, secondPage, api, t }) => {
-  const { id } = await getCaseDetail(api, 'mary-celeste');
+  const { id } = await api.getCaseDetail('mary-celeste');
   const { email } = await signInByApi(page, api);
   await page.goto(`/case/${id}/verdict`);
   await submitOption(page, t, 1);
@@ -77,7 +70,7 @@ test('a second device shows the reader’s own choice', async ({ page, secondPag
 });
 
 test('a guest’s vote completes after sign-in', async ({ page, api, t }) => {
-  const { id } = await getCaseDetail(api, 'mary-celeste');
+  const { id } = await api.getCaseDetail('mary-celeste');
   await page.goto(`/case/${id}/verdict`);
 
   await submitOption(page, t, 1);
@@ -88,7 +81,7 @@ test('a guest’s vote completes after sign-in', async ({ page, api, t }) => {
 });
 
 test('the share card is a PNG of 1080 by 1350 pixels', async ({ page, api, t }) => {
-  const { id } = await getCaseDetail(api, 'mary-celeste');
+  const { id } = await api.getCaseDetail('mary-celeste');
   await signInByApi(page, api);
   await page.goto(`/case/${id}/verdict`);
   await submitOption(page, t, 0);

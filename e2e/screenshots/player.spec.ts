@@ -1,10 +1,6 @@
+import { pressButton } from '@/e2e/support/controls';
 import { expect, test } from '@/e2e/support/fixtures';
-import {
-  expectAudioPlaying,
-  pressButton,
-  seekToFraction,
-  startListening,
-} from '@/e2e/support/player';
+import { expectAudioPlaying, seekToFraction, startListening } from '@/e2e/support/player';
 import { saveScreenshot } from '@/e2e/support/screenshots';
 import { signInByApi } from '@/e2e/support/signIn';
 

@@ -1,11 +1,8 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { ApiDriver } from '@/e2e/support/apiDriver';
+import { pressButton } from '@/e2e/support/controls';
 import { openCaseBySlug, waitForChapter } from '@/e2e/support/reader';
-
-export async function pressButton(scope: Page | Locator, name: string): Promise<void> {
-  await scope.getByRole('button', { name, exact: true }).first().click();
-}
 
 export async function startListening(
   page: Page,

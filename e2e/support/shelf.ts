@@ -1,14 +1,9 @@
 import { test, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import type { ApiDriver } from '@/e2e/support/apiDriver';
+import { createAuthHeaders, type ApiDriver } from '@/e2e/support/apiDriver';
 import { getBlock, revealBars, scrollToReadingLine } from '@/e2e/support/reader';
 import type { TestAccount } from '@/e2e/support/signIn';
 import { hasSpread } from '@/e2e/support/spread';
-import type { CaseDetail, Chapter } from '@/types/api';
-
-function getHeaders({ token }: TestAccount) {
-  return { Authorization: `Bearer ${token}` };
-}
 
 export async function saveCaseByApi(
   api: ApiDriver,
@@ -17,7 +12,7 @@ export async function saveCaseByApi(
 ): Promise<void> {
   const { id } = await api.getCase(slug);
   await api.request.put(`/shelf/${id}`, {
-    headers: getHeaders(account),
+    headers: createAuthHeaders(account.token),
     data: { updatedAt: new Date() },
   });
 }
@@ -28,20 +23,14 @@ export async function highlightParagraphByApi(
   account: TestAccount,
   slug: string
 ): Promise<string> {
-  const { id } = await api.getCase(slug);
-  const params = { lang: test.info().project.use.locale ?? 'en' };
-  const caseDetail: CaseDetail = await (await api.request.get(`/cases/${id}`, { params })).json();
-  const chapterId = caseDetail.chapters[1]!.id;
-  const headers = getHeaders(account);
-  const chapter: Chapter = await (
-    await api.request.get(`/chapters/${chapterId}`, { headers })
-  ).json();
+  const chapter = await api.getChapter(slug, 1, test.info().project.use.locale);
+  const chapterId = chapter.id;
   const { text: quote, textStart: start } = chapter.body.filter(
     ({ kind }) => kind === 'paragraph'
   )[2]!;
   const range = { start, end: start + quote.length };
   await api.request.put('/highlights', {
-    headers,
+    headers: createAuthHeaders(account.token),
     data: { id: randomUUID(), chapterId, ...range, quote, isDeleted: false, updatedAt: new Date() },
   });
   return quote;

@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import type { ParseKeys } from 'i18next';
 import type { TestLoginEmail } from '@/dev/standIns/testLogins';
-import { createEmailAddress, type ApiDriver } from '@/e2e/support/apiDriver';
+import { createAuthHeaders, createEmailAddress, type ApiDriver } from '@/e2e/support/apiDriver';
 import { i18n } from '@/lib/i18n';
 import type { SignInResult } from '@/types/api';
 
@@ -74,7 +74,7 @@ export async function signInByApi(
   const session = await createSession(api, email);
   // The account's language replaces the device's.
   await api.request.patch('/me', {
-    headers: { Authorization: `Bearer ${session.token}` },
+    headers: createAuthHeaders(session.token),
     data: { language: test.info().project.use.locale },
   });
   await page.addInitScript(({ token, userId }) => {
