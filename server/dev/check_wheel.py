@@ -14,7 +14,9 @@ from tempfile import TemporaryDirectory
 
 import httpx2
 
-from dev.databases import create_database, drop_database, replace_database_name
+from dev.databases import (
+    create_temporary_database,
+)
 from dev.settings import SERVER_DIRECTORY, DevSettings
 
 CASE_DIRECTORY = SERVER_DIRECTORY.parent / "content" / "cases" / "flannan-isles"
@@ -52,17 +54,6 @@ def install_wheel(wheel_path: Path, work_directory: Path) -> Path:
     options = ["--quiet", "--no-compile", f"--constraint={constraints_path}"]
     subprocess.run([bin_directory / "pip", "install", *options, wheel_path], check=True)
     return bin_directory
-
-
-@contextmanager
-def create_temporary_database() -> Iterator[str]:
-    name = f"true_crime_story_wheel_{secrets.token_hex(6)}"
-    database_url = replace_database_name(DevSettings().database_url, name)
-    create_database(database_url)
-    try:
-        yield database_url
-    finally:
-        drop_database(database_url)
 
 
 @contextmanager
@@ -118,6 +109,9 @@ def check_wheel(work_directory: Path, database_url: str) -> None:
 
 
 if __name__ == "__main__":
-    with TemporaryDirectory() as directory, create_temporary_database() as url:
+    with (
+        TemporaryDirectory() as directory,
+        create_temporary_database(DevSettings().database_url, purpose="wheel") as url,
+    ):
         check_wheel(Path(directory), url)
     print("The wheel installs, migrates, imports a case and serves it.")

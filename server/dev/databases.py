@@ -1,5 +1,9 @@
 """Creates and drops development and test databases on a running PostgreSQL server."""
 
+import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
+
 import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
@@ -28,6 +32,18 @@ def drop_database(database_url: str) -> None:
     with _connect_to_server(database_url) as connection:
         statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
         connection.execute(statement.format(sql.Identifier(_get_database_name(database_url))))
+
+
+@contextmanager
+def create_temporary_database(server_url: str, *, purpose: str) -> Iterator[str]:
+    """Yield the URL of a new, empty database. The one that `server_url` names is not touched."""
+    name = f"true_crime_story_{purpose}_{secrets.token_hex(6)}"
+    database_url = replace_database_name(server_url, name)
+    create_database(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)
 
 
 def _get_database_name(database_url: str) -> str:

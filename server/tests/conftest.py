@@ -2,7 +2,6 @@
 
 import gc
 import os
-import secrets
 from functools import partial
 
 import pytest
@@ -10,9 +9,7 @@ from httpx2 import ASGITransport, AsyncClient
 
 from dev.databases import (
     DEFAULT_DATABASE_URL,
-    create_database,
-    drop_database,
-    replace_database_name,
+    create_temporary_database,
 )
 from dev.identity_verifier import DevIdentityVerifier
 from dev.mailer import ConsoleMailer
@@ -43,13 +40,9 @@ def anyio_backend():
 def database_url():
     """A new database on the server that DATABASE_URL names. The named one is not touched."""
     server_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
-    url = replace_database_name(server_url, f"true_crime_story_test_{secrets.token_hex(6)}")
-    create_database(url)
-    try:
+    with create_temporary_database(server_url, purpose="test") as url:
         upgrade_database(url)
         yield url
-    finally:
-        drop_database(url)
 
 
 @pytest.fixture
@@ -97,6 +90,14 @@ def services(clock, mailer):
 
 @pytest.fixture
 async def app(settings, services, database):
+    app = create_app(settings, services)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+async def second_app(settings, services, database):
+    """Shares only the database and the media directory with `app`, as another process does."""
     app = create_app(settings, services)
     async with app.router.lifespan_context(app):
         yield app

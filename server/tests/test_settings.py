@@ -23,12 +23,12 @@ APPLE_VARIABLES = {
 
 @pytest.fixture
 def load_settings(monkeypatch):
-    def load(**variables):
+    def load_settings(**variables):
         for name, value in (REQUIRED_VARIABLES | variables).items():
             monkeypatch.setenv(name, value)
         return Settings()
 
-    return load
+    return load_settings
 
 
 @pytest.mark.parametrize("secret", ["", "change-me", "a" * 64])

@@ -1,16 +1,12 @@
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 import pytest
 
 from tests.support.accounts import add_subscription
 from tests.support.clock import WEEK_START
+from tests.support.receipts import get_premium_until
 
 PERIOD_END = WEEK_START + timedelta(days=30)
-
-
-async def get_premium_until(client, account):
-    premium_until = (await client.get("/me", headers=account.headers)).json()["premiumUntil"]
-    return premium_until and datetime.fromisoformat(premium_until)
 
 
 @pytest.mark.parametrize(

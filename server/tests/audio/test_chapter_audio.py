@@ -7,6 +7,7 @@ from tests.support.accounts import add_subscription
 from tests.support.case_files import add_audio_files, build_mp3, build_translation_files
 from tests.support.clock import WEEK_START
 from tests.support.errors import get_error
+from tests.support.unlocks import unlock_case
 from true_crime_story.clock import WEEK
 
 AUDIO_PATH = "audio/en/calm/01.mp3"
@@ -108,7 +109,7 @@ async def test_premium_opens_an_older_case(request_audio, older_case, database, 
 
 
 async def test_weekly_unlock_opens_an_older_case(request_audio, older_case, client, account):
-    await client.post("/unlocks", json={"caseId": str(older_case.id)}, headers=account.headers)
+    await unlock_case(client, account, older_case)
 
     response = await request_audio(older_case.chapters[0])
 

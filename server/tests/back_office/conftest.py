@@ -2,7 +2,6 @@ import pytest
 from httpx2 import ASGITransport, AsyncClient
 
 from tests.support.back_office import EDITOR_EMAIL, sign_in_editor
-from true_crime_story.app import create_app
 from true_crime_story.back_office.editors import grant_editor_role
 
 
@@ -26,14 +25,6 @@ async def editor(browser, mailer):
     """A browser that is signed in."""
     await sign_in_editor(browser, mailer)
     return browser
-
-
-@pytest.fixture
-async def second_app(settings, services, database):
-    """Shares only the database and the media directory with `app`, as another process does."""
-    app = create_app(settings, services)
-    async with app.router.lifespan_context(app):
-        yield app
 
 
 @pytest.fixture

@@ -10,6 +10,7 @@ from tests.support.case_files import (
     replace_text,
 )
 from tests.support.clock import WEEK_START
+from tests.support.unlocks import unlock_case
 from tests.support.votes import send_vote
 from true_crime_story.back_office import overview
 from true_crime_story.clock import WEEK
@@ -61,7 +62,7 @@ async def test_calendar_reports_nothing_missing_once_every_chapter_has_audio(edi
 async def test_calendar_counts_votes_and_unlocks(editor, client, account, publish_case):
     case = await publish_case(release_at=WEEK_START - WEEK)
     await send_vote(client, account, case, 0)
-    await client.post("/unlocks", json={"caseId": str(case.id)}, headers=account.headers)
+    await unlock_case(client, account, case)
 
     assert "Released 1 vote 1 unlock" in get_page_text(await editor.get("/editor/"))
 

@@ -3,6 +3,7 @@ import pytest
 from tests.support.accounts import add_subscription
 from tests.support.case_files import build_case_files, build_translation_files, replace_text
 from tests.support.clock import WEEK_START
+from tests.support.unlocks import unlock_case
 from true_crime_story.access.service import GUEST_ACCESS
 from true_crime_story.cases.schemas import CaseList
 from true_crime_story.clock import WEEK
@@ -11,11 +12,6 @@ from true_crime_story.clock import WEEK
 async def list_fields(client, *field_names, **request_options):
     items = (await client.get("/cases", **request_options)).json()["items"]
     return [tuple(item[name] for name in field_names) for item in items]
-
-
-async def unlock_case(client, account, case):
-    body = {"caseId": str(case.id)}
-    (await client.post("/unlocks", json=body, headers=account.headers)).raise_for_status()
 
 
 async def fetch_conditional_headers(client, account):
@@ -89,7 +85,7 @@ async def test_list_and_case_agree_on_access(
     cases = [
         await publish_case(f"age-{age}", release_at=WEEK_START - age * WEEK) for age in range(4)
     ]
-    await unlock_case(client, account, cases[2])
+    (await unlock_case(client, account, cases[2])).raise_for_status()
     if premium_until:
         await add_subscription(database, account, until=premium_until)
 
@@ -152,7 +148,7 @@ async def test_unlock_invalidates_the_entity_tag(client, publish_case, account):
     older_case = await publish_case("older", release_at=WEEK_START - WEEK)
     headers = await fetch_conditional_headers(client, account)
 
-    await unlock_case(client, account, older_case)
+    (await unlock_case(client, account, older_case)).raise_for_status()
 
     assert (await client.get("/cases", headers=headers)).status_code == 200
 

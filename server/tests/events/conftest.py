@@ -7,8 +7,6 @@ import pytest
 import uvicorn
 from websockets.asyncio.client import connect
 
-from true_crime_story.app import create_app
-
 RECEIVE_TIMEOUT_SECONDS = 20
 
 
@@ -26,11 +24,9 @@ class EventClient:
 
 
 @pytest.fixture
-async def socket_app(settings, services, case):
-    """A second application, which shares only the database with the one that takes the writes."""
-    socket_app = create_app(settings, services)
-    async with socket_app.router.lifespan_context(socket_app):
-        yield socket_app
+def socket_app(case, second_app):
+    """Starts after `case` is published, and takes none of the test's writes."""
+    return second_app
 
 
 @pytest.fixture

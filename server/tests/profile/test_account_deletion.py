@@ -3,6 +3,7 @@ import asyncio
 from tests.support.accounts import add_subscription
 from tests.support.clock import WEEK_START
 from tests.support.errors import get_error
+from tests.support.unlocks import unlock_case
 from tests.support.writes import build_highlight, save_case, send_highlight
 from true_crime_story.clock import WEEK
 from true_crime_story.migrations.metadata import load_metadata
@@ -23,7 +24,7 @@ async def test_deletion_leaves_no_row_with_the_id_or_the_address(
         await client.put("/progress", json=progress, headers=account.headers),
         await save_case(client, account, case.id),
         await send_highlight(client, account, build_highlight(case.chapters[0].id)),
-        await client.post("/unlocks", json={"caseId": str(case.id)}, headers=account.headers),
+        await unlock_case(client, account, case),
         await client.post("/auth/email/request", json={"email": account.email}),
     ]
     assert all(response.is_success for response in responses)

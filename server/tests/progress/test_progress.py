@@ -12,7 +12,7 @@ from true_crime_story.clock import WEEK
 
 @pytest.fixture
 def put_progress(client, account, case, clock):
-    async def put(chapter_index=0, offset=0.5, *, age_seconds=0, **fields):
+    async def put_progress(chapter_index=0, offset=0.5, *, age_seconds=0, **fields):
         body = {
             "caseId": str(case.id),
             "chapterIndex": chapter_index,
@@ -23,7 +23,7 @@ def put_progress(client, account, case, clock):
         headers = account.headers | {"Content-Type": "application/json"}
         return await client.put("/progress", content=json.dumps(body | fields), headers=headers)
 
-    return put
+    return put_progress
 
 
 async def list_progress(client, account):

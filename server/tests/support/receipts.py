@@ -1,3 +1,6 @@
+from datetime import datetime
+
+
 async def post_receipt(client, account, receipt, *, store="app_store"):
     body = {"store": store, "receipt": receipt}
     return await client.post("/subscriptions/receipt", json=body, headers=account.headers)
@@ -7,8 +10,13 @@ async def get_profile(client, account):
     return (await client.get("/me", headers=account.headers)).json()
 
 
+async def get_premium_until(client, account):
+    premium_until = (await get_profile(client, account))["premiumUntil"]
+    return premium_until and datetime.fromisoformat(premium_until)
+
+
 async def has_premium(client, account):
-    return (await get_profile(client, account))["premiumUntil"] is not None
+    return await get_premium_until(client, account) is not None
 
 
 async def get_subscription_state(client, account):

@@ -7,6 +7,7 @@ from tests.support.accounts import add_subscription
 from tests.support.clock import WEEK_START
 from tests.support.errors import get_error
 from tests.support.rows import count_rows
+from tests.support.unlocks import unlock_case
 from true_crime_story.clock import WEEK
 from true_crime_story.unlocks.models import Unlock
 
@@ -18,22 +19,18 @@ UNLOCK_USED = (409, "weekly_unlock_used")
 
 @pytest.fixture
 def publish_older_cases(publish_case):
-    async def publish(case_count):
+    async def publish_older_cases(case_count):
         return [
             await publish_case(f"older-{age}", release_at=WEEK_START - age * WEEK)
             for age in range(1, case_count + 1)
         ]
 
-    return publish
+    return publish_older_cases
 
 
 @pytest.fixture
 async def older_case(publish_case):
     return await publish_case(release_at=WEEK_START - WEEK)
-
-
-async def unlock_case(client, account, case):
-    return await client.post("/unlocks", json={"caseId": str(case.id)}, headers=account.headers)
 
 
 async def get_weekly_unlock(client, account):

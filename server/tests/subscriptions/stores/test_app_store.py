@@ -1,11 +1,14 @@
-from datetime import datetime
-
 import jwt
 import pytest
 
 from tests.support.certificates import CertificateChain
 from tests.support.errors import get_error
-from tests.support.receipts import get_profile, get_subscription_state, has_premium, post_receipt
+from tests.support.receipts import (
+    get_premium_until,
+    get_subscription_state,
+    has_premium,
+    post_receipt,
+)
 from tests.support.stores import APPLE_CHAIN, PERIOD_END, create_apple_transaction, get_milliseconds
 from true_crime_story.clock import WEEK
 
@@ -21,10 +24,6 @@ def sign_transaction(**fields):
 def replace_payload(receipt, **fields):
     header, _, signature = receipt.split(".")
     return f"{header}.{sign_transaction(**fields).split('.')[1]}.{signature}"
-
-
-async def get_premium_until(client, account):
-    return datetime.fromisoformat((await get_profile(client, account))["premiumUntil"])
 
 
 @pytest.fixture
