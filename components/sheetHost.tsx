@@ -9,7 +9,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { View } from 'react-native';
-import { useIsScreenReaderOn } from '@/hooks/reader/useIsScreenReaderOn';
+import { useIsScreenReaderOn } from '@/hooks/useIsScreenReaderOn';
 
 const SetOpenCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 

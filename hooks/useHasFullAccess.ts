@@ -1,6 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useProfile } from '@/hooks/useProfile';
+import { useRefetchAt } from '@/hooks/useRefetchAt';
 import { useServerMinute } from '@/hooks/useServerMinute';
 import { hasFullAccessAt } from '@/lib/access';
 import type { CaseAccess } from '@/types/api';
@@ -10,14 +9,9 @@ import type { CaseAccess } from '@/types/api';
  * `fullAccessUntil` without a request; the refetch at that time picks up a renewal.
  */
 export function useHasFullAccess(access: CaseAccess | undefined): boolean {
-  const queryClient = useQueryClient();
   const { data: profile } = useProfile();
   const now = useServerMinute();
-  const hasExpired = !!access?.fullAccessUntil && Date.parse(access.fullAccessUntil) <= now;
-
-  useEffect(() => {
-    if (hasExpired) void queryClient.invalidateQueries();
-  }, [hasExpired, queryClient]);
+  useRefetchAt(access?.fullAccessUntil, now);
 
   return !!access && hasFullAccessAt(access, now, profile);
 }

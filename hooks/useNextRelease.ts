@@ -1,5 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useRefetchAt } from '@/hooks/useRefetchAt';
 import { useSchedule } from '@/hooks/useSchedule';
 import { useServerMinute } from '@/hooks/useServerMinute';
 import { findNextRelease, type Release } from '@/lib/schedule';
@@ -9,15 +8,9 @@ import { findNextRelease, type Release } from '@/lib/schedule';
  * release time passes, it refetches what is on screen, since the case list and access change.
  */
 export function useNextRelease(): Release | null | undefined {
-  const queryClient = useQueryClient();
   const { data: schedule } = useSchedule();
   const now = useServerMinute();
-  const nextReleaseAt = schedule?.nextReleaseAt;
-  const hasReleasePassed = !!nextReleaseAt && Date.parse(nextReleaseAt) <= now;
-
-  useEffect(() => {
-    if (hasReleasePassed) void queryClient.invalidateQueries();
-  }, [hasReleasePassed, queryClient]);
+  useRefetchAt(schedule?.nextReleaseAt, now);
 
   return schedule && findNextRelease(schedule, now);
 }

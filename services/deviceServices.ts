@@ -1,9 +1,9 @@
 import { createAudioPlayer } from '@/services/audioPlayer';
-import { openEventSocket } from '@/services/eventSocket';
 import CaseMap from '@/services/caseMap';
+import { openEventSocket } from '@/services/eventSocket';
 import { fileStorage } from '@/services/fileStorage';
-import Pager from '@/services/pager';
 import { layoutDirection } from '@/services/layoutDirection';
+import Pager from '@/services/pager';
 import { screenReader } from '@/services/screenReader';
 import { shareService } from '@/services/shareService';
 import { tokenStorage } from '@/services/tokenStorage';

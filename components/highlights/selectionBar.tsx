@@ -9,7 +9,7 @@ import SelectionSteppers from '@/components/highlights/selectionSteppers';
 import ActionButton from '@/components/reader/actionButton';
 import Text from '@/components/text';
 import type { TextSelection } from '@/hooks/highlights/useTextSelection';
-import { useIsScreenReaderOn } from '@/hooks/reader/useIsScreenReaderOn';
+import { useIsScreenReaderOn } from '@/hooks/useIsScreenReaderOn';
 import { MAX_CONTENT_WIDTH } from '@/lib/layout';
 import { showToast } from '@/lib/toast';
 import { useServices } from '@/providers/services';

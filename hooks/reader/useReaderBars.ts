@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { NativeScrollEvent } from 'react-native';
-import { useIsScreenReaderOn } from '@/hooks/reader/useIsScreenReaderOn';
+import { useIsScreenReaderOn } from '@/hooks/useIsScreenReaderOn';
 
 /** The bars return within this distance of either end of the page. */
 const EDGE_DISTANCE = 24;

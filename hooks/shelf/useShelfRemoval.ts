@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { useIsScreenReaderOn } from '@/hooks/reader/useIsScreenReaderOn';
+import { useIsScreenReaderOn } from '@/hooks/useIsScreenReaderOn';
 import { useDataLayer } from '@/providers/data';
 import { enqueueWrite } from '@/store/writes/enqueueWrite';
 import type { Highlight } from '@/types/api';

@@ -1,6 +1,6 @@
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { SERVER_TIME } from '@/dev/standIns/api/caseData';
-import { startSynchronization } from '@/providers/connectivity';
+import { startSynchronization } from '@/providers/synchronizationLifecycle';
 import { loadDataLayer } from '@/store/dataLayer';
 import { advanceTime } from '@/tests/support/device';
 import { createTestServices, storeSession } from '@/tests/support/testServices';
