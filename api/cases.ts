@@ -1,8 +1,8 @@
-import { queryOptions, skipToken } from '@tanstack/react-query';
+import { queryOptions, skipToken, type QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@/api/client';
 import { getMediaPath } from '@/lib/downloadPaths';
 import type { Language } from '@/lib/languages';
-import type { StrokeData } from '@/types/api';
+import type { CaseSummary, StrokeData } from '@/types/api';
 import type { FileStorage } from '@/types/fileStorage';
 
 /** Content that is fetched again only after an explicit invalidation. */
@@ -16,6 +16,17 @@ export function createCasesQuery(api: ApiClient, language: Language) {
   return queryOptions({
     queryKey: ['cases', language],
     queryFn: ({ signal }) => fetchCases(api, language, signal),
+  });
+}
+
+/** Calls `listener` each time the case list loads. Returns the function that unsubscribes. */
+export function subscribeToCaseList(
+  queryClient: QueryClient,
+  listener: (cases: CaseSummary[]) => void
+): () => void {
+  return queryClient.getQueryCache().subscribe((event) => {
+    const hasNewData = event.type === 'updated' && event.action.type === 'success';
+    if (hasNewData && event.query.queryKey[0] === 'cases') listener(event.query.state.data.items);
   });
 }
 

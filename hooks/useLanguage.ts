@@ -6,6 +6,7 @@ import {
   type Language,
   type WritingDirection,
 } from '@/lib/languages';
+import { selectContentLanguage } from '@/store/downloads/contentVersion';
 import { useAppSelector } from '@/store/hooks';
 
 /** Returns the language of the interface. */
@@ -16,7 +17,7 @@ export function useLanguage(): Language {
 
 /** Returns the language in which cases are requested. */
 export function useContentLanguage(): Language {
-  return useAppSelector((state) => state.preferences.language);
+  return useAppSelector(selectContentLanguage);
 }
 
 export function useWritingDirection(): WritingDirection {

@@ -1,7 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useCases } from '@/hooks/useCases';
-import { useContentLanguage } from '@/hooks/useLanguage';
+import { usePreferences } from '@/hooks/usePreferences';
 import { useLatestProgress } from '@/hooks/useProgress';
 import { useSchedule } from '@/hooks/useSchedule';
 import { createWidgetData } from '@/lib/widgetData';
@@ -14,7 +14,7 @@ export function useWidgetUpdates(): void {
   const casesQuery = useCases();
   const isLoading = scheduleQuery.isPending || casesQuery.isPending;
   const data = createWidgetData({
-    language: useContentLanguage(),
+    language: usePreferences().language,
     schedule: scheduleQuery.data,
     cases: casesQuery.data?.items ?? [],
     latestProgress: useLatestProgress(),

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useContentLanguage } from '@/hooks/useLanguage';
+import { usePreferences } from '@/hooks/usePreferences';
 import { useSchedule } from '@/hooks/useSchedule';
 import { useDataLayer } from '@/providers/data';
 import { useServices } from '@/providers/services';
@@ -36,7 +36,7 @@ function useScheduledNotifications(): void {
   const { pushService } = useServices();
   const store = useAppStore();
   const isOn = useAppSelector(selectAreNotificationsOn);
-  const language = useContentLanguage();
+  const { language } = usePreferences();
   const { data: schedule } = useSchedule();
   useEffect(() => {
     void updateNotifications(pushService, store.getState(), schedule);
@@ -49,7 +49,7 @@ function useDeviceRegistration(): void {
   const dataLayer = useDataLayer();
   const isOn = useAppSelector(selectAreNotificationsOn);
   const userId = useAppSelector(selectSignedInUserId);
-  const language = useContentLanguage();
+  const { language } = usePreferences();
   const isOffline = useIsOffline();
   const { mutate: updateRegistration } = useMutation({
     mutationFn: () => updateDeviceRegistration(dataLayer, pushService),

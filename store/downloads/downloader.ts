@@ -1,9 +1,10 @@
-import { createCasesQuery } from '@/api/cases';
+import { createCasesQuery, subscribeToCaseList } from '@/api/cases';
 import { i18n } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
 import { getServerTime } from '@/store/clockSlice';
 import { selectIsOffline } from '@/store/connectivitySlice';
 import type { DataContext } from '@/store/dataContext';
+import { getContentVersion } from '@/store/downloads/contentVersion';
 import { downloadCase, downloadMedia, StorageFullError } from '@/store/downloads/downloadCase';
 import {
   deleteUnusedContent,
@@ -12,7 +13,7 @@ import {
   selectRequestedCaseIds,
 } from '@/store/downloads/removal';
 import { contentStored, downloadRequested, type StoredContent } from '@/store/downloadsSlice';
-import { selectIsSessionExpired, selectIsSignedIn } from '@/store/sessionSlice';
+import { selectIsSessionExpired } from '@/store/sessionSlice';
 import { selectSavedCaseIds } from '@/store/shelf';
 import { subscribeToValue, type RootState } from '@/store/store';
 import type { CaseSummary } from '@/types/api';
@@ -22,16 +23,6 @@ export const DOWNLOAD_DELAY_MS = 1_000;
 
 export function requestDownload({ store }: DataContext, caseId: string): void {
   store.dispatch(downloadRequested({ caseId, timeMs: getServerTime(store.getState()) }));
-}
-
-/** Changes whenever the reader would be sent other content for the case. */
-function getContentVersion(state: RootState, { revision, access }: CaseSummary): string {
-  return [
-    revision,
-    state.preferences.language,
-    selectIsSignedIn(state),
-    access.hasFullAccess,
-  ].join();
 }
 
 /** After the session has expired, a download would replace the account's content with a guest's. */
@@ -147,10 +138,7 @@ export function startDownloader(context: DataContext): () => void {
     subscribeToValue(store, selectLatestUseMs, schedulePass),
     subscribeToValue(store, selectCanDownload, schedulePass),
     // The list is fetched at start, on foreground, at a release and when access or language changes.
-    queryCache.queryClient.getQueryCache().subscribe((event) => {
-      const hasNewData = event.type === 'updated' && event.action.type === 'success';
-      if (hasNewData && event.query.queryKey[0] === 'cases') schedulePass();
-    }),
+    subscribeToCaseList(queryCache.queryClient, schedulePass),
   ];
   schedulePass();
 

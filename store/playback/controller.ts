@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { createCaseQuery } from '@/api/cases';
+import { createCaseQuery, subscribeToCaseList } from '@/api/cases';
 import type { Language } from '@/lib/languages';
 import { createObservableValue } from '@/lib/observableValue';
 import type { SleepTimer, Speed } from '@/lib/playback';
@@ -20,7 +20,7 @@ import {
 import { saveProgress } from '@/store/progress';
 import { selectSignedInUserId } from '@/store/sessionSlice';
 import { subscribeToValue } from '@/store/store';
-import type { CaseDetail } from '@/types/api';
+import type { CaseDetail, CaseSummary } from '@/types/api';
 import type { AudioPlayer, AudioPlayerStatus } from '@/types/audioPlayer';
 
 const BACKGROUND_SAVE_INTERVAL_SEC = 15;
@@ -41,6 +41,7 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
   let loadId = 0;
   let savedOffset = 0;
   let retryPositionSec: number | null = null;
+  let shouldPlayOnAccess = false;
 
   const getPlayback = () => store.getState().playback;
   const updatePlayback = (changes: Partial<Playback>) => store.dispatch(playbackChanged(changes));
@@ -212,6 +213,14 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
     }
   }
 
+  /** An unlock or a purchase reloads the case list, on whichever screen or device it was made. */
+  function handleCaseList(cases: CaseSummary[]): void {
+    const playback = getPlayback();
+    if (playback?.status !== 'locked') return;
+    const caseSummary = cases.find(({ id }) => id === playback.caseDetail.id);
+    if (caseSummary?.access.hasFullAccess) void loadChapter(shouldPlayOnAccess);
+  }
+
   function loadCase(caseId: string, language: Language): Promise<CaseDetail> {
     return queryCache.queryClient.ensureQueryData(createCaseQuery(api, caseId, language));
   }
@@ -237,6 +246,11 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
     skipBy(deltaSec: number): void {
       seekTo(offset.get() * (getPlayback()?.track?.durationSec ?? 0) + deltaSec);
     },
+    /** Sets whether a locked chapter plays when its case opens. By default it loads paused. */
+    setPlayOnAccess(shouldPlay: boolean): void {
+      shouldPlayOnAccess = shouldPlay;
+    },
+
     setSpeed(speed: Speed): void {
       store.dispatch(audioSettingsChanged({ speed }));
       player.setSpeed(speed);
@@ -273,11 +287,13 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
     start(): () => void {
       const unsubscribePlayer = player.watchStatus(handleStatus);
       const unsubscribeSession = subscribeToValue(store, selectSignedInUserId, discardPlayback);
+      const unsubscribeCaseList = subscribeToCaseList(queryCache.queryClient, handleCaseList);
       // If the case cannot be loaded, the position is still in the reading progress.
       restoreSuspendedPlayback().catch(() => undefined);
       return () => {
         unsubscribePlayer();
         unsubscribeSession();
+        unsubscribeCaseList();
         discardPlayback();
       };
     },

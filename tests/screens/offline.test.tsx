@@ -63,6 +63,36 @@ describe('a cold start offline', () => {
   });
 });
 
+describe('a change of language offline', () => {
+  async function chooseGermanOffline() {
+    const app = await renderWithDownloads('/settings');
+    app.api.isReachable = false;
+    await emitNetworkChange(false);
+    await app.user.press(getButton(/^Language/));
+    await app.user.press(screen.getByRole('radio', { name: 'Deutsch' }));
+    return app;
+  }
+
+  test('keeps the downloaded cases readable, also after a restart', async () => {
+    const { restartApp } = await chooseGermanOffline();
+
+    await restartApp(CASE_URL);
+    await advanceTime(50);
+
+    expect(screen.getAllByTestId('chapter-block')).not.toHaveLength(0);
+  });
+
+  test('loads the cases in that language after a reconnect', async () => {
+    const { api } = await chooseGermanOffline();
+
+    api.isReachable = true;
+    await emitNetworkChange(true);
+    await advanceTime(50);
+
+    expect(api.getRequests('GET /cases').at(-1)?.query).toEqual({ lang: 'de' });
+  });
+});
+
 test("opening a case at an old position does not erase another device's progress", async () => {
   const api = new ApiStandIn();
   api.setHandler('GET /progress', () => ({ items: [createProgress({ offset: 0.5 })] }));
