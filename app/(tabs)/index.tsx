@@ -10,7 +10,7 @@ import NotificationBell from '@/components/home/notificationBell';
 import RecentCases from '@/components/home/recentCases';
 import Screen from '@/components/screen';
 import TabTitleBar from '@/components/tabs/tabTitleBar';
-import { useCases } from '@/hooks/useCases';
+import { useCases, useRefreshCases } from '@/hooks/useCases';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -27,7 +27,8 @@ export default function HomeScreen() {
   const casesQuery = useCases();
   const { refetch: refetchSchedule } = useSchedule();
   const { isScrolled, scrollProps } = useHeaderTint();
-  const refresh = () => Promise.all([casesQuery.refetch(), refetchSchedule()]);
+  const refreshCases = useRefreshCases();
+  const refresh = () => Promise.all([refreshCases(), refetchSchedule()]);
   const refreshProps = usePullToRefresh(refresh);
 
   const cases = casesQuery.data?.items ?? [];

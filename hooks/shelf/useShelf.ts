@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
-import { useCases } from '@/hooks/useCases';
+import { useCases, useRefreshCases } from '@/hooks/useCases';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useDataLayer } from '@/providers/data';
 import { selectHighlights } from '@/store/highlights';
 import { useAppSelector } from '@/store/hooks';
 import { selectSavedCaseIds } from '@/store/shelf';
@@ -12,8 +11,8 @@ export type ShelfSection = 'cases' | 'highlights';
 export type ShelfEntry = { caseSummary: CaseSummary; highlight?: Highlight };
 
 export function useShelf() {
-  const { synchronizer } = useDataLayer();
-  const { data, isError, refetch } = useCases();
+  const { data, isError } = useCases();
+  const refreshShelf = useRefreshCases();
   const isOffline = useIsOffline();
   const savedCaseIds = useAppSelector(selectSavedCaseIds);
   const highlights = useAppSelector(selectHighlights);
@@ -31,11 +30,6 @@ export function useShelf() {
       highlights: highlights.flatMap((highlight) => createEntries(highlight.caseId, highlight)),
     };
   }, [data, savedCaseIds, highlights]);
-
-  async function refreshShelf(): Promise<void> {
-    synchronizer.synchronizeNow();
-    await Promise.all([synchronizer.waitUntilIdle(), refetch()]);
-  }
 
   function getStatus() {
     if (isFetched && data) return 'loaded';
