@@ -39,17 +39,17 @@ export default function AboutScreen() {
             <SettingsRow
               icon={ScrollText}
               label={t('about.terms')}
-              onPress={() => router.push('/terms')}
+              onPress={() => router.navigate('/terms')}
             />
             <SettingsRow
               icon={ShieldCheck}
               label={t('about.privacy')}
-              onPress={() => router.push('/privacy')}
+              onPress={() => router.navigate('/privacy')}
             />
             <SettingsRow
               icon={Code}
               label={t('about.licenses')}
-              onPress={() => router.push('/licenses')}
+              onPress={() => router.navigate('/licenses')}
             />
           </View>
           <View className="gap-5 px-gutter py-6">

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import { useDownloadRemoval } from '@/hooks/useDownloadRemoval';
 import { useDownloads } from '@/hooks/useDownloads';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
 import { CONTENT_COLUMN_STYLE } from '@/lib/layout';
+import { openLibrary } from '@/lib/navigation';
 
 const BOTTOM_PADDING = 16;
 
@@ -60,10 +60,7 @@ export default function DownloadsScreen() {
           icon={Download}
           title={t('downloads.empty.title')}
           message={t('downloads.explanation')}>
-          <Button
-            label={t('downloads.empty.action')}
-            onPress={() => router.dismissTo('/library')}
-          />
+          <Button label={t('downloads.empty.action')} onPress={openLibrary} />
         </EmptyState>
       )}
       <ConfirmationSheet {...sheetProps} icon={Trash} />

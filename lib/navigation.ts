@@ -10,27 +10,38 @@ export function navigateBack(): void {
   }
 }
 
+/** Opens the Library with every case, also if a search was left open there. */
+export function openLibrary(): void {
+  const href = { pathname: '/library', params: { openedAt: Date.now() } } as const;
+  if (router.canDismiss()) {
+    router.dismissTo(href);
+  } else {
+    router.navigate(href);
+  }
+}
+
+/** Unlike `router.push`, `router.navigate` opens one screen for a double tap. */
 export function openCase(caseId: string): void {
-  router.push({ pathname: '/case/[caseId]', params: { caseId } });
+  router.navigate({ pathname: '/case/[caseId]', params: { caseId } });
 }
 
 export function openCaseFile(caseId: string): void {
-  router.push({ pathname: '/case/[caseId]/file', params: { caseId } });
+  router.navigate({ pathname: '/case/[caseId]/file', params: { caseId } });
 }
 
 export function openVerdict(caseId: string): void {
-  router.push({ pathname: '/case/[caseId]/verdict', params: { caseId } });
+  router.navigate({ pathname: '/case/[caseId]/verdict', params: { caseId } });
 }
 
 export function openHighlight({ id, caseId, chapterIndex }: Highlight): void {
-  router.push({
+  router.navigate({
     pathname: '/case/[caseId]',
     params: { caseId, chapter: chapterIndex, highlight: id },
   });
 }
 
 export function openPlayer(): void {
-  router.push('/player');
+  router.navigate('/player');
 }
 
 /** Opens the reader at the stored position, also if it is mounted and has moved since. */
@@ -43,5 +54,5 @@ export function returnToReader(caseId: string, chapterIndex: number): void {
 
 /** With `caseId`, the Paywall also offers the weekly unlock for that case. */
 export function openPaywall(caseId?: string): void {
-  router.push({ pathname: '/paywall', params: caseId ? { caseId } : {} });
+  router.navigate({ pathname: '/paywall', params: caseId ? { caseId } : {} });
 }

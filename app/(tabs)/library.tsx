@@ -1,5 +1,4 @@
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import NoCasesState from '@/components/case/noCasesState';
@@ -11,9 +10,9 @@ import SearchHeader from '@/components/library/searchHeader';
 import UnlockStrip from '@/components/library/unlockStrip';
 import Screen from '@/components/screen';
 import TabTitleBar from '@/components/tabs/tabTitleBar';
-import { useCases } from '@/hooks/useCases';
-import { useScreenBack } from '@/hooks/useHardwareBack';
+import { useCases, useRefreshCases } from '@/hooks/useCases';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
+import { useLibrarySearch } from '@/hooks/useLibrarySearch';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { filterByTitle } from '@/lib/search';
 
@@ -21,11 +20,8 @@ export default function LibraryScreen() {
   const { t } = useTranslation();
   const { data, isPending, refetch } = useCases();
   const { isScrolled, scrollProps } = useHeaderTint();
-  const refreshProps = usePullToRefresh(refetch);
-  // Null while the search field is closed.
-  const [query, setQuery] = useState<string | null>(null);
-  const closeSearch = () => setQuery(null);
-  useScreenBack(query !== null, closeSearch);
+  const refreshProps = usePullToRefresh(useRefreshCases());
+  const { query, setQuery, closeSearch } = useLibrarySearch();
 
   const cases = data?.items ?? [];
 

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Button from '@/components/button';
 import CaseCard from '@/components/case/caseCard';
 import Text from '@/components/text';
 import { GRID_GAP, GRID_PADDING } from '@/lib/caseGrid';
+import { openLibrary } from '@/lib/navigation';
 import type { CaseSummary } from '@/types/api';
 
 export default function RecentCases({
@@ -24,11 +24,7 @@ export default function RecentCases({
         <Text role="heading" variant="heading" className="shrink">
           {t('home.recentCases')}
         </Text>
-        <Button
-          label={t('home.seeAll')}
-          variant="link"
-          onPress={() => router.navigate('/library')}
-        />
+        <Button label={t('home.seeAll')} variant="link" onPress={openLibrary} />
       </View>
       {gridColumnCount ? (
         <View className="flex-row flex-wrap" style={{ paddingHorizontal: GRID_PADDING }}>

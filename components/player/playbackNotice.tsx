@@ -21,7 +21,7 @@ function Notice({
       <Text role="alert" variant="caption" color="text" className="flex-1 py-1">
         {message}
       </Text>
-      <Button label={actionLabel} variant="link" className="max-w-[42%]" onPress={onPress} />
+      <Button label={actionLabel} variant="link" className="max-w-[50%]" onPress={onPress} />
     </View>
   );
 }

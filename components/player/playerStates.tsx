@@ -1,17 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import HeadphoneOff from 'lucide-react-native/icons/headphone-off';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Languages from 'lucide-react-native/icons/languages';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '@/components/button';
 import EmptyState from '@/components/emptyState';
 import { useReadHere } from '@/hooks/player/useReadHere';
-import { useCase } from '@/hooks/useCases';
-import { useHasFullAccess } from '@/hooks/useHasFullAccess';
-import { openPaywall } from '@/lib/navigation';
+import { openLibrary, openPaywall } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import { usePlaybackController } from '@/providers/playback';
 import type { Playback } from '@/store/playbackSlice';
@@ -20,7 +17,7 @@ export function IdleState() {
   const { t } = useTranslation();
   return (
     <EmptyState icon={Headphones} title={t('player.idle.title')} message={t('player.idle.message')}>
-      <Button label={t('player.idle.action')} onPress={() => router.dismissTo('/library')} />
+      <Button label={t('player.idle.action')} onPress={openLibrary} />
     </EmptyState>
   );
 }
@@ -29,15 +26,10 @@ export function IdleState() {
 function PaywallButton({ caseId }: { caseId: string }) {
   const { t } = useTranslation();
   const controller = usePlaybackController();
-  const hasFullAccess = useHasFullAccess(useCase(caseId).data?.access);
-  const hasOpenedPaywallRef = useRef(false);
-
-  useEffect(() => {
-    if (hasFullAccess && hasOpenedPaywallRef.current) controller.play();
-  }, [hasFullAccess, controller]);
+  useEffect(() => () => controller.setPlayOnAccess(false), [controller]);
 
   function openCasePaywall() {
-    hasOpenedPaywallRef.current = true;
+    controller.setPlayOnAccess(true);
     openPaywall(caseId);
   }
 

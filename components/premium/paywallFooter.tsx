@@ -34,7 +34,7 @@ export default function PaywallFooter({ checkout }: { checkout?: Checkout }) {
             key={page}
             role="link"
             label={t(`premium.legal.${page}`)}
-            onPress={() => router.push(`/${page}`)}
+            onPress={() => router.navigate(`/${page}`)}
           />
         ))}
       </View>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '@/components/button';
@@ -7,6 +6,7 @@ import SourceList from '@/components/reader/sourceList';
 import Text from '@/components/text';
 import VerdictButton from '@/components/verdict/verdictButton';
 import { useCaseFileAction } from '@/hooks/caseFile/useCaseFileAction';
+import { openLibrary } from '@/lib/navigation';
 import type { CaseDetail } from '@/types/api';
 
 /** What follows the last chapter. */
@@ -33,11 +33,7 @@ export default function ClosingSection({
         </Text>
         <VerdictButton caseId={caseDetail.id} className="mt-3" />
         <Button {...caseFileAction} label={t('caseFile.open')} variant="outline" className="mt-1" />
-        <Button
-          label={t('reader.closing.browseCases')}
-          variant="plain"
-          onPress={() => router.dismissTo('/library')}
-        />
+        <Button label={t('reader.closing.browseCases')} variant="plain" onPress={openLibrary} />
       </View>
       {sources.length > 0 && <SourceList sources={sources} />}
       <Text variant="caption" className="text-center">

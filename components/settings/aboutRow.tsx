@@ -5,5 +5,7 @@ import SettingsRow from '@/components/settings/settingsRow';
 
 export default function AboutRow() {
   const { t } = useTranslation();
-  return <SettingsRow icon={Info} label={t('about.title')} onPress={() => router.push('/about')} />;
+  return (
+    <SettingsRow icon={Info} label={t('about.title')} onPress={() => router.navigate('/about')} />
+  );
 }

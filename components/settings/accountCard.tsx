@@ -27,7 +27,7 @@ function AccountLink({
       role="button"
       aria-label={title}
       accessibilityHint={description}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       className="mx-gutter min-h-20 flex-row items-center gap-3.5 rounded-card bg-surface p-4 active:opacity-70">
       <Icon icon={CircleUserRound} size={40} color="textMuted" />
       <View className="flex-1 items-start">

@@ -17,7 +17,7 @@ export default function DownloadsRow() {
           ? t('downloads.summary', { count: cases.length, size: formatSize(totalBytes) })
           : t('downloads.empty.title')
       }
-      onPress={() => router.push('/downloads')}
+      onPress={() => router.navigate('/downloads')}
     />
   );
 }

@@ -21,7 +21,7 @@ export default function SubscriptionRow() {
       icon={Crown}
       label={t('subscription.title')}
       description={getDescription()}
-      onPress={() => (subscription ? router.push('/subscription') : openPaywall())}
+      onPress={() => (subscription ? router.navigate('/subscription') : openPaywall())}
     />
   );
 }

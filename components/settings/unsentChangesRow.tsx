@@ -16,7 +16,7 @@ export default function UnsentChangesRow() {
       icon={CloudOff}
       label={t('sync.unsent.count', { count })}
       description={t(isSessionExpired ? 'sync.unsent.signIn' : 'sync.unsent.description')}
-      onPress={isSessionExpired ? () => router.push('/sign-in') : synchronizer.synchronizeNow}
+      onPress={isSessionExpired ? () => router.navigate('/sign-in') : synchronizer.synchronizeNow}
     />
   );
 }

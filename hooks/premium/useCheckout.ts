@@ -48,7 +48,7 @@ export function useCheckout(billing: Billing) {
   // The action does not resume after the sign-in: the account may have Premium, or no trial left.
   function startAction(action: CheckoutAction): void {
     if (signedInUserId === null) {
-      router.push('/sign-in');
+      router.navigate('/sign-in');
     } else {
       mutation.mutate({ userId: signedInUserId, action });
     }

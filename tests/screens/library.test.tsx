@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { testRouter } from 'expo-router/testing-library';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { OLDER_CASE, WEEKLY_CASE } from '@/dev/standIns/api/caseData';
 import { advanceTime } from '@/tests/support/device';
-import { getButton } from '@/tests/support/queries';
+import { getButton, getTab } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
 async function searchLibrary(query: string) {
@@ -46,6 +47,25 @@ test('shows every case again when the search closes', async () => {
   await user.press(getButton('Close search'));
 
   expect(screen.getByText(WEEKLY_CASE.title)).toBeOnTheScreen();
+});
+
+test('See all on Home closes a search that was left open', async () => {
+  const user = await searchLibrary('zodiac');
+  await user.press(getTab('Home'));
+
+  await user.press(screen.getByText('See all'));
+
+  expect(getButton(/^The Mary Celeste/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Nothing matches/)).toBeNull();
+});
+
+test('keeps the search while one of its cases is open', async () => {
+  const user = await searchLibrary('celeste');
+  await user.press(getButton(/^The Mary Celeste/));
+
+  testRouter.back();
+
+  expect(screen.getByDisplayValue('celeste')).toBeOnTheScreen();
 });
 
 test('asks to check the connection when no case has loaded', async () => {

@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
+import { createChapterAudio } from '@/dev/standIns/api/audioData';
 import { WEEKLY_CASE } from '@/dev/standIns/api/caseData';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { SilentAudioPlayer } from '@/dev/standIns/silentAudioPlayer';
 import * as readHereModule from '@/hooks/player/useReadHere';
 import { i18n } from '@/lib/i18n';
-import { advanceTime } from '@/tests/support/device';
+import { advanceTime, emitAppStateChange } from '@/tests/support/device';
 import { AUDIO_ROUTE } from '@/tests/support/playback';
 import { createApiWithProfile } from '@/tests/support/profile';
 import { getButton } from '@/tests/support/queries';
@@ -161,6 +162,43 @@ test('Listen on a locked case opens the Paywall', async () => {
   });
 
   expect(getPathname()).toBe('/paywall');
+});
+
+describe('a chapter that the server has locked', () => {
+  async function listenUntilLocked() {
+    const api = new ApiStandIn();
+    api.setHandler(AUDIO_ROUTE, () => throwApiError(403, 'full_access_required'));
+    const app = await pressListen({ api });
+    /** Returning to the foreground reloads the case list, as an unlock or a purchase does. */
+    async function grantAccess() {
+      api.setHandler(AUDIO_ROUTE, ({ path }) => createChapterAudio(String(path.chapter_id)));
+      await emitAppStateChange('background');
+      await emitAppStateChange('active');
+      await advanceTime(10);
+    }
+    return { ...app, grantAccess };
+  }
+
+  test('plays when the case opens on the Paywall that the Player led to', async () => {
+    const { player, press, grantAccess } = await listenUntilLocked();
+    await press('Unlock listening');
+
+    await grantAccess();
+
+    expect(player.current).toMatchObject({ shouldPlay: true });
+  });
+
+  test('loads paused when the case opens after the Player was closed', async () => {
+    const { player, press, grantAccess } = await listenUntilLocked();
+    await press('Unlock listening');
+    await press('Close');
+    await press('Minimize player');
+
+    await grantAccess();
+
+    expect(screen.queryByText('The narration is locked')).toBeNull();
+    expect(player.current).toMatchObject({ shouldPlay: false });
+  });
 });
 
 test('a guest who signs in at the gate hears the weekly case', async () => {
