@@ -2,8 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import Button from '@/components/button';
 import GateLayout from '@/components/gate/gateLayout';
+import { useIsSessionExpired } from '@/hooks/useSession';
 
-/** Asks a guest to create an account. The default text is for a locked chapter. */
+/**
+ * Asks a guest to create an account, and a reader whose session has expired to sign in again. The
+ * default text is for a locked chapter.
+ */
 export default function AccountGate({
   title,
   message,
@@ -14,10 +18,19 @@ export default function AccountGate({
   onOpenSignIn?: () => void;
 }) {
   const { t } = useTranslation();
+  const isSessionExpired = useIsSessionExpired();
 
   function openSignIn() {
     onOpenSignIn?.();
-    router.push('/sign-in');
+    router.navigate('/sign-in');
+  }
+
+  if (isSessionExpired) {
+    return (
+      <GateLayout title={t('gate.expired.title')} message={t('gate.expired.message')}>
+        <Button label={t('gate.expired.signIn')} onPress={openSignIn} />
+      </GateLayout>
+    );
   }
 
   return (

@@ -17,7 +17,9 @@ export default function ScrollReader(layoutProps: ReaderLayoutProps) {
   const insets = useSafeAreaInsets();
   const pageStyle = usePageStyle(caseDetail.language);
   const { chapter, isLocked, hasFailed, retry } = useReadableChapter(chapterSummary);
-  const bars = useReaderBars({ hasCover: chapterSummary.index === 0 && !isLocked && !hasFailed });
+  // Without text there is no page to tap, so hidden bars could not be brought back.
+  const isPinned = isLocked || hasFailed;
+  const bars = useReaderBars({ hasCover: chapterSummary.index === 0 && !isPinned, isPinned });
   const textSelection = useTextSelection(chapter, bars.toggleBars);
 
   return (

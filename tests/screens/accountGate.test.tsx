@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { testRouter } from 'expo-router/testing-library';
 import Button from '@/components/button';
+import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { useRequireAccount } from '@/hooks/useRequireAccount';
 import { getButton } from '@/tests/support/queries';
+import {
+  emitScroll,
+  layOutChapter,
+  renderReader,
+  waitForProgressWrite,
+} from '@/tests/support/reader';
 import { renderApp } from '@/tests/support/renderApp';
 import { signInWithEmail } from '@/tests/support/signInSteps';
 
@@ -82,4 +89,27 @@ test('an action that a link interrupted does not run at a later sign-in', async 
   await signInWithEmail();
 
   expect(saveCase).not.toHaveBeenCalled();
+});
+
+describe('when the session expires in a chapter that needs an account', () => {
+  async function expireSessionWhileReading() {
+    const { api } = await renderReader({ chapter: 2, isSignedIn: true });
+    await layOutChapter();
+    await emitScroll(1000);
+    api.setHandler('PUT /progress', () => throwApiError(401, 'session_expired'));
+    await waitForProgressWrite();
+  }
+
+  test('the gate asks to sign in again, not to create an account', async () => {
+    await expireSessionWhileReading();
+
+    expect(getButton('Sign in again')).toBeOnTheScreen();
+    expect(screen.queryByText('Create free account')).toBeNull();
+  });
+
+  test('the bars that the scroll hid return', async () => {
+    await expireSessionWhileReading();
+
+    expect(getButton('Back')).toBeOnTheScreen();
+  });
 });
