@@ -24,3 +24,8 @@ export function isChapterRead(chapterIndex: number, furthestPosition: ChapterPos
 export function getCaseFraction(position: ChapterPosition, chapterCount: number): number {
   return Math.min(1, (position.chapterIndex + position.offset) / chapterCount);
 }
+
+/** Whether the share that has been read rounds to 100%. */
+export function isCaseFinished(position: ChapterPosition, chapterCount: number): boolean {
+  return Math.round(getCaseFraction(position, chapterCount) * 100) === 100;
+}

@@ -55,7 +55,11 @@ export function selectProgress(state: RootState, caseId: string): ReadingProgres
   return applyPosition(record, write.payload, write.updatedAt);
 }
 
-export function selectLatestProgress(state: RootState): ReadingProgress | undefined {
+/** The most recently updated record that satisfies `predicate`. */
+export function selectLatestProgress(
+  state: RootState,
+  predicate: (record: ReadingProgress) => boolean = () => true
+): ReadingProgress | undefined {
   const caseIds = [
     ...Object.keys(state.progress.stored),
     ...Object.keys(state.progress.guest),
@@ -64,7 +68,7 @@ export function selectLatestProgress(state: RootState): ReadingProgress | undefi
   let latest: ReadingProgress | undefined;
   for (const caseId of caseIds) {
     const record = selectProgress(state, caseId);
-    if (record && (!latest || isLater(record, latest))) latest = record;
+    if (record && predicate(record) && (!latest || isLater(record, latest))) latest = record;
   }
   return latest;
 }

@@ -5,14 +5,14 @@ import CoverImage from '@/components/case/coverImage';
 import Icon from '@/components/icon';
 import ProgressBar from '@/components/progressBar';
 import Text from '@/components/text';
-import { useLatestProgress } from '@/hooks/useProgress';
+import { useUnfinishedProgress } from '@/hooks/useProgress';
 import { openCase } from '@/lib/navigation';
 import { getCaseFraction } from '@/lib/readingPosition';
 import type { CaseSummary } from '@/types/api';
 
 export default function ContinueReadingCard({ cases }: { cases: CaseSummary[] }) {
   const { t } = useTranslation();
-  const progress = useLatestProgress();
+  const progress = useUnfinishedProgress(cases);
   const caseSummary = cases.find(({ id }) => id === progress?.caseId);
   if (!progress || !caseSummary) return null;
 

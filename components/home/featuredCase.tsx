@@ -5,6 +5,7 @@ import CaseOverline from '@/components/case/caseOverline';
 import CoverCaption from '@/components/case/coverCaption';
 import CoverImage from '@/components/case/coverImage';
 import Text from '@/components/text';
+import { useIsPremium } from '@/hooks/premium/useIsPremium';
 import { useServerMinute } from '@/hooks/useServerMinute';
 import { isInReleaseWeek } from '@/lib/countdown';
 import { openCase } from '@/lib/navigation';
@@ -21,11 +22,12 @@ export default function FeaturedCase({
   const { t } = useTranslation();
   const { id, title, language, cover, access, chapterCount, readingMinutes } = caseSummary;
   const isThisWeek = isInReleaseWeek(Date.parse(caseSummary.releaseAt), useServerMinute());
+  const isPremium = useIsPremium();
   const badgeLabel = t(isThisWeek ? 'home.thisWeek' : 'home.latestCase');
   const details = [
     t('case.chapterCount', { count: chapterCount }),
     t('case.readingMinutes', { count: readingMinutes }),
-    access.badge === 'open' && isThisWeek && t('home.freeUntilFriday'),
+    access.badge === 'open' && isThisWeek && !isPremium && t('home.freeUntilFriday'),
     access.badge === 'free_preview' && t('home.startFree'),
   ]
     .filter(Boolean)

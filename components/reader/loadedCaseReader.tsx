@@ -31,7 +31,7 @@ export default function LoadedCaseReader({
   const { t } = useTranslation();
   const { chapterIndex, jumpTo } = position;
   const [openSheet, setOpenSheet] = useState<'chapters' | 'settings' | null>(null);
-  const { offeredPosition, declineOffer } = useContinueOffer(caseDetail.id, chapterIndex);
+  const { offeredPosition, declineOffer } = useContinueOffer(caseDetail, chapterIndex);
   const saveAction = useSaveAction(caseDetail.id);
   const geometry = useSpreadGeometry();
   const caseFilePane = useCaseFilePane(geometry);

@@ -1,4 +1,5 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import {
   GUEST_CASES,
@@ -9,6 +10,8 @@ import {
   WEEKLY_CASE,
 } from '@/dev/standIns/api/caseData';
 import { advanceTime, TABLET_WINDOW } from '@/tests/support/device';
+import { createSubscriberApi } from '@/tests/support/premium';
+import { createProgress } from '@/tests/support/progress';
 import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
@@ -101,6 +104,45 @@ test('offers to continue with the chapter and percentage last read', async () =>
 
   const name = 'Continue reading. The Mary Celeste. Chapter 2. 50% read';
   expect(getButton(name)).toBeOnTheScreen();
+});
+
+test('offers to continue an earlier case when the last one read is finished', async () => {
+  const api = new ApiStandIn();
+  const items = [
+    createProgress({
+      chapterIndex: WEEKLY_CASE.chapterCount - 1,
+      offset: 1,
+      updatedAt: SERVER_TIME,
+    }),
+    createProgress({ caseId: OLDER_CASE.id, chapterIndex: 1 }),
+  ];
+  api.setHandler('GET /progress', () => ({ items }));
+
+  await renderApp({ api, isSignedIn: true });
+
+  expect(getButton(/^Continue reading\. The Mary Celeste/)).toBeOnTheScreen();
+});
+
+test("shows another device's progress after a pull to refresh", async () => {
+  const { api } = await renderApp({ isSignedIn: true });
+  api.setHandler('GET /progress', () => ({ items: [createProgress({ chapterIndex: 1 })] }));
+
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await advanceTime(10);
+
+  expect(getButton(/^Continue reading\. The Dark Light/)).toBeOnTheScreen();
+});
+
+test('tells an account that the weekly case is free until Friday', async () => {
+  await renderApp({ isSignedIn: true });
+
+  expect(screen.getByText(/Free in full until Friday/)).toBeOnTheScreen();
+});
+
+test('names no deadline to a subscriber', async () => {
+  await renderApp({ api: createSubscriberApi(), isSignedIn: true });
+
+  expect(getButton(/^This week/)).not.toHaveTextContent(/until Friday/);
 });
 
 test('shows the cached cases at a start without a connection', async () => {

@@ -178,6 +178,12 @@ test('makes no offer to continue after the reader goes back a chapter', async ()
   expect(screen.queryByText(/Continue from/)).toBeNull();
 });
 
+test('makes no offer to continue in a finished case that is read again', async () => {
+  await renderSignedInReader({ chapterIndex: 1, furthestChapterIndex: 3, furthestOffset: 1 });
+
+  expect(screen.queryByText(/Continue from/)).toBeNull();
+});
+
 test('renders no text while scrolling hides the bars and saves progress', async () => {
   const { api } = await renderSignedInReader();
   expect(RenderHTMLSource).toHaveBeenCalled();
