@@ -27,7 +27,9 @@ export function useNotificationToggle() {
     return 'on';
   }
 
+  /** The toggle goes on if the reader returns with the permission, and stays off otherwise. */
   function openSystemSettings(): void {
+    updatePreferences({ alertsOn: true });
     pushService.openSystemSettings().catch(() => showToast(t('common.linkFailed'), 'danger'));
   }
 

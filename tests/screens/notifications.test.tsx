@@ -63,6 +63,17 @@ describe('the toggle', () => {
     expect(openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
+  test('goes on when the reader returns from the system settings with the permission', async () => {
+    const { pushService } = await renderWithPrompt({ isGranted: false });
+    await pressElement(getToggle());
+    await pressElement(screen.getByRole('link', SETTINGS_LINK));
+
+    await pushService.setPermission(true);
+    await emitAppStateChange('active');
+
+    expect(getToggle()).toBeChecked();
+  });
+
   test('reverts when the permission is revoked in the background', async () => {
     const { pushService } = await renderWithPrompt();
     await pressElement(getToggle());
