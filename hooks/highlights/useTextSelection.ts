@@ -31,7 +31,7 @@ export type TextSelection = {
 
 /**
  * Selecting and highlighting in one chapter, independent of its layout. Provide `marks` through
- * `TextMarksContext`. `onTap` receives the taps on the text while no selection is open.
+ * `TextMarksContext`. `onTap` receives the taps on unmarked text while no selection is open.
  */
 export function useTextSelection(chapter: Chapter | undefined, onTap: () => void) {
   const requireAccount = useRequireAccount();
@@ -48,13 +48,22 @@ export function useTextSelection(chapter: Chapter | undefined, onTap: () => void
     void Haptics.selectionAsync();
   }
 
-  const onPress = useStableCallback(({ target }: TextSpan) =>
-    range ? setRange(moveNearestEnd(range, target)) : onTap()
-  );
-  const onLongPress = useStableCallback((span: TextSpan) => {
-    const highlightedRange = highlightedRanges.find((candidate) => containsRange(candidate, span));
-    setRange(highlightedRange ?? (chapter && findSentenceContaining(chapter, span.target)));
+  const findHighlightedRange = (span: TextSpan) =>
+    highlightedRanges.find((candidate) => containsRange(candidate, span));
+
+  const onPress = useStableCallback((span: TextSpan) => {
+    const nextRange = range ? moveNearestEnd(range, span.target) : findHighlightedRange(span);
+    if (nextRange) {
+      setRange(nextRange);
+    } else {
+      onTap();
+    }
   });
+  const onLongPress = useStableCallback((span: TextSpan) =>
+    setRange(
+      findHighlightedRange(span) ?? (chapter && findSentenceContaining(chapter, span.target))
+    )
+  );
   const handlers = useMemo(() => ({ onPress, onLongPress }), [onPress, onLongPress]);
   const highlightsByBlock = useMemo(
     () => groupRangesByBlock(chapter?.body ?? [], highlightedRanges),

@@ -126,6 +126,15 @@ describe('highlighting', () => {
     expect(api.getRequests('PUT /highlights')).toMatchObject([{ body: { isDeleted: true } }]);
   });
 
+  test('selects a highlight on a tap', async () => {
+    const { user } = await renderChapter({ api: createApiWithHighlights(HIGHLIGHT) });
+
+    await user.press(screen.getByText(HIGHLIGHT.quote));
+
+    expect(getSelectedText()).toBe(HIGHLIGHT.quote);
+    expect(getButton('Remove')).toBeOnTheScreen();
+  });
+
   test('explains the limit of 200 and keeps the selection', async () => {
     const highlights = Array.from({ length: 200 }, (_, index) => ({
       ...HIGHLIGHT,
