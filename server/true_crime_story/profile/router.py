@@ -7,7 +7,15 @@ from true_crime_story.accounts.dependencies import (
 )
 from true_crime_story.accounts.platform_sign_in import revoke_orphaned_apple_tokens
 from true_crime_story.accounts.tokens import renew_token_if_due
-from true_crime_story.dependencies import AppDatabase, AppServices, AppSettings, Now, WriteSession
+from true_crime_story.dependencies import (
+    AppDatabase,
+    AppServices,
+    Now,
+    WriteSession,
+    get_current_time,
+    get_database,
+    get_settings,
+)
 from true_crime_story.errors import describe_errors
 from true_crime_story.profile import service
 from true_crime_story.profile.schemas import Profile, ProfileUpdate
@@ -24,15 +32,12 @@ router = APIRouter(
 
 
 @router.get("", responses={200: {"headers": {RENEWED_TOKEN_HEADER: RENEWED_TOKEN_DECLARATION}}})
-async def get_profile(
-    request: Request,
-    response: Response,
-    reader: CurrentReader,
-    database: AppDatabase,
-    settings: AppSettings,
-    now: Now,
-) -> Profile:
+async def get_profile(request: Request, response: Response, reader: CurrentReader) -> Profile:
     """Return the reader's preferences and entitlements, and renew a token that is due."""
+    # Awaited directly, as in the content routes: every reader requests this at a release.
+    database = await get_database(request)
+    settings = await get_settings(request)
+    now = await get_current_time(request)
     renewed_token = await renew_token_if_due(
         database, token=get_bearer_token(request), secret=settings.session_secret, now=now
     )

@@ -1,27 +1,43 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from true_crime_story.access.reader import Reader
 from true_crime_story.accounts.models import EmailCode, User
 from true_crime_story.batch_queries import BatchLoader, BatchQuery
+from true_crime_story.clock import get_week_start
 from true_crime_story.errors import ApiError, ErrorCode
 from true_crime_story.profile.schemas import Profile, ProfileUpdate
-from true_crime_story.subscriptions.service import load_subscription_details
-from true_crime_story.unlocks.service import load_weekly_unlock
+from true_crime_story.subscriptions.models import Subscription
+from true_crime_story.subscriptions.service import DETAILS_COLUMNS, build_subscription_details
+from true_crime_story.unlocks.models import Unlock
+from true_crime_story.unlocks.service import build_weekly_unlock
 from true_crime_story.votes.service import delete_votes
 
-USER_QUERY = BatchQuery(select(User), User.id)
+# One row for each purchase of the user, or one whose purchase columns are null.
+PROFILE_QUERY = BatchQuery(
+    select(
+        User,
+        *DETAILS_COLUMNS,
+        select(func.json_object_agg(Unlock.week_start, Unlock.case_id))
+        .where(Unlock.user_id == User.id)
+        .label("unlocked_case_ids_by_week"),
+    ).outerjoin_from(User, Subscription),
+    User.id,
+)
 DELETED_ACCOUNT_DETAIL = "The account was deleted."
 
 
 async def load_profile(loader: BatchLoader, *, reader: Reader, now: datetime) -> Profile:
-    users = await loader.load_rows(USER_QUERY, reader.user_id)
-    if not users:
+    rows = await loader.load_rows(PROFILE_QUERY, reader.user_id)
+    if not rows:
         raise ApiError(ErrorCode.SESSION_EXPIRED, DELETED_ACCOUNT_DETAIL)
-    [user] = users
+    user = rows[0]
+    purchases = [row for row in rows if row.purchase_id is not None]
+    week = get_week_start(now).date().isoformat()
+    unlocked_case_id = (user.unlocked_case_ids_by_week or {}).get(week)
     return Profile(
         id=user.id,
         email=user.email,
@@ -32,8 +48,10 @@ async def load_profile(loader: BatchLoader, *, reader: Reader, now: datetime) ->
         alerts_on=user.alerts_on,
         premium_until=reader.premium_until,
         trial_used=user.trial_used,
-        subscription=await load_subscription_details(loader, user_id=user.id, now=now),
-        weekly_unlock=await load_weekly_unlock(loader, user_id=user.id, now=now),
+        subscription=build_subscription_details(purchases, now=now),
+        weekly_unlock=build_weekly_unlock(
+            case_id=UUID(unlocked_case_id) if unlocked_case_id else None, now=now
+        ),
     )
 
 

@@ -1,5 +1,6 @@
 """Saves the purchases that the stores report: one owner per purchase, and one trial per account."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -9,22 +10,28 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from true_crime_story.access.reader import GRANTS_PREMIUM
 from true_crime_story.accounts.models import User
 from true_crime_story.advisory_locks import acquire_lock
-from true_crime_story.batch_queries import BatchLoader, BatchQuery
+from true_crime_story.batch_queries import AnyRow, BatchLoader, BatchQuery
 from true_crime_story.subscriptions.models import Store, Subscription, SubscriptionStatus
 from true_crime_story.subscriptions.purchases import Purchase
 from true_crime_story.subscriptions.schemas import SubscriptionDetails
 
 RUNNING_STATUSES = (SubscriptionStatus.TRIALING, SubscriptionStatus.ACTIVE)
-SUBSCRIPTIONS_QUERY = BatchQuery(
-    select(Subscription, GRANTS_PREMIUM.label("grants_premium")), Subscription.user_id
-)
+DETAILS_COLUMNS = (Subscription, GRANTS_PREMIUM.label("grants_premium"))
+SUBSCRIPTIONS_QUERY = BatchQuery(select(*DETAILS_COLUMNS), Subscription.user_id)
 
 
 async def load_subscription_details(
     loader: BatchLoader, *, user_id: UUID, now: datetime
 ) -> SubscriptionDetails | None:
+    return build_subscription_details(await loader.load_rows(SUBSCRIPTIONS_QUERY, user_id), now=now)
+
+
+def build_subscription_details(
+    rows: Iterable[AnyRow], *, now: datetime
+) -> SubscriptionDetails | None:
+    """`rows` hold the DETAILS_COLUMNS of each purchase of one user."""
     subscription = max(
-        await loader.load_rows(SUBSCRIPTIONS_QUERY, user_id),
+        rows,
         key=lambda row: (
             row.grants_premium and row.current_period_end > now,
             row.current_period_end,

@@ -1,27 +1,19 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from true_crime_story.access.reader import Reader
 from true_crime_story.access.service import UNLOCKED_ACCESS, get_case_access
-from true_crime_story.batch_queries import BatchLoader, BatchQuery
 from true_crime_story.clock import get_next_week_start, get_week_start
 from true_crime_story.errors import ApiError, ErrorCode
 from true_crime_story.unlocks.models import Unlock
 from true_crime_story.unlocks.schemas import UnlockResult, WeeklyUnlock
 
-WEEKLY_UNLOCK_QUERY = BatchQuery(select(Unlock), Unlock.user_id, Unlock.week_start)
 
-
-async def load_weekly_unlock(loader: BatchLoader, *, user_id: UUID, now: datetime) -> WeeklyUnlock:
-    rows = await loader.load_rows(WEEKLY_UNLOCK_QUERY, user_id, get_week_start(now).date())
-    return _build_weekly_unlock(rows[0].case_id if rows else None, now)
-
-
-def _build_weekly_unlock(case_id: UUID | None, now: datetime) -> WeeklyUnlock:
+def build_weekly_unlock(*, case_id: UUID | None, now: datetime) -> WeeklyUnlock:
+    """`case_id` is the case that was unlocked in the week of `now`, if any."""
     return WeeklyUnlock(
         is_available=case_id is None, next_available_at=get_next_week_start(now), case_id=case_id
     )
@@ -53,5 +45,5 @@ async def unlock_case(
             raise already_open
         raise ApiError(ErrorCode.WEEKLY_UNLOCK_USED, "This week's unlock is already used.")
 
-    weekly_unlock = _build_weekly_unlock(case_id, now)
+    weekly_unlock = build_weekly_unlock(case_id=case_id, now=now)
     return UnlockResult(case_id=case_id, access=UNLOCKED_ACCESS, weekly_unlock=weekly_unlock)
