@@ -11,12 +11,21 @@ const DEVICES = {
   tablet: { viewport: { width: 1180, height: 820 } },
 };
 
-const screenshotProjects = Object.entries(DEVICES).flatMap(([deviceName, device]) =>
-  LANGUAGES.map((locale) => ({
+/** German has the longest words, and Arabic is mirrored. The narrowest screen gets every language. */
+const SCREENSHOT_SETS = [
+  { deviceName: '320', locales: LANGUAGES },
+  { deviceName: '390', locales: ['en', 'de', 'ar'] },
+  { deviceName: 'tablet', locales: ['en', 'de', 'ar'] },
+  { deviceName: 'foldable', locales: ['de'] },
+  { deviceName: 'largeText', locales: ['de'] },
+] as const;
+
+const screenshotProjects = SCREENSHOT_SETS.flatMap(({ deviceName, locales }) =>
+  locales.map((locale) => ({
     name: `screenshots-${deviceName}-${locale}`,
     testDir: 'e2e/screenshots',
     use: {
-      ...device,
+      ...DEVICES[deviceName],
       locale,
       // Rendering at 2x is slow without a GPU, so only the README's pictures use it.
       deviceScaleFactor: deviceName === '390' && locale === 'en' ? 2 : 1,

@@ -15,6 +15,7 @@ import { useDownloads } from '@/hooks/useDownloads';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
 import { CONTENT_COLUMN_STYLE } from '@/lib/layout';
 import { openLibrary } from '@/lib/navigation';
+import { MAX_BAR_FONT_SCALE } from '@/lib/readerLayout';
 
 const BOTTOM_PADDING = 16;
 
@@ -35,6 +36,7 @@ export default function DownloadsScreen() {
             <Button
               label={t('downloads.removeAll.label')}
               variant="plain"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               className="px-3"
               onPress={askToRemoveAll}
             />

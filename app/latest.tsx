@@ -2,7 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import Header from '@/components/header';
-import ChapterSkeleton from '@/components/reader/chapterSkeleton';
+import TitleSkeleton from '@/components/reader/titleSkeleton';
 import Screen from '@/components/screen';
 import { useLatestCaseId } from '@/hooks/useLatestCaseId';
 
@@ -21,7 +21,7 @@ export default function LatestCaseScreen() {
   return (
     <Screen>
       <Header title={t('home.latestCase')} />
-      <ChapterSkeleton />
+      <TitleSkeleton />
     </Screen>
   );
 }

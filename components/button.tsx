@@ -20,6 +20,7 @@ export default function Button({
   isIconDirectional = false,
   isDisabled = false,
   isBusy = false,
+  maxFontSizeMultiplier,
   className,
 }: {
   label: string;
@@ -29,6 +30,7 @@ export default function Button({
   isIconDirectional?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
+  maxFontSizeMultiplier?: number;
   className?: string;
 }) {
   const { className: variantClassName, color } = VARIANTS[variant];
@@ -49,7 +51,11 @@ export default function Button({
       {!isBusy && icon && (
         <Icon icon={icon} size={18} color={color} isDirectional={isIconDirectional} />
       )}
-      <Text variant="bodyStrong" color={color} className="shrink text-center">
+      <Text
+        variant="bodyStrong"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="shrink text-center">
         {label}
       </Text>
     </Pressable>

@@ -40,7 +40,7 @@ type VariantDefinition = {
 
 export const TEXT_VARIANTS = {
   display: { typeface: 'serifBold', fontSize: 34, lineHeight: 42, color: 'text' },
-  title: { typeface: 'serifBold', fontSize: 28, lineHeight: 36, color: 'text' },
+  title: { typeface: 'serifBold', fontSize: 28, lineHeight: 38, color: 'text' },
   heading: { typeface: 'serifBold', fontSize: 21, lineHeight: 28, color: 'text' },
   cardTitle: { typeface: 'serifBold', fontSize: 17, lineHeight: 22, color: 'text' },
   prose: { typeface: 'serif', fontSize: 17, lineHeight: 26, color: 'textBody' },

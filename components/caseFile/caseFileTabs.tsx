@@ -7,6 +7,7 @@ import { useWritingDirection } from '@/hooks/useLanguage';
 import { colors } from '@/lib/colors';
 import { CONTENT_COLUMN_STYLE, MAX_CONTENT_WIDTH } from '@/lib/layout';
 import { TAB_ROLE } from '@/lib/tabRoles';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 
 const CASE_FILE_SECTIONS = ['evidence', 'timeline', 'map', 'theories'] as const;
 
@@ -31,7 +32,11 @@ function renderTab({
       onPress={onPress}
       className="min-h-12 items-center justify-center py-2.5 active:opacity-60"
       style={style}>
-      <Text variant="bodyStrong" color={isSelected ? 'text' : 'textMuted'} numberOfLines={1}>
+      <Text
+        variant="bodyStrong"
+        color={isSelected ? 'text' : 'textMuted'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {route.title}
       </Text>
     </Pressable>

@@ -40,7 +40,7 @@ export default function DownloadRow({
           {summary && <CoverImage url={summary.cover.thumbnailUrl} />}
         </View>
         <View className="flex-1 items-start gap-0.5">
-          <Text variant="cardTitle" language={summary?.language} numberOfLines={2}>
+          <Text variant="cardTitle" language={summary?.language}>
             {title}
           </Text>
           <Text variant="caption" color={isComplete ? 'textMuted' : 'note'}>

@@ -9,7 +9,7 @@ export default function NextUnlockCard({ nextAvailableAt }: { nextAvailableAt: s
   const { t } = useTranslation();
   return (
     <CountdownCard targetTime={Date.parse(nextAvailableAt)}>
-      <View className="grow basis-24 items-start gap-0.5">
+      <View className="grow basis-32 items-start gap-0.5">
         <Text variant="bodyStrong">{t('unlock.next')}</Text>
         <View className="flex-row items-center gap-1.5">
           <Icon icon={KeyRound} size={14} color="note" />

@@ -39,7 +39,7 @@ export default function AudioSeekBar({ durationSec }: { durationSec: number }) {
           {elapsed}
         </Text>
         <Text variant="caption" style={TIME_STYLE}>
-          {`−${formatDuration(durationSec - positionSec)}`}
+          {durationSec > 0 && `−${formatDuration(durationSec - positionSec)}`}
         </Text>
       </View>
     </View>

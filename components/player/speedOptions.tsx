@@ -22,7 +22,7 @@ export default function SpeedOptions() {
             aria-checked={isSelected}
             onPress={() => controller.setSpeed(speed)}
             className={mergeClassNames(
-              'min-h-11 min-w-[16%] grow items-center justify-center rounded-xl border active:opacity-70',
+              'min-h-11 min-w-[18%] grow items-center justify-center rounded-xl border active:opacity-70',
               isSelected ? 'border-accentFill bg-accentFill' : 'border-borderStrong'
             )}>
             <Text

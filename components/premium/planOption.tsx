@@ -26,12 +26,14 @@ export default function PlanOption({
       label={[name, price, saving].filter(Boolean).join(', ')}
       isSelected={isSelected}
       onSelect={onSelect}>
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-0.5">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-0.5">
         <View className="max-w-full flex-row flex-wrap items-center gap-x-2.5">
           <Text variant="bodyStrong">{name}</Text>
           {saving !== null && <Badge label={saving} variant="note" />}
         </View>
-        <Text variant="bodyStrong">{price}</Text>
+        <Text variant="bodyStrong" className="ms-auto">
+          {price}
+        </Text>
       </View>
     </RadioCard>
   );

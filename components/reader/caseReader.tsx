@@ -2,6 +2,7 @@ import CaseLoadError from '@/components/case/caseLoadError';
 import Header from '@/components/header';
 import ChapterSkeleton from '@/components/reader/chapterSkeleton';
 import LoadedCaseReader from '@/components/reader/loadedCaseReader';
+import TitleSkeleton from '@/components/reader/titleSkeleton';
 import Screen from '@/components/screen';
 import { useHighlightPosition } from '@/hooks/highlights/useHighlightPosition';
 import { useReadingPosition } from '@/hooks/reader/useReadingPosition';
@@ -31,10 +32,11 @@ export default function CaseReader({
 
   if (caseDetail) return <LoadedCaseReader caseDetail={caseDetail} position={position} />;
 
+  const skeleton = position.chapterIndex === 0 ? <TitleSkeleton /> : <ChapterSkeleton />;
   return (
     <Screen>
       <Header />
-      {error ? <CaseLoadError error={error} onRetry={refetch} /> : <ChapterSkeleton />}
+      {error ? <CaseLoadError error={error} onRetry={refetch} /> : skeleton}
     </Screen>
   );
 }

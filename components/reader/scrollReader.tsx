@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ChapterPlaceholder from '@/components/reader/chapterPlaceholder';
 import ChapterScroll from '@/components/reader/chapterScroll';
 import ReaderChrome from '@/components/reader/readerChrome';
+import TitleSkeleton from '@/components/reader/titleSkeleton';
 import { useTextSelection } from '@/hooks/highlights/useTextSelection';
 import { usePageStyle } from '@/hooks/reader/usePageStyle';
 import { useReadableChapter } from '@/hooks/reader/useReadableChapter';
@@ -19,7 +20,8 @@ export default function ScrollReader(layoutProps: ReaderLayoutProps) {
   const { chapter, isLocked, hasFailed, retry } = useReadableChapter(chapterSummary);
   // Without text there is no page to tap, so hidden bars could not be brought back.
   const isPinned = isLocked || hasFailed;
-  const bars = useReaderBars({ hasCover: chapterSummary.index === 0 && !isPinned, isPinned });
+  const hasCover = chapterSummary.index === 0 && !isPinned;
+  const bars = useReaderBars({ hasCover, isPinned });
   const textSelection = useTextSelection(chapter, bars.toggleBars);
 
   return (
@@ -46,9 +48,13 @@ export default function ScrollReader(layoutProps: ReaderLayoutProps) {
           className="flex-1"
           style={{
             paddingTop: insets.top + TOP_BAR_HEIGHT,
-            paddingBottom: insets.bottom + BOTTOM_BAR_HEIGHT,
+            paddingBottom: hasCover ? 0 : insets.bottom + BOTTOM_BAR_HEIGHT,
           }}>
-          <ChapterPlaceholder isLocked={isLocked} hasFailed={hasFailed} onRetry={retry} />
+          {hasCover ? (
+            <TitleSkeleton />
+          ) : (
+            <ChapterPlaceholder isLocked={isLocked} hasFailed={hasFailed} onRetry={retry} />
+          )}
         </View>
       )}
     </ReaderChrome>

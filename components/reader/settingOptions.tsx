@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Text from '@/components/text';
 import { mergeClassNames } from '@/lib/classNames';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 
 /** A labelled radio group of tiles, each with a sample above its name. */
 export default function SettingOptions<Value extends string>({
@@ -32,7 +33,10 @@ export default function SettingOptions<Value extends string>({
               value === selectedValue ? 'border-accent' : 'border-borderStrong'
             )}>
             <View className="min-h-7 justify-center">{sample}</View>
-            <Text variant="captionStrong" color={value === selectedValue ? 'accent' : 'textMuted'}>
+            <Text
+              variant="captionStrong"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              color={value === selectedValue ? 'accent' : 'textMuted'}>
               {optionLabel}
             </Text>
           </Pressable>

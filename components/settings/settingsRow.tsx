@@ -30,7 +30,7 @@ export default function SettingsRow({
       className="min-h-14 flex-row items-center gap-5 px-gutter py-3 active:bg-surface">
       <Icon icon={icon} color="accent" isDirectional={isIconDirectional} />
       <View className="flex-1 items-start">
-        <Text>{label}</Text>
+        <Text className="max-w-full">{label}</Text>
         {!!description && <Text variant="caption">{description}</Text>}
       </View>
       {isSwitch && <SwitchIndicator isOn={isOn} />}

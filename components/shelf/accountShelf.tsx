@@ -41,19 +41,23 @@ export default function AccountShelf() {
   }
 
   function renderEmptyList() {
-    if (status === 'loaded')
+    if (status === 'loading') {
       return (
-        <View className="-mx-gutter pt-16">
-          <EmptySection section={section} />
-        </View>
+        <Skeleton className="gap-3">
+          {[0, 1, 2].map((index) => (
+            <View key={index} className="h-[132px] rounded-card bg-surface" />
+          ))}
+        </Skeleton>
       );
-    if (status === 'failed') return <ErrorState onRetry={refreshShelf} />;
+    }
     return (
-      <Skeleton className="gap-3">
-        {[0, 1, 2].map((index) => (
-          <View key={index} className="h-[132px] rounded-card bg-surface" />
-        ))}
-      </Skeleton>
+      <View className="-mx-gutter pt-16">
+        {status === 'failed' ? (
+          <ErrorState onRetry={refreshShelf} />
+        ) : (
+          <EmptySection section={section} />
+        )}
+      </View>
     );
   }
 

@@ -4,6 +4,7 @@ import Text from '@/components/text';
 import type { ShelfSection } from '@/hooks/shelf/useShelf';
 import { mergeClassNames } from '@/lib/classNames';
 import { TAB_LIST_PROPS, TAB_ROLE } from '@/lib/tabRoles';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 
 const SHELF_SECTIONS = ['cases', 'highlights'] as const;
 
@@ -32,6 +33,7 @@ export default function SectionTabs({
             )}>
             <Text
               variant="bodyStrong"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               color={isSelected ? 'text' : 'textMuted'}
               className="text-center">
               {t(`shelf.${section}.title`)}

@@ -86,6 +86,10 @@ test('a missing translation', async ({ page, api, apiUrl, t }) => {
 test('a chapter that is loading', async ({ page, api, apiUrl, t }) => {
   await page.route(`${apiUrl}/chapters/*`, () => {});
   await openCaseBySlug(page, api, SLUG);
+  await expect(page.getByRole('button', { name: t('links.share') })).toBeVisible();
+  await saveScreenshot(page, 'reader-title-loading');
+
+  await openCaseBySlug(page, api, SLUG, 1);
   await expect(page.getByRole('button', { name: t('reader.nextChapter') })).toBeVisible();
   await saveScreenshot(page, 'reader-loading');
 });

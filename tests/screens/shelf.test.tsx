@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { CHAPTERS } from '@/dev/standIns/api/caseData';
+import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
 import { UNDO_TIMEOUT_MS } from '@/hooks/shelf/useShelfRemoval';
 import { advanceTime, emitNetworkChange } from '@/tests/support/device';
 import { getButton, getTab } from '@/tests/support/queries';
@@ -53,6 +54,15 @@ describe('saved cases', () => {
     await renderShelf(api);
 
     expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  });
+
+  test('offers a retry when the server fails to send the shelf', async () => {
+    const api = new ApiStandIn();
+    api.setHandler('GET /shelf', () => throwApiError(503, 'database_unavailable'));
+
+    await renderShelf(api);
+
+    expect(getButton('Try again')).toBeOnTheScreen();
   });
 
   test('shows a case from another device after a pull to refresh', async () => {

@@ -48,7 +48,7 @@ h3 {
   font: 600 1.125rem/1.3 var(--serif);
 }
 h1 {
-  font-size: clamp(1.75rem, 5vw, 2.375rem);
+  font-size: clamp(1.5rem, 7vw, 2.375rem);
 }
 h2 {
   font-size: 1.375rem;
