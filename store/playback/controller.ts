@@ -1,23 +1,21 @@
 import { AppState } from 'react-native';
 import { createCaseQuery, subscribeToCaseList } from '@/api/cases';
-import type { Language } from '@/lib/languages';
-import { createObservableValue } from '@/lib/observableValue';
 import type { SleepTimer, Speed } from '@/lib/playback';
 import type { ChapterPosition } from '@/lib/readingPosition';
 import { audioSettingsChanged } from '@/store/audioSettingsSlice';
 import type { DataContext } from '@/store/dataContext';
 import { createAudioSources, type AudioSource } from '@/store/playback/audioSources';
+import { createPlaybackPosition } from '@/store/playback/playbackPosition';
 import { createSleepCountdown } from '@/store/playback/sleepCountdown';
+import { saveSuspendedPlayback, takeSuspendedPlayback } from '@/store/playback/suspendedPlayback';
 import {
   getChapterTitle,
   isRunning,
-  isUnavailable,
   playbackChanged,
   playbackClosed,
   playbackOpened,
   type Playback,
 } from '@/store/playbackSlice';
-import { saveProgress } from '@/store/progress';
 import { selectSignedInUserId } from '@/store/sessionSlice';
 import { subscribeToValue } from '@/store/store';
 import type { CaseDetail, CaseSummary } from '@/types/api';
@@ -34,36 +32,24 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
   const { store, api, queryCache } = context;
   const sources = createAudioSources(context);
   const sleepCountdown = createSleepCountdown();
-  /** The position as a fraction of the chapter, which all voices and the text have in common. */
-  const offset = createObservableValue(0);
+  const { offset, savePosition, saveMovedPosition, resetOffset, getUnsavedDistance } =
+    createPlaybackPosition(context);
   /** Null while the player holds no file of the current chapter. */
   let source: AudioSource | null = null;
+  /** Increases with each load, so that the result of a superseded one is discarded. */
   let loadId = 0;
-  let savedOffset = 0;
+  /** The position of the last automatic retry. Null once playback has recovered. */
   let retryPositionSec: number | null = null;
   let shouldPlayOnAccess = false;
 
   const getPlayback = () => store.getState().playback;
   const updatePlayback = (changes: Partial<Playback>) => store.dispatch(playbackChanged(changes));
 
-  function savePosition(): void {
-    const playback = getPlayback();
-    if (!playback) return;
-    savedOffset = offset.get();
-    const { caseDetail, chapterIndex } = playback;
-    saveProgress(context, { caseId: caseDetail.id, chapterIndex, offset: savedOffset });
-  }
-
-  /** An unmoved position must not overwrite what was read since. */
-  function saveMovedPosition(): void {
-    if (offset.get() !== savedOffset) savePosition();
-  }
-
   /** Loads the current chapter at the current offset. */
   async function loadChapter(shouldPlay: boolean): Promise<void> {
-    const opened = getPlayback();
-    if (!opened) return;
-    const { caseDetail, chapterIndex } = opened;
+    const playback = getPlayback();
+    if (!playback) return;
+    const { caseDetail, chapterIndex } = playback;
     const currentLoadId = ++loadId;
     source = null;
     player.pause();
@@ -88,7 +74,7 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
       // The listener may have pressed play or pause during the request.
       shouldPlay: isRunning(getPlayback()?.status),
       metadata: {
-        title: getChapterTitle(opened),
+        title: getChapterTitle(playback),
         artist: caseDetail.title,
         artworkUrl: `${context.apiUrl}${caseDetail.cover.thumbnailUrl}`,
       },
@@ -100,9 +86,8 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
     const { chapterIndex } = position;
     const sleepTimer = getPlayback()?.sleepTimer ?? null;
     saveMovedPosition();
-    savedOffset = position.offset;
     retryPositionSec = null;
-    offset.set(position.offset);
+    resetOffset(position.offset);
     const status = 'paused';
     store.dispatch(
       playbackOpened({ caseDetail, chapterIndex, sleepTimer, status, track: null, tracks: [] })
@@ -205,7 +190,7 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
     // A save renders the screens that show progress, so ticks in the foreground save nothing.
     const isSaveDue =
       AppState.currentState !== 'active' &&
-      Math.abs(offset.get() - savedOffset) * durationSec >= BACKGROUND_SAVE_INTERVAL_SEC;
+      getUnsavedDistance() * durationSec >= BACKGROUND_SAVE_INTERVAL_SEC;
     if (isSaveDue || (state === 'paused' && playback.status === 'playing')) saveMovedPosition();
     if (sleepCountdown.recordTick(state === 'playing')) {
       setSleepTimer(null);
@@ -221,16 +206,9 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
     if (caseSummary?.access.hasFullAccess) void loadChapter(shouldPlayOnAccess);
   }
 
-  function loadCase(caseId: string, language: Language): Promise<CaseDetail> {
-    return queryCache.queryClient.ensureQueryData(createCaseQuery(api, caseId, language));
-  }
-
   async function restoreSuspendedPlayback(): Promise<void> {
-    const { suspended } = store.getState().audioSettings;
-    if (!suspended) return;
-    store.dispatch(audioSettingsChanged({ suspended: null }));
-    const caseDetail = await loadCase(suspended.caseId, suspended.language);
-    if (!getPlayback()) openCase(caseDetail, suspended, false);
+    const suspended = await takeSuspendedPlayback(context);
+    if (suspended && !getPlayback()) openCase(suspended.caseDetail, suspended.position, false);
   }
 
   return {
@@ -264,7 +242,8 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
     async switchToEnglish(): Promise<void> {
       const playback = getPlayback();
       if (!playback) return;
-      const caseDetail = await loadCase(playback.caseDetail.id, 'en');
+      const caseQuery = createCaseQuery(api, playback.caseDetail.id, 'en');
+      const caseDetail = await queryCache.queryClient.ensureQueryData(caseQuery);
       if (getPlayback() !== playback) return;
       openCase(caseDetail, { chapterIndex: playback.chapterIndex, offset: offset.get() });
     },
@@ -275,13 +254,7 @@ export function createPlaybackController(context: DataContext, player: AudioPlay
     /** Await this before reloading the app. The next start restores the chapter, paused. */
     async suspendForReload(): Promise<void> {
       pause();
-      const playback = getPlayback();
-      if (playback && !isUnavailable(playback.status)) {
-        const { id: caseId, language } = playback.caseDetail;
-        const position = { caseId, chapterIndex: playback.chapterIndex, offset: offset.get() };
-        store.dispatch(audioSettingsChanged({ suspended: { ...position, language } }));
-      }
-      await context.saveState();
+      await saveSuspendedPlayback(context, offset.get());
     },
     /** Connects the controller to the player and the session. Returns the function that stops it. */
     start(): () => void {
