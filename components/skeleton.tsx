@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-/** Pulses placeholder shapes (views with `bg-surface`) and announces them as one loading state. */
+/** Pulses placeholder shapes and announces them as one loading state. */
 export default function Skeleton({
   isFullHeight = false,
   className,

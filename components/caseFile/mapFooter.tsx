@@ -5,14 +5,14 @@ import Icon from '@/components/icon';
 import Text from '@/components/text';
 import type { Language } from '@/lib/languages';
 import type { TownDirection } from '@/lib/mapTowns';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 
 const METERS_PER_KILOMETER = 1000;
-const MAX_FONT_SCALE = 1.4;
 
 function Distance({ meters }: { meters: number }) {
   const { t } = useTranslation();
   return (
-    <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Text variant="captionStrong" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
       {meters < METERS_PER_KILOMETER
         ? t('caseFile.map.meters', { value: Math.round(meters) })
         : t('caseFile.map.kilometers', { value: Math.round(meters / METERS_PER_KILOMETER) })}
@@ -46,7 +46,7 @@ export default function MapFooter({
             color="textBody"
             language={language}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             className="shrink">
             {regionTown.name}
           </Text>

@@ -2,7 +2,7 @@ import { RenderHTMLSource } from '@native-html/render';
 import { use, useMemo } from 'react';
 import { BlockSpansContext } from '@/components/highlights/textRunRenderer';
 import { getBlockHtml } from '@/lib/blockHtml';
-import { getBlockRange, splitBlock } from '@/lib/highlights/chapterText';
+import { getBlockTextRange, splitBlock } from '@/lib/highlights/chapterText';
 import { createSpans } from '@/lib/highlights/spans';
 import { clipRange, type TextRange } from '@/lib/highlights/textRange';
 import { MAX_CONTENT_WIDTH } from '@/lib/layout';
@@ -23,7 +23,7 @@ export default function BlockText({ block }: { block: Block }) {
   const highlights = marks.highlightsByBlock.get(block.textStart) ?? NO_RANGES;
   // The memo depends on these two numbers, because the clipped range is new at each render.
   const { start, end } =
-    (marks.selection && clipRange(marks.selection, getBlockRange(block))) ?? {};
+    (marks.selection && clipRange(marks.selection, getBlockTextRange(block))) ?? {};
 
   const html = useMemo(() => getBlockHtml(block), [block]);
   const targets = useMemo(
@@ -32,7 +32,7 @@ export default function BlockText({ block }: { block: Block }) {
   );
   const blockSpans = useMemo(() => {
     const selection = start === undefined || end === undefined ? null : { start, end };
-    const spans = createSpans(getBlockRange(block), targets, highlights, selection);
+    const spans = createSpans(getBlockTextRange(block), targets, highlights, selection);
     return { block, spans, handlers };
   }, [block, targets, highlights, start, end, handlers]);
 

@@ -4,7 +4,7 @@ import Text from '@/components/text';
 import { mergeClassNames } from '@/lib/classNames';
 import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 
-/** A labelled radio group of tiles, each with a sample above its name. */
+/** A labeled radio group of tiles, each with a sample above its name. */
 export default function SettingOptions<Value extends string>({
   label,
   options,

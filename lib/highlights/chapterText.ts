@@ -8,7 +8,7 @@ export function getChapterText({ body }: Pick<Chapter, 'body'>): string {
   return body.map((block) => block.text).join('\n');
 }
 
-export function getBlockRange({ textStart, text }: Block): TextRange {
+export function getBlockTextRange({ textStart, text }: Block): TextRange {
   return { start: textStart, end: textStart + text.length };
 }
 
@@ -29,7 +29,7 @@ export function getChapterSentences({ body, language }: Chapter): TextRange[] {
 /** Returns the text blocks that `range` touches, with the one before them and the one after. */
 export function getSurroundingBlocks(blocks: Block[], range: TextRange): Block[] {
   const textBlocks = blocks.filter((block) => block.text !== '');
-  const isTouched = textBlocks.map((block) => hasOverlap(getBlockRange(block), range));
+  const isTouched = textBlocks.map((block) => hasOverlap(getBlockTextRange(block), range));
   return textBlocks.filter(
     (_, index) => isTouched[index - 1] || isTouched[index] || isTouched[index + 1]
   );
@@ -40,7 +40,7 @@ export function groupRangesByBlock(blocks: Block[], ranges: TextRange[]): Map<nu
   const rangesByBlock = new Map<number, TextRange[]>();
   let rangeIndex = 0;
   for (const block of blocks) {
-    const blockRange = getBlockRange(block);
+    const blockRange = getBlockTextRange(block);
     const blockRanges: TextRange[] = [];
     for (let range; (range = ranges[rangeIndex]) && range.start < blockRange.end; rangeIndex++) {
       const clippedRange = clipRange(range, blockRange);
