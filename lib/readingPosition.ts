@@ -20,12 +20,11 @@ export function isChapterRead(chapterIndex: number, furthestPosition: ChapterPos
   return furthestPosition.chapterIndex + furthestPosition.offset >= chapterIndex + 1;
 }
 
-/** Returns how much of a case has been read, from 0 to 1, with each chapter weighted equally. */
-export function getCaseFraction(position: ChapterPosition, chapterCount: number): number {
-  return Math.min(1, (position.chapterIndex + position.offset) / chapterCount);
+/** Returns how much of a case has been read, in whole percent. Each chapter is weighted equally. */
+export function getPercentRead(position: ChapterPosition, chapterCount: number): number {
+  return Math.round(Math.min(1, (position.chapterIndex + position.offset) / chapterCount) * 100);
 }
 
-/** Whether the share that has been read rounds to 100%. */
 export function isCaseFinished(position: ChapterPosition, chapterCount: number): boolean {
-  return Math.round(getCaseFraction(position, chapterCount) * 100) === 100;
+  return getPercentRead(position, chapterCount) === 100;
 }

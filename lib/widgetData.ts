@@ -1,5 +1,5 @@
 import type { Language } from '@/lib/languages';
-import { getCaseFraction } from '@/lib/readingPosition';
+import { getPercentRead } from '@/lib/readingPosition';
 import { listReleases } from '@/lib/schedule';
 import type { CaseSummary, ReadingProgress, Schedule } from '@/types/api';
 import type { LastReadCase, WidgetData } from '@/types/widgets';
@@ -21,7 +21,7 @@ function findLastReadCase({ cases, latestProgress }: WidgetSources): LastReadCas
     caseId: caseSummary.id,
     title: caseSummary.title,
     chapterNumber: latestProgress.chapterIndex + 1,
-    percent: Math.round(getCaseFraction(latestProgress, caseSummary.chapterCount) * 100),
+    percent: getPercentRead(latestProgress, caseSummary.chapterCount),
   };
 }
 

@@ -8,7 +8,7 @@ import Text from '@/components/text';
 import { useProgress } from '@/hooks/useProgress';
 import { COVER_ASPECT_RATIO } from '@/lib/layout';
 import { openCase } from '@/lib/navigation';
-import { getCaseFraction } from '@/lib/readingPosition';
+import { getPercentRead } from '@/lib/readingPosition';
 import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 import type { CaseSummary } from '@/types/api';
 
@@ -16,11 +16,11 @@ export default function CaseCard({ caseSummary }: { caseSummary: CaseSummary }) 
   const { t } = useTranslation();
   const { id, title, language, location, year, cover, access, chapterCount } = caseSummary;
   const progress = useProgress(id);
-  const fraction = progress ? getCaseFraction(progress, chapterCount) : null;
+  const percentRead = progress ? getPercentRead(progress, chapterCount) : null;
   const setting = t('case.setting', { location, year });
   const labelParts = [title, setting, t(`case.badges.${access.badge}`)];
-  if (fraction !== null) {
-    labelParts.push(t('case.percentRead', { value: Math.round(fraction * 100) }));
+  if (percentRead !== null) {
+    labelParts.push(t('case.percentRead', { value: percentRead }));
   }
 
   return (
@@ -45,7 +45,7 @@ export default function CaseCard({ caseSummary }: { caseSummary: CaseSummary }) 
           <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {setting}
           </Text>
-          {fraction !== null && <ProgressBar fraction={fraction} className="mt-1.5" />}
+          {percentRead !== null && <ProgressBar fraction={percentRead / 100} className="mt-1.5" />}
         </CoverCaption>
       </View>
     </Pressable>

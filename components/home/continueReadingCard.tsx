@@ -7,7 +7,7 @@ import ProgressBar from '@/components/progressBar';
 import Text from '@/components/text';
 import { useUnfinishedProgress } from '@/hooks/useProgress';
 import { openCase } from '@/lib/navigation';
-import { getCaseFraction } from '@/lib/readingPosition';
+import { getPercentRead } from '@/lib/readingPosition';
 import type { CaseSummary } from '@/types/api';
 
 export default function ContinueReadingCard({ cases }: { cases: CaseSummary[] }) {
@@ -17,15 +17,16 @@ export default function ContinueReadingCard({ cases }: { cases: CaseSummary[] })
   if (!progress || !caseSummary) return null;
 
   const { id, title, language, cover, chapterCount } = caseSummary;
-  const fraction = getCaseFraction(progress, chapterCount);
-  const percent = { value: Math.round(fraction * 100) };
+  const percentRead = getPercentRead(progress, chapterCount);
   const heading = t('home.continueReading');
   const chapter = t('common.chapterNumber', { number: progress.chapterIndex + 1 });
 
   return (
     <Pressable
       role="button"
-      aria-label={[heading, title, chapter, t('case.percentRead', percent)].join('. ')}
+      aria-label={[heading, title, chapter, t('case.percentRead', { value: percentRead })].join(
+        '. '
+      )}
       onPress={() => openCase(id)}
       className="flex-row items-center gap-3 rounded-card bg-surface p-2.5 active:opacity-70">
       <View className="h-16 w-12 overflow-hidden rounded-md bg-background">
@@ -38,8 +39,8 @@ export default function ContinueReadingCard({ cases }: { cases: CaseSummary[] })
         </Text>
         <View className="flex-row items-center gap-2">
           <Text variant="caption">{chapter}</Text>
-          <ProgressBar fraction={fraction} className="flex-1" />
-          <Text variant="caption">{t('common.percent', percent)}</Text>
+          <ProgressBar fraction={percentRead / 100} className="flex-1" />
+          <Text variant="caption">{t('common.percent', { value: percentRead })}</Text>
         </View>
       </View>
       <Icon icon={ChevronRight} size={20} color="textMuted" isDirectional />

@@ -6,7 +6,7 @@ import ShelfRow from '@/components/shelf/shelfRow';
 import Text from '@/components/text';
 import { useProgress } from '@/hooks/useProgress';
 import { openCase } from '@/lib/navigation';
-import { getCaseFraction } from '@/lib/readingPosition';
+import { getPercentRead } from '@/lib/readingPosition';
 import type { CaseSummary } from '@/types/api';
 
 export default function SavedCaseRow({
@@ -19,11 +19,11 @@ export default function SavedCaseRow({
   const { t } = useTranslation();
   const { id, title, language, cover, location, year, chapterCount, readingMinutes } = caseSummary;
   const progress = useProgress(id);
-  const fraction = progress ? getCaseFraction(progress, chapterCount) : 0;
+  const percentRead = progress ? getPercentRead(progress, chapterCount) : 0;
   const status = progress
     ? t('shelf.cases.progress', {
         number: progress.chapterIndex + 1,
-        percent: Math.round(fraction * 100),
+        percent: percentRead,
       })
     : t('shelf.cases.unread', { count: readingMinutes });
 
@@ -50,7 +50,7 @@ export default function SavedCaseRow({
             <Text variant="caption" color="textBody">
               {status}
             </Text>
-            {progress && <ProgressBar fraction={fraction} />}
+            {progress && <ProgressBar fraction={percentRead / 100} />}
           </View>
         </View>
       </View>
