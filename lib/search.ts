@@ -4,9 +4,9 @@ import { convertToWesternDigits } from '@/lib/numbers';
 const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f\u0640\u064b-\u065f\u0670]/g;
 const KATAKANA_PATTERN = /[ァ-ヶ]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 'あ'.charCodeAt(0) - 'ア'.charCodeAt(0);
-/** Letters with no decomposition that people type as another letter. */
-const LETTER_REPLACEMENTS: Record<string, string> = { ß: 'ss', ٱ: 'ا', ى: 'ي', ة: 'ه' };
-const REPLACED_LETTER_PATTERN = new RegExp(Object.keys(LETTER_REPLACEMENTS).join('|'), 'g');
+/** Characters with no decomposition that people type as another character. */
+const REPLACEMENTS: Record<string, string> = { ß: 'ss', ٱ: 'ا', ى: 'ي', ة: 'ه', '’': "'" };
+const REPLACED_CHARACTER_PATTERN = new RegExp(Object.keys(REPLACEMENTS).join('|'), 'g');
 
 function convertToHiragana(katakana: string): string {
   return String.fromCharCode(katakana.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET);
@@ -19,7 +19,7 @@ function normalizeSearchText(text: string): string {
     .replace(IGNORED_CHARACTER_PATTERN, '')
     .normalize('NFC')
     .toLowerCase()
-    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(REPLACED_CHARACTER_PATTERN, (character) => REPLACEMENTS[character] ?? character)
     .replace(KATAKANA_PATTERN, convertToHiragana);
 }
 

@@ -5,6 +5,8 @@ test.each([
   ['accents in the title', 'Eilean Mòr', 'mor'],
   ['accents in the query', 'The Mary Celeste', 'céleste'],
   ['word order and extra spaces', 'The Mary Celeste', ' celeste  mary '],
+  ['a typographic apostrophe in the title', 'The Keeper’s Log', "keeper's"],
+  ['a typographic apostrophe in the query', "The Keeper's Log", 'keeper’s'],
   ['Arabic vowel marks', 'المَنارةُ المُطفأة', 'المنارة'],
   ['the hamza on an alef', 'إشارة أخيرة', 'اشارة اخيرة'],
   ['the madda and the wasla on an alef', 'آخر ٱلحراس', 'اخر الحراس'],
