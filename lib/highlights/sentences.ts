@@ -7,7 +7,9 @@ import type { Language } from '@/lib/languages';
  */
 const SENTENCE_END_PATTERN = /([.!?…؟]["'”“’‘»«)\]]*)\s+|([。！？]+[」』）]*)\s*/g;
 const ABBREVIATION_PATTERN =
-  /(?:^|[\s.(“„«])(?:[A-ZÄÖÜА-ЯЁ]|Mrs?|Ms|Dr|St|Mt|Capt|Lt|Sgt|Col|Rev|Prof|Nr|ул|им|د)\.$/;
+  /(?:^|[\s.(“„«])(?:[A-ZÄÖÜА-ЯЁ]|Mrs?|Ms|Dr|St|Mt|Capt|Lt|Sgt|Col|Rev|Prof|Nr|ул|им)\.$/;
+/** One letter, except the م that follows a year and often ends a sentence. */
+const ARABIC_INITIAL_PATTERN = /(?:^|[\s.(«])(?!م)[ء-ي]\.$/;
 const GERMAN_ORDINAL_PATTERN = /(?:^|\s)\d{1,2}\.$/;
 
 function continuesSentence(sentence: string, nextCharacter: string, language: Language): boolean {
@@ -15,6 +17,7 @@ function continuesSentence(sentence: string, nextCharacter: string, language: La
   return (
     isNextLowercase ||
     ABBREVIATION_PATTERN.test(sentence) ||
+    ARABIC_INITIAL_PATTERN.test(sentence) ||
     (language === 'de' && GERMAN_ORDINAL_PATTERN.test(sentence))
   );
 }

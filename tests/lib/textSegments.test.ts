@@ -4,7 +4,7 @@ import { splitWords } from '@/lib/highlights/words';
 import { LANGUAGES, type Language } from '@/lib/languages';
 import { PROPERTY_OPTIONS, textArbitrary } from '@/tests/support/textArbitraries';
 
-function getPieces(splitText: typeof splitSentences, text: string, language: Language) {
+function getSegments(splitText: typeof splitSentences, text: string, language: Language) {
   return splitText(text, language).map(({ start, end }) => text.slice(start, end));
 }
 
@@ -22,7 +22,7 @@ describe('splitWords', () => {
       ['灯台は', '暗く、', '「ランプ」', 'が', '消えた。'],
     ],
   ])('splits %s text into words with their punctuation', (language, text, expected) => {
-    expect(getPieces(splitWords, text, language)).toEqual(expected);
+    expect(getSegments(splitWords, text, language)).toEqual(expected);
   });
 });
 
@@ -42,7 +42,19 @@ describe('splitSentences', () => {
     ['ar', 'أين هم؟ لا أحد يعلم.', ['أين هم؟', 'لا أحد يعلم.']],
     ['ja', '門は閉じていた。誰もいない。', ['門は閉じていた。', '誰もいない。']],
   ])('splits %s text into sentences', (language, text, expected) => {
-    expect(getPieces(splitSentences, text, language)).toEqual(expected);
+    expect(getSegments(splitSentences, text, language)).toEqual(expected);
+  });
+
+  test('does not end a sentence at an Arabic initial', () => {
+    const text = 'عنوانها «إفادة ج. حبقوق جيفسون».';
+
+    expect(getSegments(splitSentences, text, 'ar')).toEqual([text]);
+  });
+
+  test('ends a sentence at the abbreviation that follows an Arabic year', () => {
+    const sentences = ['وصل عام 1900 م.', 'لم يجد أحدًا.'];
+
+    expect(getSegments(splitSentences, sentences.join(' '), 'ar')).toEqual(sentences);
   });
 });
 
@@ -55,7 +67,7 @@ describe.each([
   test('hold every character but the spaces once, in order', () => {
     fc.assert(
       fc.property(textArbitrary, languageArbitrary, (text, language) => {
-        const joinedText = getPieces(splitText, text, language).join('');
+        const joinedText = getSegments(splitText, text, language).join('');
 
         expect(joinedText.replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
       }),
