@@ -3,7 +3,7 @@ import random
 from collections import Counter
 from datetime import timedelta
 
-from sqlalchemy import delete, select, text
+from sqlalchemy import delete, select, text, update
 
 from tests.support.clock import WEEK_START
 from tests.support.errors import get_error
@@ -72,6 +72,21 @@ async def test_vote_waits_for_its_option_removal_without_a_deadlock(
     response = await vote_during_deletion(client, database, account, case, deletion)
 
     assert get_error(response) == (404, "option_not_found")
+
+
+async def test_changed_vote_that_waits_for_a_correction_moves_one_count(
+    client, database, account, case
+):
+    await send_vote(client, account, case, 0)
+    updated_at = WEEK_START + timedelta(seconds=1)
+
+    async with database.begin_transaction() as session:
+        await session.execute(update(Case).values(revision=Case.revision + 1))
+        vote_task = asyncio.create_task(send_vote(client, account, case, 1, updated_at=updated_at))
+        await wait_until_blocked(database)
+    await vote_task
+
+    assert await fetch_counts(client, account, case) == [0, 1, 0]
 
 
 async def test_concurrent_votes_and_changes_leave_exact_counts(client, sign_in, case):

@@ -30,12 +30,18 @@ def build_count_upsert(deltas: FromClause) -> Insert:
     The case's row is locked first and until the commit, so that two opposite changes of vote
     cannot deadlock on each other's counts. Take every other lock before this one.
     """
+    # A subquery, not a join: after a concurrent update of the case, PostgreSQL evaluates a locking
+    # join again, and can then return the first row of `deltas` twice.
+    locked_case_id = (
+        select(Case.id)
+        .where(Case.id == deltas.c.case_id)
+        # FOR NO KEY UPDATE, which does not block the writes that only reference the case.
+        .with_for_update(key_share=True)
+        .scalar_subquery()
+    )
     statement = insert(VoteCount).from_select(
         [VoteCount.case_id, VoteCount.option_id, VoteCount.vote_count],
-        select(Case.id, deltas.c.option_id, deltas.c.delta)
-        .join_from(deltas, Case, Case.id == deltas.c.case_id)
-        # FOR NO KEY UPDATE, which does not block the writes that only reference the case.
-        .with_for_update(key_share=True, of=Case),
+        select(locked_case_id, deltas.c.option_id, deltas.c.delta),
     )
     return statement.on_conflict_do_update(
         index_elements=[VoteCount.case_id, VoteCount.option_id],
