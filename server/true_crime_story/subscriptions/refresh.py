@@ -4,7 +4,7 @@ import logging
 from collections.abc import Mapping
 from datetime import datetime, timedelta
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from true_crime_story.advisory_locks import try_acquire_lock
@@ -67,7 +67,7 @@ async def _list_overdue_subscriptions(
 async def _list_unchecked_subscriptions(
     session: AsyncSession, *, store: Store, now: datetime
 ) -> list[Subscription]:
-    """Return subscriptions within their period, which only a refund ends early, oldest first."""
+    """Return subscriptions within their period, which only a refund ends early."""
     query = (
         select(Subscription)
         .where(
@@ -76,7 +76,8 @@ async def _list_unchecked_subscriptions(
             Subscription.current_period_end > now,
             Subscription.fetched_at <= now - REFUND_CHECK_INTERVAL,
         )
-        .order_by(Subscription.fetched_at)
+        # A failed fetch keeps `fetched_at`, so in that order failing purchases could fill each run.
+        .order_by(func.random())
         .limit(MAX_REFUND_CHECK_COUNT)
     )
     return list(await session.scalars(query))

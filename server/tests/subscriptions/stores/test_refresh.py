@@ -6,6 +6,7 @@ import pytest
 
 from tests.support.receipts import has_premium, post_receipt
 from tests.support.stores import PERIOD_END
+from true_crime_story.subscriptions import refresh
 from true_crime_story.subscriptions.refresh import refresh_subscriptions
 
 
@@ -73,6 +74,25 @@ async def test_refund_is_found_after_a_day(client, subscriber, store, clock, run
     await run_refresh()
 
     assert not await has_premium(client, subscriber)
+
+
+async def test_purchase_whose_check_always_fails_does_not_block_the_others(
+    client, account, sign_in, google_play, store_server, clock, run_refresh, monkeypatch
+):
+    monkeypatch.setattr(refresh, "MAX_REFUND_CHECK_COUNT", 1)
+    failing_token = google_play.set_purchase(token="failing")
+    await post_receipt(client, await sign_in(), failing_token, store="google_play")
+    store_server.responses_by_path[store_server.requested_paths[-1]] = (500, {})
+    clock.advance(hours=1)
+    await post_receipt(client, account, google_play.set_purchase(), store="google_play")
+    google_play.refund_purchase()
+    clock.advance(days=1)
+
+    # Each run selects one of the two at random, so all miss the refund once in a billion.
+    for _ in range(30):
+        await run_refresh()
+
+    assert not await has_premium(client, account)
 
 
 async def test_check_of_a_paid_subscription_keeps_premium(client, subscriber, clock, run_refresh):
