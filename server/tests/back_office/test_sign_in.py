@@ -104,8 +104,37 @@ async def test_sign_out_ends_the_session(editor):
     assert (await editor.get("/editor/")).url.path == SIGN_IN_PATH
 
 
-async def test_session_expires(editor, clock):
+async def test_session_expires_after_14_days_without_a_request(editor, clock):
     clock.advance(days=14)
+
+    assert (await editor.get("/editor/")).url.path == SIGN_IN_PATH
+
+
+async def test_form_opened_at_the_end_of_a_session_can_be_saved(editor, draft, clock):
+    clock.advance(days=13)
+    form = await editor.get("/editor/cases/draft/files/en/03-theories.md")
+    clock.advance(days=13)
+
+    await submit_form(editor, form, text="# Theories\n\nThe wind.")
+
+    assert "The wind.</textarea>" in (await editor.get(form.url)).text
+
+
+async def test_page_renews_the_cookie(browser, mailer):
+    page = await sign_in_editor(browser, mailer)
+
+    [sign_in_response] = page.history
+    assert page.headers["set-cookie"] == sign_in_response.headers["set-cookie"]
+
+
+async def test_request_does_not_renew_another_session(editor, mailer, clock):
+    first_cookies = dict(editor.cookies)
+    await sign_in_editor(editor, mailer)
+    clock.advance(days=13)
+    await editor.get("/editor/")
+    clock.advance(days=1)
+
+    editor.cookies = first_cookies
 
     assert (await editor.get("/editor/")).url.path == SIGN_IN_PATH
 

@@ -4,7 +4,7 @@ from typing import Annotated
 from fastapi import Depends, HTTPException, Request
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from true_crime_story.back_office.editors import Editor, compute_csrf_token, find_session_editor
+from true_crime_story.back_office.editors import Editor, compute_csrf_token, renew_session
 from true_crime_story.cases.catalog import CASE_LOAD_OPTIONS
 from true_crime_story.cases.models import Case
 from true_crime_story.dependencies import AppDatabase, AppSettings, Now
@@ -23,11 +23,9 @@ async def require_editor(
     request: Request, database: AppDatabase, settings: AppSettings, now: Now
 ) -> Editor:
     token = request.cookies.get(COOKIE_NAME, "")
-    # Its own session, so that no connection is held while an upload arrives.
-    async with AsyncSession(database.read_engine) as session:
-        editor = await find_session_editor(
-            session, token=token, secret=settings.session_secret, now=now
-        )
+    # Its own transaction, so that no connection is held while an upload arrives.
+    async with database.begin_transaction() as session:
+        editor = await renew_session(session, token=token, secret=settings.session_secret, now=now)
     if editor is None:
         raise SignInRequiredError
     request.state.editor = editor

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,6 +15,7 @@ from true_crime_story.accounts.models import User
 from true_crime_story.accounts.service import get_or_create_account
 from true_crime_story.back_office.models import EditorRole, EditorSession
 
+# Counted from the last request.
 SESSION_LIFETIME = timedelta(days=14)
 
 
@@ -67,15 +68,18 @@ async def end_session(session: AsyncSession, *, token: str, secret: SecretStr) -
     await session.execute(delete(EditorSession).where(EditorSession.token_hash == token_hash))
 
 
-async def find_session_editor(
+async def renew_session(
     session: AsyncSession, *, token: str, secret: SecretStr, now: datetime
 ) -> Editor | None:
-    user = await session.scalar(
-        select(User)
-        .join(EditorSession, EditorSession.user_id == User.id)
+    """Give the session its whole lifetime again, and return its editor. None if it has ended."""
+    user_id = await session.scalar(
+        update(EditorSession)
         .where(EditorSession.token_hash == _hash_token(token, secret))
         .where(EditorSession.expires_at > now)
+        .values(expires_at=now + SESSION_LIFETIME)
+        .returning(EditorSession.user_id)
     )
+    user = await session.get(User, user_id) if user_id else None
     return Editor(user.id, user.email) if user else None
 
 

@@ -8,11 +8,10 @@ from true_crime_story.accounts.dependencies import enforce_client_limit
 from true_crime_story.accounts.schemas import EmailAddress, normalize_code, normalize_email
 from true_crime_story.back_office import editors
 from true_crime_story.back_office.dependencies import COOKIE_NAME
-from true_crime_story.back_office.rendering import URL_PREFIX, redirect_to, render_page
+from true_crime_story.back_office.rendering import redirect_to, render_page, set_session_cookie
 from true_crime_story.dependencies import AppDatabase, AppServices, AppSettings, Now, WriteSession
 from true_crime_story.errors import ApiError
 from true_crime_story.language import Language
-from true_crime_story.settings import Settings
 
 router = APIRouter()
 
@@ -22,7 +21,7 @@ async def show_sign_in(request: Request, settings: AppSettings) -> Response:
     token = request.cookies.get(COOKIE_NAME) or editors.generate_token()
     csrf_token = editors.compute_csrf_token(token, secret=settings.session_secret)
     response = render_page(request, "sign_in.html", email="", error=None, csrf_token=csrf_token)
-    return _set_cookie(response, token, settings)
+    return set_session_cookie(response, token, settings)
 
 
 @router.post("/sign-in", dependencies=[Depends(enforce_client_limit)])
@@ -73,7 +72,7 @@ async def verify_code(
             token = editors.start_session(session, user_id=user_id, secret=secret, now=now)
     except ApiError as error:
         return render_error(error.code)
-    return _set_cookie(redirect_to("/"), token, settings)
+    return set_session_cookie(redirect_to("/"), token, settings)
 
 
 @router.post("/sign-out")
@@ -81,16 +80,3 @@ async def sign_out(request: Request, session: WriteSession, settings: AppSetting
     token = request.cookies[COOKIE_NAME]
     await editors.end_session(session, token=token, secret=settings.session_secret)
     return redirect_to("/sign-in")
-
-
-def _set_cookie(response: Response, token: str, settings: Settings) -> Response:
-    response.set_cookie(
-        COOKIE_NAME,
-        token,
-        max_age=int(editors.SESSION_LIFETIME.total_seconds()),
-        path=URL_PREFIX,
-        secure=settings.public_url.scheme == "https",
-        httponly=True,
-        samesite="lax",
-    )
-    return response
