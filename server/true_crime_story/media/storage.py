@@ -11,6 +11,7 @@ from typing import BinaryIO
 ILLUSTRATION_URL_PREFIX = "/media/illustrations"
 ILLUSTRATION_DIRECTORY_NAME = "illustrations"
 SOURCE_DIRECTORY_NAME = "sources"
+DATABASE_DIRECTORY_NAME = "databases"
 FILE_MODE = 0o644
 
 
@@ -53,6 +54,17 @@ class MediaStorage:
 
     def delete_file(self, relative_path: str) -> None:
         (self._media_directory / relative_path).unlink(missing_ok=True)
+
+    def register_database(self, database_id: str) -> None:
+        """Record, as an empty file, that rows of this database name files in the directory."""
+        path = self._media_directory / DATABASE_DIRECTORY_NAME / database_id
+        if not path.exists():
+            _write_atomically(path, io.BytesIO())
+
+    def list_database_ids(self) -> set[str]:
+        directory = self._media_directory / DATABASE_DIRECTORY_NAME
+        # A temporary file's name starts with a dot.
+        return {path.name for path in directory.glob("[!.]*")}
 
 
 def _write_atomically(path: Path, content: BinaryIO) -> None:

@@ -16,7 +16,11 @@ from true_crime_story.publishing.case_rows import CaseRowBuilder
 from true_crime_story.publishing.correction_rules import check_correction, check_slug
 from true_crime_story.publishing.scheduling import lock_publishing, set_release_time
 from true_crime_story.publishing.source_files import SourceFiles
-from true_crime_story.publishing.unused_media import block_media_purge, mark_media_as_used
+from true_crime_story.publishing.unused_media import (
+    block_media_purge,
+    mark_media_as_used,
+    register_database,
+)
 
 
 @dataclass(frozen=True)
@@ -44,6 +48,7 @@ async def import_case(
     parsed_case = await anyio.to_thread.run_sync(parse_case, files)
     check_slug(parsed_case, expected_slug)
     await block_media_purge(session)
+    await register_database(session, storage)
     new_case = await anyio.to_thread.run_sync(CaseRowBuilder(parsed_case, storage).build_case)
     source_files = await anyio.to_thread.run_sync(_save_source_files, storage, files, new_case.id)
 

@@ -7,7 +7,7 @@ from posixpath import basename
 from uuid import UUID
 
 import anyio
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from true_crime_story.advisory_locks import acquire_shared_lock, try_acquire_lock
@@ -27,11 +27,23 @@ logger = logging.getLogger(__name__)
 # Cached chapters, signed audio URLs and a running backup can still name a replaced file.
 RETENTION_PERIOD = timedelta(days=30)
 LOCK_NAME = "media-purge"
+# Not stored in a table, because a restored or copied database must get another id.
+DATABASE_ID_QUERY = text(
+    "SELECT system_identifier || '-' || oid FROM pg_control_system(), pg_database"
+    " WHERE datname = current_database()"
+)
 
 
 async def block_media_purge(session: AsyncSession) -> None:
     """Keep every stored file until the transaction ends, so that an import can reuse it."""
     await acquire_shared_lock(session, LOCK_NAME)
+
+
+async def register_database(session: AsyncSession, storage: MediaStorage) -> str:
+    """Stop the purge of every other database that uses `storage`, and return this one's id."""
+    database_id: str = (await session.execute(DATABASE_ID_QUERY)).scalar_one()
+    await anyio.to_thread.run_sync(storage.register_database, database_id)
+    return database_id
 
 
 async def mark_media_as_used(session: AsyncSession, *, case_id: UUID) -> None:
@@ -43,14 +55,18 @@ async def mark_media_as_used(session: AsyncSession, *, case_id: UUID) -> None:
 async def purge_unused_media(database: Database, storage: MediaStorage, clock: Clock) -> None:
     """Record when each file was first found unused, and delete those past the retention period.
 
-    Does nothing during an import, or while another process is purging.
+    Does nothing during an import, while another process is purging, or if the files can belong
+    to another database.
     """
     now = clock.get_current_time()
     async with database.begin_transaction() as session:
         if not await try_acquire_lock(session, LOCK_NAME):
             return
         stored_paths = await anyio.to_thread.run_sync(storage.list_file_paths)
-        unused_paths = stored_paths - await _list_used_paths(session, case_id=None)
+        used_paths = await _list_used_paths(session, case_id=None)
+        if stored_paths.isdisjoint(used_paths) or await _is_directory_shared(session, storage):
+            return
+        unused_paths = stored_paths - used_paths
         records = (await session.scalars(select(UnusedMediaFile))).all()
         session.add_all(
             UnusedMediaFile(path=path, unused_since=now)
@@ -63,6 +79,16 @@ async def purge_unused_media(database: Database, storage: MediaStorage, clock: C
                 await anyio.to_thread.run_sync(storage.delete_file, record.path)
                 await session.delete(record)
                 logger.info("Deleted unused media file %s", record.path)
+
+
+async def _is_directory_shared(session: AsyncSession, storage: MediaStorage) -> bool:
+    database_id = await register_database(session, storage)
+    other_ids = await anyio.to_thread.run_sync(storage.list_database_ids) - {database_id}
+    if other_ids:
+        logger.warning(
+            "Skipped the media purge: databases %s are registered too", sorted(other_ids)
+        )
+    return bool(other_ids)
 
 
 async def _list_used_paths(session: AsyncSession, *, case_id: UUID | None) -> set[str]:
