@@ -7,18 +7,16 @@ from functools import partial
 import pytest
 from httpx2 import ASGITransport, AsyncClient
 
-from dev.databases import (
-    DEFAULT_DATABASE_URL,
-    create_temporary_database,
-)
+from dev.databases import DEFAULT_DATABASE_URL, create_temporary_database
 from dev.identity_verifier import DevIdentityVerifier
 from dev.mailer import ConsoleMailer
 from dev.receipt_verifier import create_dev_receipt_verifiers
 from dev.server_process import run_server_process
 from tests.support.accounts import create_account
 from tests.support.cases import import_test_case
-from tests.support.clock import FakeClock
+from tests.support.clock import WEEK_START, FakeClock
 from true_crime_story.app import create_app
+from true_crime_story.clock import WEEK
 from true_crime_story.database import open_database
 from true_crime_story.migrations.metadata import load_metadata
 from true_crime_story.migrations.runner import upgrade_database
@@ -129,6 +127,12 @@ def publish_case(app, tmp_path):
 @pytest.fixture
 async def case(publish_case):
     return await publish_case()
+
+
+@pytest.fixture
+async def older_case(publish_case):
+    """Last week's case, which needs Premium or an unlock."""
+    return await publish_case("older", release_at=WEEK_START - WEEK)
 
 
 @pytest.fixture

@@ -52,7 +52,9 @@ async def test_subscription_of_another_reader_opens_nothing(client, database, ac
     assert await get_premium_until(client, account) is None
 
 
-async def test_profile_prefers_the_purchase_that_gives_premium(client, database, account):
+async def test_profile_prefers_an_active_purchase_to_a_longer_canceled_one(
+    client, database, account
+):
     await add_subscription(
         database, account, until=PERIOD_END + timedelta(days=1), status="canceled"
     )

@@ -178,7 +178,7 @@ async def test_hanging_key_server_times_out(platform, provider_server, monkeypat
     assert get_error(response) == (503, "provider_unavailable")
 
 
-async def test_other_writes_go_on_while_the_key_server_hangs(platform, provider_server, client):
+async def test_other_writes_continue_while_the_key_server_hangs(platform, provider_server, client):
     body = await platform.create_body("google")
     provider_server.may_respond.clear()
     hanging_requests = asyncio.gather(*(platform.post_body(body) for _ in range(20)))

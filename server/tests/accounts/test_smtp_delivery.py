@@ -119,7 +119,7 @@ async def test_refused_message_is_logged_without_its_recipient(client, inbox, ca
     assert EMAIL not in caplog.text
 
 
-async def test_other_requests_go_on_while_smtp_hangs(client, inbox):
+async def test_other_requests_continue_while_smtp_hangs(client, inbox):
     inbox.may_reply.clear()
     hanging_request = asyncio.create_task(request_code(client))
     await asyncio.to_thread(inbox.message_received.wait, 30)

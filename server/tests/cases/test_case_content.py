@@ -13,11 +13,6 @@ LOCKED_SECTIONS = ("timeline", "places", "theories")
 
 
 @pytest.fixture
-async def older_case(publish_case):
-    return await publish_case("older", release_at=WEEK_START - WEEK)
-
-
-@pytest.fixture
 async def partly_translated_case(publish_case):
     files = build_case_files() | build_translation_files("de", "Das Licht")
     files["de/case.yaml"] = (

@@ -3,16 +3,11 @@ import asyncio
 from tests.support.accounts import add_subscription
 from tests.support.clock import WEEK_START
 from tests.support.errors import get_error
+from tests.support.rows import list_rows_by_table
 from tests.support.unlocks import unlock_case
 from tests.support.writes import build_highlight, save_case, send_highlight
 from true_crime_story.clock import WEEK
 from true_crime_story.migrations.metadata import load_metadata
-
-
-async def dump_database(database):
-    async with database.connect_autocommit() as connection:
-        tables = load_metadata().sorted_tables
-        return str([(await connection.execute(table.select())).all() for table in tables])
 
 
 async def test_deletion_leaves_no_row_with_the_id_or_the_address(
@@ -32,7 +27,7 @@ async def test_deletion_leaves_no_row_with_the_id_or_the_address(
 
     await client.delete("/me", headers=account.headers)
 
-    dump = await dump_database(database)
+    dump = str(await list_rows_by_table(database))
     assert str(account.user_id) not in dump
     assert account.email not in dump
 

@@ -7,6 +7,7 @@ import pytest
 
 from tests.support.clock import WEEK_START
 from tests.support.errors import get_error
+from tests.support.writes import fetch_items
 from true_crime_story.clock import WEEK
 
 
@@ -26,10 +27,6 @@ def put_progress(client, account, case, clock):
     return put_progress
 
 
-async def list_progress(client, account):
-    return (await client.get("/progress", headers=account.headers)).json()["items"]
-
-
 def get_position(record):
     return record["chapterIndex"], record["offset"]
 
@@ -41,7 +38,7 @@ def get_furthest_position(record):
 async def test_saved_position_shows_on_another_device(client, put_progress, account, sign_in):
     stored_record = (await put_progress(2, 0.25)).json()
 
-    items = await list_progress(client, await sign_in(email=account.email))
+    items = await fetch_items(client, await sign_in(email=account.email), "/progress")
 
     assert items == [stored_record]
     assert get_position(stored_record) == (2, 0.25)
@@ -50,7 +47,7 @@ async def test_saved_position_shows_on_another_device(client, put_progress, acco
 async def test_another_reader_does_not_see_the_position(client, put_progress, sign_in):
     await put_progress()
 
-    assert await list_progress(client, await sign_in()) == []
+    assert await fetch_items(client, await sign_in(), "/progress") == []
 
 
 async def test_later_write_wins(put_progress):
@@ -96,7 +93,7 @@ async def test_order_of_simultaneous_writes_does_not_matter(client, account, put
         *(put_progress(*positions_by_age[age], age_seconds=age) for age in shuffled_ages)
     )
 
-    [record] = await list_progress(client, account)
+    [record] = await fetch_items(client, account, "/progress")
     assert get_position(record) == positions_by_age[0]
     assert get_furthest_position(record) == max(positions_by_age)
 
@@ -104,7 +101,7 @@ async def test_order_of_simultaneous_writes_does_not_matter(client, account, put
 @pytest.mark.parametrize(
     ("seconds_ahead", "expected"), [(60, (200, None)), (61, (409, "updated_at_in_future"))]
 )
-async def test_stamp_may_be_one_minute_ahead(put_progress, seconds_ahead, expected):
+async def test_timestamp_may_be_one_minute_ahead(put_progress, seconds_ahead, expected):
     response = await put_progress(age_seconds=-seconds_ahead)
 
     assert get_error(response) == expected

@@ -18,8 +18,8 @@ def parse_files(tmp_path):
 @pytest.fixture
 def list_problems(parse_files):
     def list_problems(files):
-        with pytest.raises(InvalidCaseError) as refusal:
+        with pytest.raises(InvalidCaseError) as error:
             parse_files(files)
-        return [str(problem) for problem in refusal.value.problems]
+        return [str(problem) for problem in error.value.problems]
 
     return list_problems

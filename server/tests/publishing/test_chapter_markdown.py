@@ -83,10 +83,10 @@ def test_reading_time_of_japanese_counts_characters():
     ],
 )
 def test_unsupported_markdown_is_refused_at_its_line(markdown, expected_problem):
-    with pytest.raises(InvalidCaseError) as refusal:
+    with pytest.raises(InvalidCaseError) as error:
         parse_body(markdown)
 
-    assert str(refusal.value).startswith(expected_problem)
+    assert str(error.value).startswith(expected_problem)
 
 
 def test_chapter_without_a_title_is_refused():

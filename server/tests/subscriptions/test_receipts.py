@@ -66,7 +66,7 @@ async def test_status_changes_when_the_period_ends(client, account, clock, state
     assert (await get_profile(client, account))["subscription"]["status"] == expected
 
 
-async def test_profile_prefers_the_purchase_that_gives_premium(client, account):
+async def test_profile_prefers_a_grace_period_to_a_longer_second_trial(client, account):
     await post_receipt(client, account, "dev:trial:monthly:1")
     await post_receipt(client, account, "dev:grace:monthly:1")
     await post_receipt(client, account, "dev:trial:yearly:2")

@@ -59,7 +59,7 @@ ONLY_READER_HAS_ITEMS = (NO_ACCOUNT, 1, 0, 0, 0)
 OWN_EMAILS = (NO_ACCOUNT, "reader", "another-reader", "subscriber", "editor")
 LOCKED, NOT_VOTED = "full_access_required", "vote_required"
 FOREIGN_PURCHASE = "purchase_owned_by_another_account"
-STAMP = {"updatedAt": "{now}"}
+TIMESTAMP = {"updatedAt": "{now}"}
 HIGHLIGHT = {
     "id": "{highlight_id}",
     "chapterId": "{chapter_id}",
@@ -67,7 +67,7 @@ HIGHLIGHT = {
     "end": 8,
     "quote": "lamp",
     "isDeleted": False,
-    **STAMP,
+    **TIMESTAMP,
 }
 READER_WRITES = [
     RouteRow(
@@ -76,15 +76,17 @@ READER_WRITES = [
         json={"caseId": "{case_id}"},
     ),
     RouteRow(
-        "PUT /votes/{case_id}", expect_for_accounts(200), json={"optionId": "{option_id}", **STAMP}
+        "PUT /votes/{case_id}",
+        expect_for_accounts(200),
+        json={"optionId": "{option_id}", **TIMESTAMP},
     ),
-    RouteRow("PUT /shelf/{case_id}", expect_for_accounts(200), json=STAMP),
+    RouteRow("PUT /shelf/{case_id}", expect_for_accounts(200), json=TIMESTAMP),
     # The id is that of the reader's highlight.
     RouteRow("PUT /highlights", (NO_ACCOUNT, 200, *["invalid_request"] * 3), json=HIGHLIGHT),
     RouteRow(
         "PUT /progress",
         expect_for_accounts(200),
-        json={"caseId": "{case_id}", "chapterIndex": 1, "offset": 0.5, **STAMP},
+        json={"caseId": "{case_id}", "chapterIndex": 1, "offset": 0.5, **TIMESTAMP},
     ),
     RouteRow(
         "POST /subscriptions/receipt",
@@ -145,7 +147,7 @@ API_ROWS = [
     RouteRow("GET /progress", ONLY_READER_HAS_ITEMS, count_items),
     RouteRow("GET /shelf", ONLY_READER_HAS_ITEMS, count_items),
     RouteRow("GET /highlights", ONLY_READER_HAS_ITEMS, count_items),
-    RouteRow("DELETE /shelf/{case_id}", expect_for_accounts(200), query=STAMP),
+    RouteRow("DELETE /shelf/{case_id}", expect_for_accounts(200), query=TIMESTAMP),
     RouteRow(
         "PUT /devices",
         expect_for_everyone(204),

@@ -28,11 +28,6 @@ def publish_older_cases(publish_case):
     return publish_older_cases
 
 
-@pytest.fixture
-async def older_case(publish_case):
-    return await publish_case(release_at=WEEK_START - WEEK)
-
-
 async def get_weekly_unlock(client, account):
     return (await client.get("/me", headers=account.headers)).json()["weeklyUnlock"]
 

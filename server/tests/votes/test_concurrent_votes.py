@@ -20,7 +20,7 @@ LOCK_WAIT_QUERY = text(
 
 
 def create_vote_requests(client, accounts, cases):
-    """Each account votes for option 0, 1 and 2 of each case, and option 2 has the latest stamp."""
+    """Each account votes for option 0, 1 and 2 of each case, with ascending timestamps."""
     return [
         send_vote(client, account, case, index, updated_at=WEEK_START + timedelta(seconds=index))
         for account in accounts

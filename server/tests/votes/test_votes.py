@@ -67,7 +67,7 @@ async def test_older_vote_loses_and_returns_the_stored_one(client, account, case
     assert await fetch_counts(client, account, case) == [1, 0, 0]
 
 
-async def test_vote_stamped_in_the_future_is_refused(client, account, case, clock):
+async def test_vote_with_a_future_timestamp_is_refused(client, account, case, clock):
     response = await send_vote(client, account, case, 0, updated_at=clock.now + WEEK)
 
     assert get_error(response) == (409, "updated_at_in_future")
