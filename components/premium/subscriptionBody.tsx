@@ -24,8 +24,10 @@ export default function SubscriptionBody() {
   if (isSignedIn && !profile) {
     if (isError) return <ErrorState onRetry={refetch} />;
     return (
-      <Skeleton className="px-gutter pt-2">
-        <View className="h-64 rounded-card bg-surface" />
+      <Skeleton>
+        <View className="px-gutter pt-2" style={CONTENT_COLUMN_STYLE}>
+          <View className="h-64 rounded-card bg-surface" />
+        </View>
       </Skeleton>
     );
   }
