@@ -27,13 +27,11 @@ export default function PlanOption({
       isSelected={isSelected}
       onSelect={onSelect}>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-0.5">
-        <View className="max-w-full flex-row flex-wrap items-center gap-x-2.5">
+        <View className="grow basis-2/5 flex-row flex-wrap items-center gap-x-2.5 gap-y-0.5">
           <Text variant="bodyStrong">{name}</Text>
           {saving !== null && <Badge label={saving} variant="note" />}
         </View>
-        <Text variant="bodyStrong" className="ms-auto">
-          {price}
-        </Text>
+        <Text variant="bodyStrong">{price}</Text>
       </View>
     </RadioCard>
   );

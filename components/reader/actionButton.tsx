@@ -11,7 +11,7 @@ export default function ActionButton({ label, onPress, ...iconProps }: ReaderAct
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="min-w-16 items-center gap-1 px-2 py-3 active:opacity-60">
+      className="min-w-14 items-center gap-1 px-2 py-3 active:opacity-60">
       <Icon {...iconProps} />
       <Text variant="caption" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} color={iconProps.color}>
         {label}
