@@ -1,5 +1,5 @@
 const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 60_000;
+export const MAX_RETRY_DELAY_MS = 60_000;
 
 /** Doubles with each failure. The jitter spreads the retries of all devices after an outage. */
 export function getRetryDelayMs(failureCount: number): number {

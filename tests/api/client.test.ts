@@ -49,14 +49,17 @@ test.each([
   [200, '<html>Accept the terms of this Wi-Fi network</html>'],
   [401, '{"message":"Proxy login required"}'],
   [502, 'Bad Gateway'],
-])('status %i with a foreign body counts as an unreachable server', async (status, data) => {
-  const { api, onReachabilityChange } = createClient({ status, data });
+])(
+  'status %i with a body that is not the API’s counts as an unreachable server',
+  async (status, data) => {
+    const { api, onReachabilityChange } = createClient({ status, data });
 
-  await expect(api.get('/me', {})).rejects.toThrow(ServerUnreachableError);
-  expect(onReachabilityChange).toHaveBeenCalledWith(false);
-});
+    await expect(api.get('/me', {})).rejects.toThrow(ServerUnreachableError);
+    expect(onReachabilityChange).toHaveBeenCalledWith(false);
+  }
+);
 
-test('a cancelled request says nothing about reachability', async () => {
+test('a cancelled request does not change reachability', async () => {
   const { api, onReachabilityChange } = createClient();
   const controller = new AbortController();
   controller.abort();

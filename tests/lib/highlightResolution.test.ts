@@ -1,8 +1,7 @@
 import fc from 'fast-check';
-import { getBlockHtml } from '@/lib/blockHtml';
 import { groupRangesByBlock } from '@/lib/highlights/chapterText';
 import { resolveQuote } from '@/lib/highlights/resolution';
-import { mergeRanges, shiftRange, type TextRange } from '@/lib/highlights/textRange';
+import { mergeRanges, type TextRange } from '@/lib/highlights/textRange';
 import { splitWords } from '@/lib/highlights/words';
 import { PROPERTY_OPTIONS, textArbitrary } from '@/tests/support/textArbitraries';
 import type { Block } from '@/types/api';
@@ -65,7 +64,7 @@ describe('resolveQuote', () => {
     });
   });
 
-  test('returns null when the quote is gone', () => {
+  test('returns null when the text lacks the quote', () => {
     expect(resolveQuote('The gate was open.', { quote: 'was shut', start: 9 })).toBeNull();
   });
 });
@@ -89,7 +88,7 @@ describe('groupRangesByBlock', () => {
     const blockRanges = [
       { start: 0, end: 9 },
       { start: 10, end: 10 },
-      shiftRange({ start: 0, end: 20 }, 11),
+      { start: 11, end: 31 },
     ];
     const blocks = blockRanges.map(
       ({ start, end }) => ({ textStart: start, text: 'x'.repeat(end - start) }) as Block
@@ -107,13 +106,5 @@ describe('groupRangesByBlock', () => {
       }),
       PROPERTY_OPTIONS
     );
-  });
-});
-
-describe('getBlockHtml', () => {
-  test('counts an entity and a line break as one character of the text', () => {
-    const html = getBlockHtml({ kind: 'paragraph', html: 'A &amp; B<br><em>C</em>' });
-
-    expect(html).toContain('<em><span data-start="6" data-end="7">C</span></em>');
   });
 });

@@ -111,11 +111,11 @@ test('fills a page before it continues a paragraph on the next', () => {
   expect(getFragmentHeights([createTextBlock('paragraph', 25)])).toEqual([[300], [300], [150]]);
 });
 
-test('does not leave the last line of a paragraph alone', () => {
+test('avoids a widow: the last line of a paragraph alone on a page', () => {
   expect(getFragmentHeights([createTextBlock('paragraph', 11)])).toEqual([[270], [60]]);
 });
 
-test('does not leave the first line of a paragraph alone', () => {
+test('avoids an orphan: the first line of a paragraph alone on a page', () => {
   const blocks = [createTextBlock('paragraph', 9), createTextBlock('paragraph', 5)];
 
   expect(getFragmentHeights(blocks)).toEqual([[270], [150]]);

@@ -9,12 +9,12 @@ const SCHEDULE = {
   nextCaseNumber: 7,
 };
 
-test('moves on to the following case at the moment of release', () => {
+test('returns the following release at the time of a release', () => {
   const release = findNextRelease(SCHEDULE, Date.parse(FIRST_RELEASE));
 
   expect(release).toEqual({ releaseTime: Date.parse(SECOND_RELEASE), caseNumber: 8 });
 });
 
-test('finds nothing after the last known release', () => {
+test('returns null after the last known release', () => {
   expect(findNextRelease(SCHEDULE, Date.parse(SECOND_RELEASE))).toBeNull();
 });

@@ -5,6 +5,7 @@ import {
   getScrollYAtOffset,
   getVisibleBlockRange,
 } from '@/lib/scrollPosition';
+import { PROPERTY_OPTIONS } from '@/tests/support/textArbitraries';
 
 const TOP_INSET = 100;
 const FOOTER_HEIGHT = 300;
@@ -71,7 +72,7 @@ describe('scroll anchors', () => {
         const scrollY = getScrollYAtOffset(randomAnchors, percent / 100);
         expect(getOffsetAtScrollY(randomAnchors, scrollY)).toBeCloseTo(percent / 100, 6);
       }),
-      { seed: 1900 }
+      PROPERTY_OPTIONS
     );
   });
 });

@@ -31,7 +31,7 @@ test('the gate is absent until an action needs an account', async () => {
   expect(screen.queryByRole('button', { name: 'Create free account' })).toBeNull();
 });
 
-test('an account runs the action at once', async () => {
+test('the action runs at once for an account', async () => {
   const { user } = await renderGatedScreen({ isSignedIn: true });
 
   await user.press(getButton('Save case'));
@@ -107,7 +107,7 @@ describe('when the session expires in a chapter that needs an account', () => {
     expect(screen.queryByText('Create free account')).toBeNull();
   });
 
-  test('the bars that the scroll hid return', async () => {
+  test('the bars that the scroll hid reappear', async () => {
     await expireSessionWhileReading();
 
     expect(getButton('Back')).toBeOnTheScreen();

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { WEEKLY_CASE_FILE } from '@/dev/standIns/api/caseFileData';
 import { renderCaseFile } from '@/tests/support/caseFile';
+import { emitLayout } from '@/tests/support/layout';
 import { getButton } from '@/tests/support/queries';
 import type { CaseMapProps } from '@/types/caseMap';
 
@@ -10,9 +11,7 @@ const CaseMap = jest.fn((_: CaseMapProps) => null);
 
 async function renderMapTab(api?: ApiStandIn) {
   const app = await renderCaseFile('weekly-case', 'Map', { api, services: { CaseMap } });
-  fireEvent(screen.getByLabelText(MAP_LABEL), 'layout', {
-    nativeEvent: { layout: { width: 350, height: 320 } },
-  });
+  emitLayout(screen.getByLabelText(MAP_LABEL), 320, 350);
   return app;
 }
 
@@ -39,7 +38,7 @@ test('a place without coordinates is listed as not on the map', async () => {
   expect(screen.queryByRole('button', { name: /The west landing/ })).toBeNull();
 });
 
-test('selecting a place offers the way back to all places', async () => {
+test('selecting a place shows the "Show all places" button', async () => {
   const { user } = await renderMapTab();
 
   await user.press(getButton(/Breasclete/));
@@ -47,7 +46,7 @@ test('selecting a place offers the way back to all places', async () => {
   expect(getButton('Show all places')).toBeOnTheScreen();
 });
 
-test('failed tiles leave the list', async () => {
+test('a tile failure removes the map and keeps the list', async () => {
   await renderMapTab();
 
   act(() => getMapProps().onError());

@@ -38,7 +38,7 @@ describe('a screen that throws', () => {
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
   });
 
-  test('leads back to Home', async () => {
+  test('navigates back to Home', async () => {
     const { user, getPathname } = await renderFailingScreen();
 
     await user.press(getButton('Back'));

@@ -90,14 +90,7 @@ test('shows the new case when the countdown ends', async () => {
 
 test('offers to continue with the chapter and percentage last read', async () => {
   const api = new ApiStandIn();
-  const progress = {
-    caseId: OLDER_CASE.id,
-    chapterIndex: 1,
-    offset: 0.5,
-    furthestChapterIndex: 1,
-    furthestOffset: 0.5,
-    updatedAt: SERVER_TIME,
-  };
+  const progress = createProgress({ caseId: OLDER_CASE.id, chapterIndex: 1, offset: 0.5 });
   api.setHandler('GET /progress', () => ({ items: [progress] }));
 
   await renderApp({ api, isSignedIn: true });
@@ -139,7 +132,7 @@ test('tells an account that the weekly case is free until Friday', async () => {
   expect(screen.getByText(/Free in full until Friday/)).toBeOnTheScreen();
 });
 
-test('names no deadline to a subscriber', async () => {
+test('shows no deadline to a subscriber', async () => {
   await renderApp({ api: createSubscriberApi(), isSignedIn: true });
 
   expect(getButton(/^This week/)).not.toHaveTextContent(/until Friday/);

@@ -68,7 +68,7 @@ describe('opening a link', () => {
     }
   );
 
-  test('leads from an unmatched route to Home', async () => {
+  test('links to Home from an unmatched route', async () => {
     const { user, getPathname } = await renderApp({ url: '/unknown' });
 
     await user.press(getButton('Go to Home'));

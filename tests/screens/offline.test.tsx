@@ -9,6 +9,7 @@ import { createProgress } from '@/tests/support/progress';
 import { getButton } from '@/tests/support/queries';
 import { layOutChapter, emitScroll, waitForProgressWrite } from '@/tests/support/reader';
 import { renderApp } from '@/tests/support/renderApp';
+import { setSavedCases } from '@/tests/support/shelf';
 
 const CASE_URL = `/case/${WEEKLY_CASE.id}`;
 
@@ -33,9 +34,7 @@ describe('a cold start offline', () => {
   });
 
   test('shows the Shelf', async () => {
-    const api = new ApiStandIn();
-    const items = [{ caseId: OLDER_CASE.id, isDeleted: false, updatedAt: SERVER_TIME }];
-    api.setHandler('GET /shelf', () => ({ items }));
+    const api = setSavedCases(new ApiStandIn(), [OLDER_CASE.id]);
     const { restartApp } = await renderApp({ isSignedIn: true, api });
     api.isReachable = false;
 

@@ -3,9 +3,9 @@ import { Text } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import OfflineStrip from '@/components/offlineStrip';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
+import { MAX_RETRY_DELAY_MS } from '@/lib/backoff';
 import { advanceTime, emitNetworkChange } from '@/tests/support/device';
 import { renderApp } from '@/tests/support/renderApp';
-import { RETRY_DELAY_MS } from '@/tests/support/startDataLayer';
 
 async function renderWithUnreachableServer() {
   const api = new ApiStandIn();
@@ -27,11 +27,11 @@ test('the strip shows when the network is up and the server is not', async () =>
   expect(screen.getByRole('status')).toHaveTextContent('Offline');
 });
 
-test('the strip disappears when the server answers again', async () => {
+test('the strip disappears when the server responds again', async () => {
   const { api } = await renderWithUnreachableServer();
 
   api.isReachable = true;
-  await advanceTime(RETRY_DELAY_MS);
+  await advanceTime(MAX_RETRY_DELAY_MS);
 
   expect(screen.queryByText('Offline')).toBeNull();
 });

@@ -179,7 +179,7 @@ describe('a chapter that the server has locked', () => {
     return { ...app, grantAccess };
   }
 
-  test('plays when the case opens on the Paywall that the Player led to', async () => {
+  test('plays when the case opens on the Paywall that the Player opened', async () => {
     const { player, press, grantAccess } = await listenUntilLocked();
     await press('Unlock listening');
 
@@ -201,7 +201,7 @@ describe('a chapter that the server has locked', () => {
   });
 });
 
-test('a guest who signs in at the gate hears the weekly case', async () => {
+test('the weekly case plays after a guest signs in at the gate', async () => {
   const { player, press } = await pressListen({ isSignedIn: false });
   await press('Create free account');
 

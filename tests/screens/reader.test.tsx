@@ -27,13 +27,23 @@ describe('content', () => {
     expect(screen.getByText('This case describes deaths at sea.')).toBeOnTheScreen();
   });
 
-  test('shows the text, file notes and illustrations of a chapter', async () => {
+  test('shows the text of a chapter', async () => {
     await renderReader({ chapter: 1 });
 
     expect(screen.getByText('The first paragraph of chapter 2.')).toBeOnTheScreen();
+  });
+
+  test('shows a file note in the monospace font', async () => {
+    await renderReader({ chapter: 1 });
+
     expect(getTextRun('A file note in chapter 2.')).toHaveStyle({
       fontFamily: 'PTMono_400Regular',
     });
+  });
+
+  test('labels an illustration with its alternative text', async () => {
+    await renderReader({ chapter: 1 });
+
     expect(screen.getByRole('img', { name: 'A lighthouse on a cliff' })).toBeOnTheScreen();
   });
 
@@ -41,6 +51,11 @@ describe('content', () => {
     await renderReader({ chapter: 3, isSignedIn: true });
 
     expect(screen.getByText('Official report')).toBeOnTheScreen();
+  });
+
+  test('disables Next chapter in the last chapter', async () => {
+    await renderReader({ chapter: 3, isSignedIn: true });
+
     expect(getButton('Next chapter')).toBeDisabled();
   });
 
@@ -138,7 +153,7 @@ describe('load states', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
-  test('leads from an unknown case to the Library', async () => {
+  test('links to the Library from an unknown case', async () => {
     const { user, getPathname } = await renderReader({ url: '/case/unknown' });
     expect(screen.getByText('Case not found')).toBeOnTheScreen();
 
@@ -186,7 +201,7 @@ describe('bars', () => {
     await emitScroll(900);
   }
 
-  test('leave Save to the title section while the first chapter loads', async () => {
+  test('omit Save while the first chapter loads', async () => {
     const api = new ApiStandIn();
     api.setHandler('GET /chapters/{chapter_id}', () => new Promise(() => {}));
 
@@ -205,14 +220,14 @@ describe('bars', () => {
     expect(getButton('Save')).toBeOnTheScreen();
   });
 
-  test('hide when the reader scrolls on', async () => {
+  test('hide on a forward scroll', async () => {
     await renderScrolledChapter();
 
     expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
     expect(screen.queryByRole('button', { name: 'Next chapter' })).toBeNull();
   });
 
-  test('return on a tap', async () => {
+  test('reappear on a tap', async () => {
     await renderScrolledChapter();
 
     fireEvent.press(screen.getByText('The first paragraph of chapter 2.'));
@@ -220,7 +235,7 @@ describe('bars', () => {
     expect(getButton('Next chapter')).toBeOnTheScreen();
   });
 
-  test('return at the end of the chapter', async () => {
+  test('reappear at the end of the chapter', async () => {
     await renderScrolledChapter();
 
     await emitScroll(4200);
@@ -256,7 +271,7 @@ describe('reading settings', () => {
     expect(getParagraph()).toHaveStyle({ fontSize: 19 });
   });
 
-  test('stop the text size at 14', async () => {
+  test('clamp the text size at 14', async () => {
     const { user } = await openSettings();
 
     for (let pressCount = 0; pressCount < 5; pressCount++) {

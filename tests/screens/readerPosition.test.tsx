@@ -161,7 +161,7 @@ describe('when another device went further', () => {
     expect(await screen.findByText('The first paragraph of chapter 4.')).toBeOnTheScreen();
   });
 
-  test('drops the offer when it is declined', async () => {
+  test('hides the offer when it is declined', async () => {
     const { user } = await renderSignedInReader(storedProgress);
 
     await user.press(getButton('Not now'));

@@ -68,7 +68,7 @@ test('the text size row shows the size chosen in its sheet', async () => {
   expect(screen.getByLabelText('Text size, 19', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
-test('a confirmed sign-out leaves a guest', async () => {
+test('a confirmed sign-out ends the session', async () => {
   await renderSettings();
 
   await signOut();

@@ -41,13 +41,13 @@ describe('saved cases', () => {
     expect(getButton('Create free account')).toBeOnTheScreen();
   });
 
-  test('says what an empty shelf is for', async () => {
+  test('shows the empty state without saved cases', async () => {
     await renderShelf();
 
     expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
   });
 
-  test('does not call a shelf empty that could not be fetched', async () => {
+  test('shows the offline state when the shelf cannot be fetched', async () => {
     const api = new ApiStandIn();
     api.isReachable = false;
 
@@ -94,7 +94,7 @@ describe('saved cases', () => {
     expect(screen.getByText('The Dark Light')).toBeOnTheScreen();
   });
 
-  test('withdraws Undo after its timeout', async () => {
+  test('hides Undo after its timeout', async () => {
     const { user } = await renderSavedCase();
     await user.press(getButton(REMOVE_CASE_LABEL));
 

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import TracedIllustration from '@/components/reader/tracedIllustration';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { WEEKLY_CASE } from '@/dev/standIns/api/caseData';
 import StaticPager from '@/dev/standIns/staticPager';
-import TracedIllustration from '@/components/reader/tracedIllustration';
-import { getButton } from '@/tests/support/queries';
-import type { PagerProps } from '@/types/pager';
 import { advanceTime, PHONE_WINDOW, setWindowSize, TABLET_WINDOW } from '@/tests/support/device';
 import { createProgress, getSentPositions } from '@/tests/support/progress';
+import { getButton } from '@/tests/support/queries';
 import { renderReader, waitForProgressWrite } from '@/tests/support/reader';
 import { getPageNumbers, layOutSpread, turnPages } from '@/tests/support/spread';
+import type { PagerProps } from '@/types/pager';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'new-highlight' }));
 
@@ -29,7 +29,7 @@ describe('the layout', () => {
     expect(screen.getByRole('heading', { name: 'The Dark Light' })).toBeOnTheScreen();
   });
 
-  test('leaves Save to the title page while the first chapter loads', async () => {
+  test('omits Save from the top bar while the first chapter loads', async () => {
     const api = new ApiStandIn();
     api.setHandler('GET /chapters/{chapter_id}', () => new Promise(() => {}));
 
@@ -139,7 +139,7 @@ describe('turning', () => {
     expect(getButton('Next page')).toBeDisabled();
   });
 
-  test('lets an illustration trace only once its page has turned in', async () => {
+  test('marks an illustration as in view only after the turn to its page', async () => {
     const PreloadingPager = ({ index, renderPage }: PagerProps) => renderPage(Math.max(2, index));
     const isInView = () => screen.UNSAFE_getByType(TracedIllustration).props.isInView.get();
     await renderSpread({ chapter: 1, services: { Pager: PreloadingPager } });

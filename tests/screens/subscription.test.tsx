@@ -46,7 +46,7 @@ test('a payment problem is explained', async () => {
   expect(screen.getByText(/Update your payment method/)).toBeOnTheScreen();
 });
 
-test('a refunded subscription leads to the plans', async () => {
+test('a refunded subscription links to the Paywall', async () => {
   const { getPathname } = await renderSubscription({ status: 'canceled' });
 
   await pressButton('See plans');

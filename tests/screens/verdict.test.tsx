@@ -3,7 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
 import { BackHandler } from 'react-native';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
-import { advanceTime, emitNetworkChange } from '@/tests/support/device';
+import { advanceTime, emitNetworkChange, QUERY_RETRY_DURATION_MS } from '@/tests/support/device';
 import { pressButton } from '@/tests/support/interactions';
 import { getButton } from '@/tests/support/queries';
 import { signInWithEmail } from '@/tests/support/signInSteps';
@@ -76,7 +76,7 @@ describe('voting', () => {
     expect(screen.getByLabelText('An accident, 67%, Your verdict')).toBeOnTheScreen();
   });
 
-  test('leaves the back button to a screen that covers the ballot', async () => {
+  test('removes its back listener when a screen covers the ballot', async () => {
     const removeListener = jest.fn();
     await renderVerdict({ hasVoted: true });
     jest.spyOn(BackHandler, 'addEventListener').mockReturnValueOnce({ remove: removeListener });
@@ -165,7 +165,7 @@ describe('a queued vote', () => {
 });
 
 describe('results', () => {
-  test('refreshes the counts and the own choice on opening', async () => {
+  test('refreshes the counts and the reader’s choice on opening', async () => {
     const { api } = await renderVerdict({ hasVoted: true });
     act(() => router.back());
     setStoredVote(api, QUARREL_ID);
@@ -198,7 +198,7 @@ describe('results', () => {
     const { api } = await renderVerdict();
     api.setHandler(RESULTS_ROUTE, () => throwApiError(503, 'database_unavailable'));
     await submitOption('A quarrel');
-    await advanceTime(2_000);
+    await advanceTime(QUERY_RETRY_DURATION_MS);
     api.setHandler(RESULTS_ROUTE, () => createResults(0, 1));
 
     await pressButton('Try again');

@@ -28,7 +28,7 @@ async function confirmUnlock() {
 }
 
 describe('the gate', () => {
-  test('"Not now" in the confirmation spends nothing', async () => {
+  test('"Not now" in the confirmation sends no request', async () => {
     const { api, user } = await renderCaseFile('older-case', 'Timeline');
     await pressUnlockButton();
 
@@ -85,7 +85,7 @@ describe('the gate', () => {
     expect(screen.getByText('You need a connection to use your unlock.')).toBeOnTheScreen();
   });
 
-  test('case_already_open, the answer to a retry, opens the section', async () => {
+  test('case_already_open, the response to a retry, opens the section', async () => {
     const { api } = await renderCaseFile('older-case', 'Timeline');
     api.setHandler('POST /unlocks', () => throwApiError(409, 'case_already_open'));
     api.setHandler('GET /casefiles/{case_id}', () => UNLOCKED_CASE_FILE);

@@ -45,7 +45,7 @@ function startLoad(request = REQUEST) {
   return { player, nativePlayer, listener, emitStatus, finishLoad };
 }
 
-test('the audio session allows background playback and yields to calls', async () => {
+test('the audio session allows background playback and does not mix with other audio', async () => {
   await startLoad().finishLoad();
 
   expect(setAudioModeAsync).toHaveBeenCalledWith({

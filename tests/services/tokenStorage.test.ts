@@ -17,7 +17,7 @@ test('a stored token is read back', async () => {
   expect(await tokenStorage.getToken()).toBe('token-1');
 });
 
-test('a deleted token is gone', async () => {
+test('a deleted token reads as null', async () => {
   await tokenStorage.setToken('token-1');
 
   await tokenStorage.deleteToken();

@@ -1,5 +1,4 @@
-import { PROFILE, SUBSCRIPTION } from '@/dev/standIns/api/accountData';
-import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
+import { SUBSCRIPTION } from '@/dev/standIns/api/accountData';
 import { createChapterAudio } from '@/dev/standIns/api/audioData';
 import { NEXT_RELEASE_AT, WEEKLY_CASE } from '@/dev/standIns/api/caseData';
 import { getAudioDirectory } from '@/lib/downloadPaths';
@@ -8,6 +7,7 @@ import { removeAudioDownload, requestAudioDownload } from '@/store/downloads/aud
 import { endSession } from '@/store/session';
 import { advanceTime, emitNetworkChange } from '@/tests/support/device';
 import { startController } from '@/tests/support/playback';
+import { createApiWithProfile } from '@/tests/support/profile';
 
 jest.mock('@/lib/toast');
 
@@ -149,13 +149,8 @@ test('a second download of a case replaces the first', async () => {
   expect(getStoredBytes()).toBe(expectedBytes);
 });
 
-test('a renewing subscriber hears downloaded audio offline after fullAccessUntil', async () => {
-  const api = new ApiStandIn();
-  api.setHandler('GET /me', () => ({
-    ...PROFILE,
-    premiumUntil: NEXT_RELEASE_AT,
-    subscription: SUBSCRIPTION,
-  }));
+test('downloaded audio plays offline for a renewing subscriber after fullAccessUntil', async () => {
+  const api = createApiWithProfile({ premiumUntil: NEXT_RELEASE_AT, subscription: SUBSCRIPTION });
   const { player, openCase, requestDownload } = await startApp({ api });
   await requestDownload();
   jest.setSystemTime(new Date(NEXT_RELEASE_AT));

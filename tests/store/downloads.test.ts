@@ -145,7 +145,7 @@ describe('clearing', () => {
     expect([COVER_PATH, audioPath].map(fileStorage.getFileUri)).toEqual([null, null]);
   });
 
-  test('a cleared case is not downloaded again by itself', async () => {
+  test('a cleared case is not downloaded again automatically', async () => {
     const { dataLayer, fetchCaseList } = await startDownloads();
     await waitForDownloads();
     await clearDownloads(dataLayer, [WEEKLY_CASE.id]);
@@ -179,7 +179,7 @@ describe('eviction', () => {
     return app;
   }
 
-  test('takes the least recently opened unsaved case, and no queued write', async () => {
+  test('removes the least recently opened unsaved case, and no queued write', async () => {
     const { dataLayer, getState } = await startWithOpenedCases(MAX_UNSAVED_CASE_COUNT + 2);
     enqueueWrite(dataLayer, 'shelf', { caseId: 'case-0', isDeleted: false });
     enqueueWrite(dataLayer, 'vote', { caseId: 'case-1', optionId: 'storm' });

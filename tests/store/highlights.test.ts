@@ -6,7 +6,7 @@ import { createApiWithHighlights, HIGHLIGHT, setHighlights } from '@/tests/suppo
 import { startDataLayer } from '@/tests/support/startDataLayer';
 
 describe('a deleted highlight', () => {
-  test('leaves this device when another one deleted it, and is not sent back', async () => {
+  test('is removed from this device when another one deleted it, and is not sent back', async () => {
     const { api, getState } = await startDataLayer({ api: createApiWithHighlights(HIGHLIGHT) });
     expect(selectHighlights(getState())).toEqual([HIGHLIGHT]);
 
@@ -17,7 +17,7 @@ describe('a deleted highlight', () => {
     expect(api.getRequests('PUT /highlights')).toEqual([]);
   });
 
-  test('stays deleted when an older queued write is answered with its tombstone', async () => {
+  test('stays deleted when an older queued write returns its tombstone', async () => {
     const { api, dataLayer, getState } = await startDataLayer();
     const tombstone = { ...HIGHLIGHT, isDeleted: true, updatedAt: '2027-01-11T12:00:30.000Z' };
     api.setHandler('PUT /highlights', () => tombstone);

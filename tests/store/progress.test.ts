@@ -51,7 +51,7 @@ test('moving back offline keeps the furthest position, also after a restart', as
   });
 });
 
-test('a furthest position reached offline is sent after the position, with its stamp', async () => {
+test('a furthest position reached offline is sent after the position, with its timestamp', async () => {
   const { dataLayer, api } = await startDataLayer();
   const earlierPosition = { ...POSITION, chapterIndex: 0 };
   await emitNetworkChange(false);
@@ -112,7 +112,7 @@ test('a refetch does not hide a queued write', async () => {
   expect(selectProgress(getState(), POSITION.caseId)).toMatchObject(POSITION);
 });
 
-test("a write that lost to another device's shows the server's record", async () => {
+test("a write that another device's supersedes shows the server's record", async () => {
   const { dataLayer, api, getState } = await startDataLayer();
   const laterRecord = createProgress({ chapterIndex: 3, updatedAt: '2027-01-11T12:00:05Z' });
   api.setHandler('PUT /progress', () => laterRecord);
@@ -156,10 +156,10 @@ describe("a guest's progress at sign-in", () => {
     const { dataLayer, api, stopApp } = await startGuestWithProgress();
     api.isReachable = false;
     await startSession(dataLayer, SIGN_IN_RESULT);
-    const device = await stopApp();
+    const restartOptions = await stopApp();
     api.isReachable = true;
 
-    await startDataLayer(device);
+    await startDataLayer(restartOptions);
 
     expect(api.getRequests('PUT /progress')).toMatchObject([{ body: POSITION }]);
   });

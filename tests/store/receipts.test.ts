@@ -1,9 +1,10 @@
 import { SIGN_IN_RESULT } from '@/dev/standIns/api/accountData';
+import { MAX_RETRY_DELAY_MS } from '@/lib/backoff';
 import { submitReceipts } from '@/store/receipts';
 import { deleteAccount, endSession, startSession } from '@/store/session';
 import { advanceTime } from '@/tests/support/device';
 import { acceptReceipts } from '@/tests/support/premium';
-import { RETRY_DELAY_MS, startDataLayer } from '@/tests/support/startDataLayer';
+import { startDataLayer } from '@/tests/support/startDataLayer';
 
 jest.mock('@/lib/toast');
 
@@ -26,7 +27,7 @@ test.each([
   api.isReachable = true;
 
   await startSession(dataLayer, { ...SIGN_IN_RESULT, userId, token: 'token-2' });
-  await advanceTime(RETRY_DELAY_MS);
+  await advanceTime(MAX_RETRY_DELAY_MS);
 
   const requests = api.getRequests('POST /subscriptions/receipt');
   expect(requests.map(({ body }) => body)).toEqual(expectedReceipts);

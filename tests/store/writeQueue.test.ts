@@ -2,12 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ApiStandIn } from '@/dev/standIns/api/apiStandIn';
 import { SCHEDULE, SERVER_TIME } from '@/dev/standIns/api/caseData';
 import { throwApiError } from '@/dev/standIns/api/defaultHandlers';
+import { MAX_RETRY_DELAY_MS } from '@/lib/backoff';
 import { showToast } from '@/lib/toast';
 import { saveProgress, selectProgress } from '@/store/progress';
 import { createDeferred } from '@/tests/support/deferred';
 import { advanceTime, emitAppStateChange, emitNetworkChange } from '@/tests/support/device';
 import { createProgress } from '@/tests/support/progress';
-import { RETRY_DELAY_MS, startDataLayer } from '@/tests/support/startDataLayer';
+import { startDataLayer } from '@/tests/support/startDataLayer';
 import type { ReadingProgress } from '@/types/api';
 
 jest.mock('@/lib/toast');
@@ -56,7 +57,7 @@ describe('sending', () => {
     expect(getSentBodies(api)).toMatchObject([{ offset: 0.75 }]);
   });
 
-  test('a write survives the end of the app and is sent at the next start', async () => {
+  test('a write survives a restart and is then sent', async () => {
     const { dataLayer, api, stopApp } = await startOffline();
     saveProgress(dataLayer, POSITION);
 
@@ -65,7 +66,7 @@ describe('sending', () => {
     expect(getSentBodies(api)).toMatchObject([POSITION]);
   });
 
-  test('the foreground sends a write without waiting for the backoff', async () => {
+  test('a write is sent on foreground without waiting for the backoff', async () => {
     const { dataLayer, api } = await startDataLayer();
     api.isReachable = false;
     saveProgress(dataLayer, POSITION);
@@ -101,7 +102,7 @@ describe('failures', () => {
     await advanceTime();
     api.resetHandler('PUT /progress');
 
-    await advanceTime(RETRY_DELAY_MS);
+    await advanceTime(MAX_RETRY_DELAY_MS);
 
     const [firstBody, ...replayedBodies] = getSentBodies(api);
     expect(replayedBodies).toEqual([firstBody]);
@@ -116,7 +117,7 @@ describe('failures', () => {
     api.setHandler('PUT /progress', () => throwApiError(status, code));
 
     saveProgress(dataLayer, POSITION);
-    await advanceTime(RETRY_DELAY_MS);
+    await advanceTime(MAX_RETRY_DELAY_MS);
 
     expect(getState().writeQueue).toHaveLength(1);
   });
@@ -136,7 +137,7 @@ describe('failures', () => {
     api.setHandler('PUT /progress', () => throwApiError(500, 'internal_error'));
     saveProgress(dataLayer, POSITION);
 
-    await advanceTime(RETRY_DELAY_MS);
+    await advanceTime(MAX_RETRY_DELAY_MS);
 
     // With the shortest jitter, the attempts are at 0, 1, 3, 7, 15 and 31 s.
     expect(getSentBodies(api).length).toBeLessThanOrEqual(6);
@@ -154,7 +155,7 @@ describe('failures', () => {
     expect(getSentBodies(api)).toHaveLength(1);
   });
 
-  test('a failing pull does not hold back a write', async () => {
+  test('a failing fetch does not block a write', async () => {
     const { dataLayer, api } = await startOffline();
     api.setHandler('GET /progress', () => throwApiError(500, 'internal_error'));
     saveProgress(dataLayer, POSITION);
@@ -223,7 +224,7 @@ describe('timestamps', () => {
     expect(getSentBodies(api)).toMatchObject([{ updatedAt: '2027-01-11T12:00:30.001Z' }]);
   });
 
-  test('a stamp in the future is replaced once, with fresh server time', async () => {
+  test('a timestamp in the future is replaced once, with fresh server time', async () => {
     const { dataLayer, api } = await startDataLayer();
     const serverTime = '2027-01-10T12:00:00.000Z';
     api.setHandler('GET /schedule', () => ({ ...SCHEDULE, serverTime }));

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { SAVE_DELAY_MS } from '@/hooks/reader/useDeferredSave';
 import { advanceTime, FRAME_DURATION_MS } from '@/tests/support/device';
+import { emitLayout } from '@/tests/support/layout';
 import { renderApp, type RenderAppOptions } from '@/tests/support/renderApp';
 
 export const HEADER_HEIGHT = 600;
@@ -11,11 +12,7 @@ const FOOTER_HEIGHT = 400;
 
 let contentHeight = 0;
 
-function emitLayout(element: ReturnType<typeof screen.getByTestId>, height: number) {
-  fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
-}
-
-/** Reports the heights that a device would measure, since Jest lays nothing out. */
+/** Reports the heights of the viewport, the header, each block and the content. */
 export async function layOutChapter(blockHeight = BLOCK_HEIGHT): Promise<void> {
   const scrollView = screen.getByTestId('chapter-scroll');
   const blocks = screen.getAllByTestId('chapter-block');

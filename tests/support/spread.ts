@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_LINE_COUNT } from '@/components/spread/chapterMeasurer';
 import { TURN_DURATION_MS } from '@/hooks/spread/useSpreadPosition';
 import { advanceTime, FRAME_DURATION_MS } from '@/tests/support/device';
+import { emitLayout } from '@/tests/support/layout';
 import { getButton } from '@/tests/support/queries';
 
 const LINE_HEIGHT = 30;
@@ -13,8 +14,7 @@ const TEXT_HEIGHTS = [900, 540, 600];
 
 function emitLayouts(testID: string, getHeight: (index: number) => number | undefined) {
   screen.queryAllByTestId(testID, { includeHiddenElements: true }).forEach((element, index) => {
-    const layout = { x: 0, y: 0, width: 400, height: getHeight(index) };
-    fireEvent(element, 'layout', { nativeEvent: { layout } });
+    emitLayout(element, getHeight(index));
   });
 }
 

@@ -6,9 +6,6 @@ import { advanceTime } from '@/tests/support/device';
 import { createTestServices, storeSession } from '@/tests/support/testServices';
 import type { Services } from '@/types/services';
 
-/** Longer than any backoff delay of the synchronizer. */
-export const RETRY_DELAY_MS = 60_000;
-
 export type StartOptions = {
   isSignedIn?: boolean;
   api?: ApiStandIn;
