@@ -15,18 +15,16 @@ export default function Header({
   caption,
   actions,
   isScrolled,
-  onBack = navigateBack,
 }: {
   title?: string;
   caption?: string;
   actions?: ReactNode;
   isScrolled?: SharedValue<boolean>;
-  onBack?: () => void;
 }) {
   const { t } = useTranslation();
   return (
     <HeaderBar isScrolled={isScrolled}>
-      <IconButton icon={ArrowLeft} isDirectional label={t('common.back')} onPress={onBack} />
+      <IconButton icon={ArrowLeft} isDirectional label={t('common.back')} onPress={navigateBack} />
       <View className="flex-1 items-start">
         {!!caption && (
           <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>

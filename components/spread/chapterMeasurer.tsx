@@ -72,7 +72,6 @@ export default function ChapterMeasurer({
   return (
     <View
       aria-hidden
-      testID="chapter-measurer"
       pointerEvents="none"
       className="absolute top-0 opacity-0"
       style={{ width: textWidth }}>
