@@ -3,6 +3,8 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import LegalLinks from '@/components/about/legalLinks';
 import CoverLayout from '@/components/coverLayout';
 import IconButton from '@/components/iconButton';
 import CodeForm from '@/components/signIn/codeForm';
@@ -51,6 +53,9 @@ export default function SignInScreen() {
       <SignInIntro />
       <PlatformSignInOptions onSignedIn={navigateBack} />
       <EmailForm initialEmail={email} onCodeSent={showCodeStep} />
+      <View className="-mb-3">
+        <LegalLinks />
+      </View>
     </CoverLayout>
   );
 }

@@ -18,6 +18,14 @@ async function renderCodeStep() {
 }
 
 describe('email step', () => {
+  test('links to the privacy policy', async () => {
+    const { user, getPathname } = await renderSignIn();
+
+    await user.press(screen.getByRole('link', { name: 'Privacy' }));
+
+    expect(getPathname()).toBe('/privacy');
+  });
+
   test('requests a code for the trimmed address, in the language of the interface', async () => {
     const { api } = await renderSignIn();
 
