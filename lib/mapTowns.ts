@@ -32,6 +32,8 @@ const MAX_SNAP_METERS = 4000;
 const MAX_SNAP_DISTANCE = 20;
 /** A smaller town this close to a labeled one is left out, as a suburb is on a country's map. */
 const MIN_TOWN_DISTANCE = 44;
+/** Even a town whose name does not fit hides a smaller one that is this close. */
+const MIN_UNLABELED_TOWN_DISTANCE = 12;
 const REGION_RADIUS_METERS = 150_000;
 
 export function listNamedTowns(towns: Town[], language: Language): NamedTown[] {
@@ -102,6 +104,7 @@ export function layOutTownLabels(
     ...pins.map(({ head }) => createSquare(head, 2 * PIN_RADIUS)),
   ];
   const labels: TownLabel[] = [];
+  const previousAnchors: Point[] = [];
 
   for (const { name, ...location } of towns) {
     const anchor = snapToPin(projectToFrame(location, camera, size), pins, camera);
@@ -110,7 +113,9 @@ export function layOutTownLabels(
     const isAnchorClear =
       isInFrame(anchor, size, LABEL_GAP) &&
       isClearOf(anchor, labeledAnchors, MIN_TOWN_DISTANCE) &&
+      isClearOf(anchor, previousAnchors, MIN_UNLABELED_TOWN_DISTANCE) &&
       !hasOverlap(anchorBox, occupiedBoxes);
+    previousAnchors.push(anchor);
     if (!isAnchorClear) continue;
 
     const labelBox = listLabelBoxes(anchor, name).find(

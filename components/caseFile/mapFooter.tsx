@@ -31,13 +31,13 @@ export default function MapFooter({
   language: Language;
 }) {
   return (
-    <View className="absolute inset-x-3 bottom-2.5 flex-row items-end justify-between gap-3">
+    <View className="absolute inset-x-3 bottom-2.5 flex-row items-end justify-between gap-1.5">
       <View className="items-start">
         <Distance meters={scaleBar.meters} />
         <View className="h-1.5 border border-t-0 border-text" style={{ width: scaleBar.width }} />
       </View>
       {regionTown && (
-        <View className="shrink flex-row items-center gap-1.5 rounded-full bg-background/80 px-2.5 py-1">
+        <View className="shrink flex-row items-center gap-1 rounded-card bg-background/80 px-2 py-1">
           <View style={{ transform: [{ rotate: `${regionTown.bearingDegrees}deg` }] }}>
             <Icon icon={Navigation2} size={13} color="note" isFilled />
           </View>
@@ -45,7 +45,6 @@ export default function MapFooter({
             variant="caption"
             color="textBody"
             language={language}
-            numberOfLines={1}
             maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             className="shrink">
             {regionTown.name}

@@ -48,6 +48,13 @@ describe('labels', () => {
     expect(listLabeledNames([MUNICH, PASING])).toEqual(['Munich']);
   });
 
+  test('a suburb is not labeled instead of a town whose name does not fit', () => {
+    const town = { ...MUNICH, name: 'M'.repeat(60) };
+    const suburb = { name: 'Haidhausen', latitude: 48.13, longitude: 11.595 };
+
+    expect(listLabeledNames([town, suburb])).toEqual([]);
+  });
+
   test('a name moves above its town when a pin is below it', () => {
     const pin = { number: 1, anchor: { x: 175, y: 216 }, head: { x: 175, y: 190 } };
 
