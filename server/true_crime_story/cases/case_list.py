@@ -8,7 +8,7 @@ from datetime import datetime
 from true_crime_story.access.reader import Reader
 from true_crime_story.access.schemas import CaseAccess
 from true_crime_story.access.service import GUEST_ACCESS, get_archive_access, get_case_access
-from true_crime_story.cases.compression import compress_json_quickly
+from true_crime_story.cases.compression import compress_json
 from true_crime_story.cases.context import add_context, select_language
 from true_crime_story.cases.entries import CatalogCase
 from true_crime_story.language import Language
@@ -73,7 +73,7 @@ def compress_case_list(case_list: ReaderCaseList) -> bytes:
     parts: list[bytes] = []
     for index, fragment in enumerate(leading_fragments):
         parts += fragment, overrides.get(index, case_list.archive_access_json)
-    return compress_json_quickly(b"".join([*parts, last_fragment]))
+    return compress_json(b"".join([*parts, last_fragment]))
 
 
 def _serialize_guest_item(case: CatalogCase, number: int, language: Language) -> bytes:

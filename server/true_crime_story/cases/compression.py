@@ -1,19 +1,15 @@
-"""gzip, in which the catalog holds chapters and case files and responses send them."""
+"""gzip, in which the catalog holds chapters and case files and responses send them.
 
-from zlib_ng import gzip_ng
+ISA-L is several times faster than zlib, for output about 4% larger. That matters because a
+subscriber's case list is unique, so each request compresses it.
+"""
 
-COMPRESSION_LEVEL = 6
-QUICK_COMPRESSION_LEVEL = 2
+from isal import igzip
 
 
 def compress_json(body: bytes) -> bytes:
-    return bytes(gzip_ng.compress(body, COMPRESSION_LEVEL, mtime=0))
-
-
-def compress_json_quickly(body: bytes) -> bytes:
-    """For a body that one request uses: 4% larger than `compress_json`, in half the time."""
-    return bytes(gzip_ng.compress(body, QUICK_COMPRESSION_LEVEL, mtime=0))
+    return bytes(igzip.compress(body, compresslevel=2, mtime=0))
 
 
 def decompress_json(gzip_body: bytes) -> bytes:
-    return bytes(gzip_ng.decompress(gzip_body))
+    return bytes(igzip.decompress(gzip_body))
