@@ -19,8 +19,11 @@ export async function emulateFontScale(context: BrowserContext, fontScale: numbe
     }
 
     function scaleTextElements() {
-      for (const element of document.querySelectorAll<HTMLElement>('div[dir], h1, input')) {
-        const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+      const elements = document.querySelectorAll<HTMLElement>('div[dir], h1, input');
+      for (const element of Array.from(elements)) {
+        const fiber: Fiber | undefined = Object.entries(element).find(([key]) =>
+          key.startsWith('__reactFiber')
+        )?.[1];
         // A copy, such as the one that the share card is drawn from, keeps its original's scale.
         if (fiber) element.style.setProperty('text-size-adjust', `${getScale(fiber) * 100}%`);
       }
