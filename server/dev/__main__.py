@@ -84,7 +84,8 @@ def serve_api(
     typer.echo("Any address signs in by email: its code is printed here.")
     # A phone on the same network reaches the server by the computer's address.
     host = "127.0.0.1" if test_controls else "0.0.0.0"
-    uvicorn.run(app, host=host, port=port, log_level="warning")
+    # Playwright keeps idle connections, and its request fails if one closes just as it is reused.
+    uvicorn.run(app, host=host, port=port, log_level="warning", timeout_keep_alive=3600)
 
 
 @cli.command("openapi")
