@@ -35,6 +35,8 @@ export async function scrollToReadingLine(page: Page, element: Locator): Promise
   await page
     .getByTestId('chapter-scroll')
     .evaluate((node, distance) => (node.scrollTop += distance), top - TOP_BAR_HEIGHT);
+  // The scroll event fires in the next frame, and would hide bars that an earlier tap had shown.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
 }
 
 export async function scrollToChapterEnd(page: Page): Promise<void> {
