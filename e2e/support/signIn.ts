@@ -26,10 +26,16 @@ export async function submitEmail(page: Page, email: string): Promise<void> {
   await page.getByRole('button', { name: getString('signIn.sendCode') }).click();
 }
 
+/** The URL changes after the screen unmounts. A reload in between would open `/sign-in` again. */
+async function waitForSignInToClose(page: Page): Promise<void> {
+  await expect(page).not.toHaveURL(/sign-in/);
+}
+
 export async function submitMailedCode(page: Page, api: ApiDriver, email: string): Promise<void> {
   await expect(getCodeField(page)).toBeAttached();
   await getCodeField(page).fill(await waitForCode(api, email));
   await expect(getCodeField(page)).not.toBeAttached();
+  await waitForSignInToClose(page);
 }
 
 /** Completes the sign-in screen, which must be open. */
@@ -50,7 +56,7 @@ export async function signInAsTestLogin(page: Page, email: TestLoginEmail): Prom
   const googleButton = page.getByRole('button', { name: getString('signIn.continueWith.google') });
   await googleButton.click();
   await page.getByRole('dialog').getByRole('button', { name: email }).click();
-  await expect(page).not.toHaveURL(/sign-in/);
+  await waitForSignInToClose(page);
 }
 
 /** Signs in on no device. An address that has an account gets another session of it. */
