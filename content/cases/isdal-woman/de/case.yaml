@@ -37,7 +37,7 @@ timeline:
   - date: 1970-11-23
     event: Sie verlässt das Hotel Hordaheimen im Taxi. Ihre Koffer werden am Bahnhof aufgegeben.
   - date: 1970-11-29
-    event: Ein Vater und seine beiden Töchter finden ihre Leiche im Isdal.
+    event: Ein Vater und seine beiden Töchter finden ihre Leiche im Tal Isdalen.
   - date: 1970-12-02
     event: Die Polizei findet die Koffer.
   - date: 1970-12
@@ -54,7 +54,7 @@ timeline:
     event: Neuen Ergebnissen zufolge war sie bei ihrem Tod etwa 40.
 places:
   isdalen:
-    name: Das Isdal
+    name: Isdalen
     description: Sie wurde auf einer Geröllhalde über dem See Svartediket gefunden.
   bergen:
     name: Zentrum von Bergen
