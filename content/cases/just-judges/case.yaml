@@ -30,7 +30,7 @@ sources:
   - title: "De Rechtvaardige Rechters terecht: heeft anonieme speurneus het raadsel van het Lam Gods opgelost?"
     publisher: Humo
     url: https://www.humo.be/nieuws/de-rechtvaardige-rechters-terecht-heeft-anonieme-speurneus-het-raadsel-van-het-lam-gods-opgelost~b15702d2/
-  - title: Rechters bleven nacht van de 'diefstal’ gewoon in de kathedraal
+  - title: Rechters bleven nacht van de ‘diefstal’ gewoon in de kathedraal
     publisher: Het Laatste Nieuws
     url: https://www.hln.be/regio/gent/-rechters-bleven-nacht-van-de-diefstal-gewoon-in-de-kathedraal~a9e42247/
   - title: Achtste afpersingsbrief Rechtvaardige Rechters op vrijdag 6 juli 1934

@@ -79,7 +79,7 @@ theories:
       - Es ist kein Zeuge bekannt, der das Verstecken sah.
   - key: elsewhere
     title: An einem anderen öffentlichen Ort
-    summary: Goedertier brachte sie in eine Kirche oder an einen anderen Ort, den er gut kannte.
+    summary: Goedertier brachte sie in eine Kirche oder an einen anderen Ort, den er gut kannte. Dass er der Dieb war, wurde nie bewiesen.
     for:
       - Er war Küster gewesen und hinterließ einen Schlüssel, der in kein bekanntes Schloss passt.
       - Die Briefe deuten auf einen belebten Ort.

@@ -78,7 +78,7 @@ theories:
       - Nobody is known to have seen it hidden.
   - key: elsewhere
     title: Hidden in another public place
-    summary: Goedertier put it in a church or some other place that he knew well.
+    summary: Goedertier put it in a church or some other place that he knew well. It was never proved that he was the thief.
     for:
       - He had been a sacristan, and left a key that fits no known lock.
       - The letters suggest a place with people about.
