@@ -98,14 +98,14 @@ theories:
     title: Meuterei oder Piraten
     summary: Die Mannschaft oder Angreifer von einem anderen Schiff töteten den Kapitän und seine Familie und flohen.
     for:
-      - Der Gutachter meldete Kerben am Bug, und eine Reling war eingehauen.
+      - Der Gutachter meldete Kerben am Bug, und eine Reling hatte eine Scharte.
       - Der Generalstaatsanwalt von Gibraltar war von einer Meuterei überzeugt.
     against:
       - Die Flecken waren kein Blut.
       - Ladung und Wertsachen blieben zurück, ebenso die Seekisten der Matrosen.
   - key: fraud
     title: Ein Komplott um den Bergelohn
-    summary: Morehouse lauerte dem Schiff auf oder verabredete dessen Aufgabe mit Briggs, um den Bergelohn zu kassieren.
+    summary: Morehouse lauerte dem Schiff auf oder verabredete dessen Aufgabe mit Briggs, um den Bergelohn zu kassieren. Keinem der beiden Kapitäne wurde je etwas nachgewiesen.
     for:
       - Beide Schiffe hatten zur selben Zeit in New York gelegen.
       - Der niedrige Bergelohn deutet auf Misstrauen des Gerichts hin.

@@ -104,7 +104,7 @@ theories:
       - The cargo and valuables were left, along with the seamen’s own chests.
   - key: fraud
     title: A plot for the salvage money
-    summary: Morehouse ambushed the ship, or arranged her abandonment with Briggs, in order to claim the award.
+    summary: Morehouse ambushed the ship, or arranged her abandonment with Briggs, in order to claim the award. Nothing was ever proved against either captain.
     for:
       - Both ships had lain in New York at the same time.
       - The low award suggests that the court distrusted the salvors.
