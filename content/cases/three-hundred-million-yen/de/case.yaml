@@ -13,7 +13,7 @@ evidence:
   description: Das angebliche Dynamit war eine gewöhnliche Warnfackel. Der Hersteller wurde ermittelt, doch sie war tausendfach verkauft worden.
 - key: letters
   title: Die Drohbriefe
-  description: Der Brief an die Bank trug dieselbe Handschrift wie Drohungen, die im Lauf des Jahres 1968 an eine Genossenschaft gegangen waren.
+  description: Der Brief an die Bank trug dieselbe Handschrift wie Drohungen, die zuvor im Jahr 1968 an eine landwirtschaftliche Genossenschaft gegangen waren.
 - key: cap
   title: Die Schiebermütze
   description: Sie fand sich in der Plane des Motorrads. Ermittler probierten sie auf, bevor der Schweiß darin untersucht werden konnte.
@@ -39,7 +39,7 @@ timeline:
 - date: 1968-12-10
   event: Ein falscher Polizist stoppt den Wagen der Bank am Gefängnis von Fuchū und fährt mit 294.307.500 Yen davon.
 - date: 1968-12-21
-  event: Die Polizei veröffentlicht ihr Bild des Diebes.
+  event: Die Polizei veröffentlicht ein Bild, das den Dieb zeigen soll.
 - date: 1969-04-09
   event: Der Fluchtwagen wird in einer Wohnsiedlung in Koganei gefunden.
 - date: 1969-12-12
@@ -95,11 +95,11 @@ theories:
   - Ein Informant wurde nie ermittelt.
 - key: local-youth
   title: Der erste Verdächtige
-  summary: Manche Autoren verweisen noch immer auf einen Jugendlichen aus der Gegend, der fünf Tage nach der Tat starb. Bewiesen wurde ihm nie etwas.
+  summary: Manche Autoren verweisen noch immer auf einen jungen Mann aus der Gegend, der fünf Tage nach der Tat starb. Nachgewiesen wurde ihm nie etwas.
   for:
   - Er war in den ersten Tagen der Hauptverdächtige und kannte die Gegend.
   against:
-  - Weder Geld noch feste Beweise wurden gefunden.
+  - Weder Geld noch handfeste Beweise wurden gefunden.
   - Zur Zeit einiger Drohungen war er in Gewahrsam.
 verdict:
   question: Wie wurde die Tat begangen?

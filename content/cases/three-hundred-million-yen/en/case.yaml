@@ -38,7 +38,7 @@ timeline:
 - date: 1968-12-10
   event: A false policeman stops the bank’s car beside Fuchū Prison and drives off with 294,307,500 yen.
 - date: 1968-12-21
-  event: The police release their picture of the thief.
+  event: The police release a picture that is supposed to show the thief.
 - date: 1969-04-09
   event: The getaway car is found at a housing estate in Koganei.
 - date: 1969-12-12
