@@ -22,7 +22,7 @@ evidence:
   description: An ihrem Fuß hatte ein Feuer gebrannt, und bis in fünf Meter Höhe waren Äste abgebrochen.
 - key: injuries
   title: Drei Schwerverletzte
-  description: Sechs der Gruppe erfroren. Drei hatten Brüche an Brustkorb oder Schädel, ohne passende äußere Wunden.
+  description: Sechs aus der Gruppe erfroren. Drei hatten Brüche an Brustkorb oder Schädel, ohne passende äußere Wunden.
 - key: radioactivity
   title: Radioaktive Kleidung
   description: Einige Kleidungsstücke aus der Schlucht waren kontaminiert. Ein Pullover erreichte fast den doppelten Grenzwert. Die Quelle wurde nie bestimmt.
@@ -69,7 +69,7 @@ places:
 theories:
 - key: avalanche
   title: Ein Schneebrett
-  summary: Ein kleiner Schneeblock rutschte auf das Zelt, und die Wanderer zogen sich aus Angst vor einem weiteren Abgang zurück. So lautet der Befund der Staatsanwaltschaft.
+  summary: Ein kleiner Schneeblock rutschte auf das Zelt, und die Wanderer zogen sich aus Angst vor einem weiteren Abgang zurück. Auch die Staatsanwaltschaft sah die Ursache in einer Lawine.
   for:
   - Sie hatten den Hang für das Zelt angeschnitten.
   - Ein veröffentlichtes Modell erklärt die Verzögerung und die Brüche.
@@ -92,10 +92,10 @@ theories:
   for:
   - Einige Kleidungsstücke waren radioaktiv.
   - Das Gebiet war drei Jahre gesperrt.
-  - Andere Wanderer sahen in jenem Monat Lichter am Himmel.
+  - Andere Wanderer berichteten in jenem Monat von Lichtern am Himmel.
   against:
-  - Die Suchtrupps meldeten keine Spur einer Explosion oder Fremder.
-  - Zwei der Gruppe hatten in der Atomindustrie gearbeitet, was die Kleidung erklären könnte.
+  - Die Suchtrupps meldeten keine Spur einer Explosion oder fremder Personen.
+  - Zwei aus der Gruppe hatten in der Atomindustrie gearbeitet, was die Kleidung erklären könnte.
 - key: infrasound
   title: Panik durch Infraschall
   summary: Der Wind über dem Gipfel erzeugte einen unhörbar tiefen Ton, der die Wanderer mit Grauen erfüllte.

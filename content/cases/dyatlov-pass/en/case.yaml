@@ -68,7 +68,7 @@ places:
 theories:
 - key: avalanche
   title: A slab avalanche
-  summary: A small block of snow slid on to the tent, and the skiers withdrew for fear of more. This is the prosecutors’ finding.
+  summary: A small block of snow slid on to the tent, and the skiers withdrew for fear of more. Prosecutors also blamed an avalanche.
   for:
   - They had cut into the slope to pitch the tent.
   - A published model accounts for both the delay and the fractures.
@@ -91,7 +91,7 @@ theories:
   for:
   - Some clothing was radioactive.
   - The area was closed for three years.
-  - Other hikers saw lights in the sky that month.
+  - Other hikers reported lights in the sky that month.
   against:
   - Searchers reported no sign of a blast or of outsiders.
   - Two of the party had worked in the nuclear industry, which may explain the clothing.
