@@ -7,7 +7,7 @@ credits: Text, Übersetzungen und Illustrationen wurden von einem KI-Modell erst
 evidence:
   - key: doors
     title: Das geschlossene Tor
-    description: Tor und Außentüren waren zu. Drinnen war das Feuer seit Tagen aus, die Uhren standen still.
+    description: Tor und Außentüren waren zu. Drinnen war das Herdfeuer seit Tagen aus, die Uhren standen still.
   - key: slate
     title: Die Schiefertafel
     description: Ducats letzte Messwerte stammen vom 15. Dezember, 9 Uhr. Ins Logbuch, das am 13. endete, wurden sie nie übertragen.
