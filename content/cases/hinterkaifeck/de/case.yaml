@@ -13,7 +13,7 @@ evidence:
     description: Kurz vor den Morden soll ein Hausschlüssel verschwunden sein.
   - key: loft
     title: Zwei Mulden auf dem Dachboden
-    description: Das Stroh sah aus, als hätten Menschen darin gelegen, und wo man den Hof überblicken konnte, waren Dachziegel verschoben.
+    description: Das Stroh sah aus, als hätten Menschen darin gelegen. Wo man den Hof überblicken konnte, waren laut Zeitungsberichten Dachziegel verschoben.
   - key: cattle
     title: Das Vieh und der Backofen
     description: Die Tiere sollen nach den Morden gefüttert worden sein, und ein Passant berichtete von Feuer im Backofen.
@@ -60,7 +60,7 @@ places:
     description: Von hier aus wurden die Ermittlungen geleitet.
   augsburg:
     name: Augsburg
-    description: Hier verbrannten 1944 die Akten und die Tatwaffe.
+    description: Hier verbrannten 1944 die meisten Akten und die Tatwaffe.
 theories:
   - key: acquaintance
     title: Jemand, der sie kannte
@@ -85,7 +85,7 @@ theories:
     summary: Ein Unbekannter verbarg sich tagelang unter dem Dach, beobachtete die Familie und griff sie dann an.
     for:
       - Die Fußspuren, das aufgebrochene Schloss und die Schritte über der Decke.
-      - Wo man den Hof überblicken konnte, waren Dachziegel verschoben.
+      - Wo man den Hof überblicken konnte, sollen Dachziegel verschoben gewesen sein.
     against:
       - Vieles davon ist Hörensagen, manches erst Jahre später festgehalten.
       - Gruber suchte und fand niemanden, und der Hof hatte einen Hund.
@@ -93,7 +93,7 @@ theories:
     title: Der Ehemann kehrte zurück
     summary: Einem Gerücht zufolge überlebte Karl Gabriel den Krieg und kam wieder, um sich zu rächen.
     for:
-      - Seine Ehe war unglücklich gewesen, und er kannte den Hof.
+      - Er war bald nach der Hochzeit ausgezogen, und er kannte den Hof.
     against:
       - Er ist als im Dezember 1914 gefallen verzeichnet und hat ein Kriegsgrab in Frankreich.
       - Es gibt keinen Beweis, dass er danach noch lebte.

@@ -12,7 +12,7 @@ evidence:
     description: A key to the house is said to have disappeared shortly before the murders.
   - key: loft
     title: Two hollows in the loft
-    description: The straw looked as though people had lain in it, and roof tiles had been moved where one could watch the yard.
+    description: The straw looked as though people had lain in it. Newspapers reported that roof tiles had been moved where one could watch the yard.
   - key: cattle
     title: The cattle and the oven
     description: The animals are said to have been fed after the murders, and a passer-by reported a fire in the baking oven.
@@ -59,11 +59,11 @@ places:
     description: The inquiry was directed from here.
   augsburg:
     name: Augsburg
-    description: The files and the weapon burned here in 1944.
+    description: Most of the files and the weapon burned here in 1944.
 theories:
   - key: acquaintance
     title: Someone who knew them
-    summary: The motive was personal, and the killer was at home on the farm. A later review by police students leaned this way.
+    summary: The motive was personal, and the killer knew the farm well. A later review by police students leaned this way.
     for:
       - The weapon belonged to the farm and was hidden with care.
       - The gold stayed, and even the youngest child was killed.
@@ -84,7 +84,7 @@ theories:
     summary: Someone unknown hid under the roof for days, watched the family and then attacked them.
     for:
       - The footprints, the broken lock and the steps overhead.
-      - Roof tiles had been moved where one could watch the yard.
+      - Roof tiles had reportedly been moved where one could watch the yard.
     against:
       - Much of this is hearsay, some of it recorded years later.
       - Gruber searched and found nobody, and the farm had a dog.
@@ -92,7 +92,7 @@ theories:
     title: The husband came back
     summary: A local rumour has Karl Gabriel surviving the war and returning for revenge.
     for:
-      - His marriage had been unhappy, and he knew the farm.
+      - He had moved out soon after the wedding, and he knew the farm.
     against:
       - He is recorded as killed in December 1914 and has a war grave in France.
       - There is no proof that he was alive after that.
