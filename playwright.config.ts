@@ -9,6 +9,7 @@ const DEVICES = {
   largeText: { viewport: { width: 390, height: 844 }, isMobile: true, fontScale: 2 },
   foldable: { viewport: { width: 690, height: 830 } },
   tablet: { viewport: { width: 1180, height: 820 } },
+  tabletPortrait: { viewport: { width: 820, height: 1180 } },
 };
 
 /** German has the longest words, and Arabic is mirrored. The narrowest screen gets every language. */
@@ -16,6 +17,7 @@ const SCREENSHOT_SETS = [
   { deviceName: '320', locales: LANGUAGES },
   { deviceName: '390', locales: ['en', 'de', 'ar'] },
   { deviceName: 'tablet', locales: ['en', 'de', 'ar'] },
+  { deviceName: 'tabletPortrait', locales: ['en'] },
   { deviceName: 'foldable', locales: ['de'] },
   { deviceName: 'largeText', locales: ['de'] },
 ] as const;
