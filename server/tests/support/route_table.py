@@ -34,8 +34,8 @@ def expect_for_accounts(outcome):
     return ("account_required", outcome, outcome, outcome, outcome)
 
 
-def expect_for_editor(outcome):
-    return (*[SIGN_IN_REDIRECT] * 4, outcome)
+def expect_for_editor(outcome, *, signed_out_outcome=SIGN_IN_REDIRECT):
+    return (*[signed_out_outcome] * 4, outcome)
 
 
 def count_items(response):
@@ -183,6 +183,7 @@ PUBLIC_ROWS = [
     RouteRow("POST /editor/sign-out", expect_for_everyone(SIGN_IN_REDIRECT)),
 ]
 # `slug` names a draft. A form that is saved answers 303, and one that is shown again 200 or 422.
+# Without a session, a form that holds text answers 403 with that text instead of the redirect.
 EDITOR_ROWS = [
     RouteRow("GET /editor/", expect_for_editor(200)),
     RouteRow("GET /editor/template", expect_for_editor(200)),
@@ -206,7 +207,7 @@ EDITOR_ROWS = [
     RouteRow("GET /editor/cases/{slug}/files/{path}", expect_for_editor(200)),
     RouteRow(
         "POST /editor/cases/{slug}/files/{path}",
-        expect_for_editor(422),
+        expect_for_editor(422, signed_out_outcome=403),
         form={"base_hash": "outdated", "text": "# Title"},
     ),
     RouteRow("GET /editor/cases/{slug}/verdict", expect_for_editor(200)),
@@ -223,7 +224,7 @@ EDITOR_ROWS = [
     RouteRow("GET /editor/uploads/{upload_id}/files/{path}", expect_for_editor(200)),
     RouteRow(
         "POST /editor/uploads/{upload_id}/files/{path}",
-        expect_for_editor(303),
+        expect_for_editor(303, signed_out_outcome=403),
         form={"text": "# Title"},
     ),
     RouteRow(

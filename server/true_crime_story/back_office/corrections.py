@@ -29,11 +29,15 @@ def read_editable_text(files: SourceFiles, path: str) -> str | None:
         return None
 
 
+def encode_text(text: str) -> bytes:
+    # Browsers submit CRLF.
+    return text.replace("\r\n", "\n").encode()
+
+
 def write_text_files(output_directory: Path, texts_by_path: Mapping[str, str]) -> SourceFiles:
     files = {path: output_directory / str(index) for index, path in enumerate(texts_by_path)}
     for path, text in texts_by_path.items():
-        # Browsers submit CRLF.
-        files[path].write_bytes(text.replace("\r\n", "\n").encode())
+        files[path].write_bytes(encode_text(text))
     return files
 
 

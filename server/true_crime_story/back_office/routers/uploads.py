@@ -11,14 +11,12 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import UploadFile
 
-from true_crime_story.back_office.corrections import read_editable_text
 from true_crime_story.back_office.dependencies import CurrentEditor, load_case
 from true_crime_story.back_office.editors import Editor
 from true_crime_story.back_office.models import PendingUpload
 from true_crime_story.back_office.pending_uploads import UploadStorage
-from true_crime_story.back_office.rendering import URL_PREFIX, redirect_to, render_page
+from true_crime_story.back_office.rendering import redirect_to, render_page
 from true_crime_story.back_office.upload_review import (
-    find_file_problems,
     group_problems,
     resolve_files,
     review_files,
@@ -143,40 +141,6 @@ async def show_review(
             request, "upload_problems.html", upload=upload, problems=error.problems, groups=groups
         )
     return render_page(request, "upload_changes.html", upload=upload, review=review)
-
-
-@router.get("/{upload_id}/files/{path:path}")
-async def show_upload_file(
-    request: Request, upload: Upload, files: CaseFiles, path: str
-) -> Response:
-    text = read_editable_text(files, path)
-    if text is None:
-        raise HTTPException(404)
-    problems = await anyio.to_thread.run_sync(find_file_problems, files, path)
-    return render_page(
-        request,
-        "file_editor.html",
-        parent_title=upload.file_name,
-        parent_url=f"{URL_PREFIX}/uploads/{upload.id}",
-        is_upload=True,
-        path=path,
-        text=text,
-        problems=problems,
-    )
-
-
-@router.post("/{upload_id}/files/{path:path}")
-async def save_upload_file(
-    upload: Upload,
-    files: CaseFiles,
-    upload_storage: AppUploadStorage,
-    path: str,
-    text: Annotated[str, Form()] = "",
-) -> Response:
-    if read_editable_text(files, path) is None:
-        raise HTTPException(404)
-    await anyio.to_thread.run_sync(upload_storage.save_texts, upload, {path: text})
-    return redirect_to(f"/uploads/{upload.id}")
 
 
 @router.post("/{upload_id}/omit")

@@ -74,7 +74,7 @@ function uploadWithProgress(form) {
 }
 
 document.addEventListener('submit', (event) => {
-  hasUnsavedChanges = false;
+  if (event.target.matches('[data-guard-changes]')) hasUnsavedChanges = false;
   if (event.target.matches('[data-upload]')) {
     event.preventDefault();
     uploadWithProgress(event.target);
