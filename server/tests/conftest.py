@@ -2,10 +2,13 @@
 
 import gc
 import os
-from functools import partial
+from functools import partial, partialmethod
 
+import psycopg
 import pytest
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from httpx2 import ASGITransport, AsyncClient
+from sqlalchemy import make_url
 
 from dev.databases import DEFAULT_DATABASE_URL, create_temporary_database
 from dev.identity_verifier import DevIdentityVerifier
@@ -23,6 +26,9 @@ from true_crime_story.migrations.runner import upgrade_database
 from true_crime_story.services import Services
 from true_crime_story.settings import Settings
 
+EXTENDED_TIMEOUT_SECONDS = 60
+SERVER_APPLICATION_NAME = "test_server_process"
+
 
 def pytest_collection_finish():
     # Otherwise each full collection scans every imported module again.
@@ -32,6 +38,25 @@ def pytest_collection_finish():
 @pytest.fixture(scope="session")
 def anyio_backend():
     return "asyncio"
+
+
+@pytest.fixture(autouse=True)
+def extend_timeouts(monkeypatch):
+    """The release's timeouts can pass on a loaded machine. A test of one sets its own value."""
+    for name in (
+        "database.CONNECT_TIMEOUT_SECONDS",
+        "database.POOL_TIMEOUT_SECONDS",
+        "http_client.REQUEST_TIMEOUT_SECONDS",
+        "mail.SMTP_TIMEOUT_SECONDS",
+    ):
+        monkeypatch.setattr(f"true_crime_story.{name}", EXTENDED_TIMEOUT_SECONDS)
+
+
+@pytest.fixture(autouse=True)
+def pause_scheduler(monkeypatch):
+    """APScheduler follows the system clock, so a job could otherwise start during any test."""
+    start_paused = partialmethod(AsyncIOScheduler.start, paused=True)
+    monkeypatch.setattr(AsyncIOScheduler, "start", start_paused)
 
 
 @pytest.fixture(scope="session")
@@ -138,5 +163,18 @@ async def older_case(publish_case):
 @pytest.fixture
 def server_process(settings, services, case):
     """The application in another process, whose clock stays at the test's start time."""
-    with run_server_process(partial(create_app, settings, services)) as server:
+    url = make_url(settings.database_url).update_query_dict(
+        {"application_name": SERVER_APPLICATION_NAME}
+    )
+    server_settings = settings.model_copy(
+        update={"database_url": url.render_as_string(hide_password=False)}
+    )
+    with run_server_process(partial(create_app, server_settings, services)) as server:
         yield server
+    # PostgreSQL finishes a killed client's statements, which could commit during the next test.
+    with psycopg.connect(settings.database_url) as connection:
+        connection.execute(
+            "SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND application_name = %s",
+            [SERVER_APPLICATION_NAME],
+        )

@@ -1,13 +1,15 @@
 from datetime import UTC, datetime, timedelta, timezone
 
-from hypothesis import given, settings
+from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from true_crime_story.clock import WEEK, get_next_week_start, get_week_start
 
 time_zones = st.integers(-12, 14).map(lambda hours: timezone(timedelta(hours=hours)))
 moments = st.datetimes(timezones=time_zones).filter(lambda moment: 1 < moment.year < 9999)
-reproducible = settings(derandomize=True, deadline=None)
+reproducible = settings(
+    derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow]
+)
 
 
 @reproducible

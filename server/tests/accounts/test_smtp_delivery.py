@@ -2,14 +2,12 @@ import asyncio
 import email
 import email.policy
 import re
-import threading
+from functools import partial
 
 import pytest
-from aiosmtpd.controller import Controller
-from aiosmtpd.smtp import AuthResult
+from aiosmtpd.smtp import SMTP, AuthResult
 from pydantic import SecretStr
 
-from tests.support.ports import find_free_port
 from true_crime_story.language import Language
 from true_crime_story.mail import SmtpMailer
 
@@ -21,8 +19,8 @@ class Inbox:
         self.messages = []
         self.logins = []
         self.reply = "250 OK"
-        self.message_received = threading.Event()
-        self.may_reply = threading.Event()
+        self.message_received = asyncio.Event()
+        self.may_reply = asyncio.Event()
         self.may_reply.set()
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 (aiosmtpd's hook name)
@@ -30,7 +28,7 @@ class Inbox:
             email.message_from_bytes(envelope.content, policy=email.policy.default)
         )
         self.message_received.set()
-        await asyncio.to_thread(self.may_reply.wait)
+        await self.may_reply.wait()
         return self.reply
 
     def record_login(self, _server, _session, _envelope, _mechanism, credentials):
@@ -39,21 +37,16 @@ class Inbox:
 
 
 @pytest.fixture
-def inbox(settings):
+async def inbox(settings):
     inbox = Inbox()
-    settings.smtp_port = find_free_port()
-    controller = Controller(
-        inbox,
-        hostname=settings.smtp_host,
-        port=settings.smtp_port,
-        ready_timeout=30,
-        authenticator=inbox.record_login,
-        auth_require_tls=False,
+    create_protocol = partial(
+        SMTP, inbox, hostname="localhost", authenticator=inbox.record_login, auth_require_tls=False
     )
-    controller.start()
+    server = await asyncio.get_running_loop().create_server(create_protocol, settings.smtp_host, 0)
+    settings.smtp_port = server.sockets[0].getsockname()[1]
     yield inbox
     inbox.may_reply.set()
-    controller.stop()
+    server.close()
 
 
 @pytest.fixture
@@ -122,7 +115,7 @@ async def test_refused_message_is_logged_without_its_recipient(client, inbox, ca
 async def test_other_requests_continue_while_smtp_hangs(client, inbox):
     inbox.may_reply.clear()
     hanging_request = asyncio.create_task(request_code(client))
-    await asyncio.to_thread(inbox.message_received.wait, 30)
+    await asyncio.wait_for(inbox.message_received.wait(), 30)
 
     response = await client.post("/auth/nonce")
 

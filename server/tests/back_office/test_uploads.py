@@ -188,7 +188,9 @@ async def test_file_that_is_not_an_archive_is_refused_by_its_name(editor):
 
 
 async def test_archive_may_exceed_the_size_of_other_forms(editor):
-    page = await upload_files(editor, {**CLEAN_FILES, ".large": random.randbytes(3_000_000)})
+    content = random.Random(1).randbytes(3_000_000)
+
+    page = await upload_files(editor, {**CLEAN_FILES, ".large": content})
 
     assert "No problems found" in get_page_text(page)
 

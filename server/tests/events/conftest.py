@@ -24,6 +24,17 @@ class EventClient:
 
 
 @pytest.fixture
+def poll_interval_seconds():
+    """Keeps the poll loop idle: a poll that overlaps `run_poll` would send results twice."""
+    return 3600
+
+
+@pytest.fixture(autouse=True)
+def set_poll_interval(monkeypatch, poll_interval_seconds):
+    monkeypatch.setattr("true_crime_story.polling.POLL_INTERVAL_SECONDS", poll_interval_seconds)
+
+
+@pytest.fixture
 def socket_app(case, second_app):
     """Starts after `case` is published, and takes none of the test's writes."""
     return second_app

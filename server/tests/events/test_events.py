@@ -10,6 +10,7 @@ from tests.support.case_files import build_case_files, replace_text
 from tests.support.clock import WEEK_START
 from tests.support.votes import list_counts, send_vote
 from true_crime_story.clock import WEEK
+from true_crime_story.polling import POLL_INTERVAL_SECONDS
 
 CORRECTED_FILES = replace_text(build_case_files(), "en/case.yaml", "Dark", "Dim")
 
@@ -40,6 +41,7 @@ async def voter_events(client, account, case, open_events, run_poll):
     return events
 
 
+@pytest.mark.parametrize("poll_interval_seconds", [POLL_INTERVAL_SECONDS])
 async def test_guest_receives_the_release_event_when_the_clock_reaches_it(
     publish_case, open_events, run_poll, clock
 ):

@@ -20,10 +20,8 @@ CORRECTED_FILES = replace_text(build_case_files(), "en/case.yaml", "Dark", "Dim"
 
 @pytest.fixture
 async def proxy(database_url):
-    proxy = DatabaseProxy(database_url)
-    await proxy.start_forwarding()
-    yield proxy
-    proxy.stop_forwarding()
+    async with DatabaseProxy(database_url) as proxy:
+        yield proxy
 
 
 @pytest.fixture
@@ -90,7 +88,7 @@ async def test_token_is_not_accepted_from_memory_during_the_restart(
 async def test_retried_vote_counts_once_after_the_restart(restart_client, proxy, account, case):
     proxy.stop_forwarding()
     await send_vote(restart_client, account, case, 0)
-    await proxy.start_forwarding()
+    proxy.start_forwarding()
 
     await send_vote(restart_client, account, case, 0)
 
@@ -103,7 +101,7 @@ async def test_correction_made_during_the_restart_is_announced_and_served(
     proxy.stop_forwarding()
     await publish_case(files=CORRECTED_FILES)
 
-    await proxy.start_forwarding()
+    proxy.start_forwarding()
 
     assert (await receive_event())["type"] == "case_revised"
     assert (await restart_client.get(f"/cases/{case.id}")).json()["title"] == "The Dim Light"
