@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ChapterPosition } from '@/lib/readingPosition';
 import type { Highlight } from '@/types/api';
 
 /** A screen that a link opened has no history, so it goes back to Home. */
@@ -55,4 +56,12 @@ export function returnToReader(caseId: string, chapterIndex: number): void {
 /** With `caseId`, the Paywall also offers the weekly unlock for that case. */
 export function openPaywall(caseId?: string): void {
   router.navigate({ pathname: '/paywall', params: caseId ? { caseId } : {} });
+}
+
+/** Opens a Paywall that plays the case from `position` once the account has full access to it. */
+export function openListenPaywall(caseId: string, position: ChapterPosition): void {
+  router.navigate({
+    pathname: '/paywall',
+    params: { caseId, listenChapter: position.chapterIndex, listenOffset: position.offset },
+  });
 }

@@ -6,6 +6,16 @@ export function parseChapterIndex(parameter: string | undefined): number | null 
   return parameter !== undefined && /^\d+$/.test(parameter) ? Number(parameter) : null;
 }
 
+/** Returns the position in two route parameters, or null if either is absent or malformed. */
+export function parseChapterPosition(
+  chapterParameter: string | undefined,
+  offsetParameter: string | undefined
+): ChapterPosition | null {
+  const chapterIndex = parseChapterIndex(chapterParameter);
+  const offset = Number(offsetParameter);
+  return chapterIndex !== null && offset >= 0 && offset <= 1 ? { chapterIndex, offset } : null;
+}
+
 /** A requested chapter opens at its start, unless the stored position is inside it. */
 export function getOpeningPosition(
   storedPosition: ChapterPosition | null | undefined,

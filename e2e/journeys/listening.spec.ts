@@ -1,4 +1,4 @@
-import { confirmUnlock, openCaseFileTab } from '@/e2e/support/caseFile';
+import { confirmUnlock } from '@/e2e/support/caseFile';
 import { pressButton } from '@/e2e/support/controls';
 import { expect, test } from '@/e2e/support/fixtures';
 import {
@@ -20,15 +20,12 @@ test('a free account hears the weekly case without the Paywall', async ({ page, 
   await expectAudioPlaying(page, t);
 });
 
-test('the weekly unlock opens the audio of an older case', async ({ page, api, t }) => {
+test('the weekly unlock starts the audio of an older case', async ({ page, api, t }) => {
   await signInByApi(page, api);
   await startListening(page, api, t, 'mary-celeste');
   await expect(page).toHaveURL(/\/paywall/);
-  await openCaseFileTab(page, api, 'mary-celeste', t('caseFile.tabs.timeline'));
-  await confirmUnlock(page, t);
-  await expect(page.getByText(t('caseFile.locked.timeline'))).toBeHidden();
 
-  await startListening(page, api, t, 'mary-celeste');
+  await confirmUnlock(page, t);
 
   await expectAudioPlaying(page, t);
 });
@@ -90,13 +87,11 @@ test('downloaded audio plays without the server', async ({ page, api, t }) => {
   await expectAudioPlaying(page, t);
 });
 
-test('a purchase opens the audio of an older case', async ({ page, api, t }) => {
+test('a purchase starts the audio of an older case', async ({ page, api, t }) => {
   await signInByApi(page, api);
   await startListening(page, api, t, 'mary-celeste');
-  await startTrial(page, t, 'Confirm purchase');
-  await pressButton(page, t('premium.continue'));
 
-  await pressButton(page, t('player.listen'));
+  await startTrial(page, t, 'Confirm purchase');
 
   await expectAudioPlaying(page, t);
 });

@@ -5,7 +5,7 @@ import { useGetServerTime } from '@/hooks/useGetServerTime';
 import { useProfile } from '@/hooks/useProfile';
 import { useRequireAccount } from '@/hooks/useRequireAccount';
 import { hasFullAccessAt } from '@/lib/access';
-import { openPaywall, openPlayer } from '@/lib/navigation';
+import { openListenPaywall, openPlayer } from '@/lib/navigation';
 import { useDataLayer } from '@/providers/data';
 import { usePlaybackController } from '@/providers/playback';
 import type { CaseDetail } from '@/types/api';
@@ -27,15 +27,13 @@ export function useListenAction(
     // After a sign-in at the gate, `caseDetail` still holds the guest's access.
     const { queryKey } = createCaseQuery(api, caseDetail.id, store.getState().preferences.language);
     const currentCase = queryCache.queryClient.getQueryData(queryKey) ?? caseDetail;
+    const startPosition = { chapterIndex: position.chapterIndex, offset: position.getOffset() };
     const hasAudio = currentCase.audioLanguages.length > 0;
     if (hasAudio && !hasFullAccessAt(currentCase.access, getServerTime(), profile)) {
-      openPaywall(currentCase.id);
+      openListenPaywall(currentCase.id, startPosition);
       return;
     }
-    controller.openCase(currentCase, {
-      chapterIndex: position.chapterIndex,
-      offset: position.getOffset(),
-    });
+    controller.openCase(currentCase, startPosition);
     openPlayer();
   }
 

@@ -1,4 +1,9 @@
-import { getOpeningPosition, isChapterRead, parseChapterIndex } from '@/lib/readingPosition';
+import {
+  getOpeningPosition,
+  isChapterRead,
+  parseChapterIndex,
+  parseChapterPosition,
+} from '@/lib/readingPosition';
 
 const STORED_POSITION = { chapterIndex: 2, offset: 0.4 };
 
@@ -9,6 +14,22 @@ describe('parseChapterIndex', () => {
 
   test.each([undefined, '', '-1', '1.5', 'two'])('returns null for %p', (parameter) => {
     expect(parseChapterIndex(parameter)).toBeNull();
+  });
+});
+
+describe('parseChapterPosition', () => {
+  test('parses an index and a fraction', () => {
+    expect(parseChapterPosition('2', '0.4')).toEqual({ chapterIndex: 2, offset: 0.4 });
+  });
+
+  test.each([
+    [undefined, '0.4'],
+    ['2', undefined],
+    ['2', '-0.1'],
+    ['2', '1.1'],
+    ['2', 'half'],
+  ])('returns null for %p and %p', (chapterParameter, offsetParameter) => {
+    expect(parseChapterPosition(chapterParameter, offsetParameter)).toBeNull();
   });
 });
 
