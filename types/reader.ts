@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import type { ColorName } from '@/lib/colors';
 import type { ChapterPosition } from '@/lib/readingPosition';
@@ -29,6 +28,9 @@ export type PositionController = {
   jumpTo: (position: ChapterPosition) => void;
 };
 
+/** The offer to jump to a later chapter, which the account has reached before. */
+export type ContinueOffer = { chapterIndex: number; onAccept: () => void; onDecline: () => void };
+
 /** What the scroll layout and the spread layout both receive. */
 export type ReaderLayoutProps = {
   caseDetail: CaseDetail;
@@ -37,6 +39,5 @@ export type ReaderLayoutProps = {
   titleActions: ReaderAction[];
   topBarActions: ReaderAction[];
   barActions: ReaderAction[];
-  /** Floats above the bottom bar. */
-  prompt: ReactNode;
+  continueOffer: ContinueOffer | null;
 };

@@ -1,8 +1,7 @@
 import CaseLoadError from '@/components/case/caseLoadError';
 import Header from '@/components/header';
-import ChapterSkeleton from '@/components/reader/chapterSkeleton';
 import LoadedCaseReader from '@/components/reader/loadedCaseReader';
-import TitleSkeleton from '@/components/reader/titleSkeleton';
+import ReaderSkeleton from '@/components/reader/readerSkeleton';
 import Screen from '@/components/screen';
 import { useHighlightPosition } from '@/hooks/highlights/useHighlightPosition';
 import { useReadingPosition } from '@/hooks/reader/useReadingPosition';
@@ -31,12 +30,11 @@ export default function CaseReader({
   useRequestDownload(caseDetail?.id);
 
   if (caseDetail) return <LoadedCaseReader caseDetail={caseDetail} position={position} />;
-
-  const skeleton = position.chapterIndex === 0 ? <TitleSkeleton /> : <ChapterSkeleton />;
+  if (!error) return <ReaderSkeleton position={position} />;
   return (
     <Screen>
       <Header />
-      {error ? <CaseLoadError error={error} onRetry={refetch} /> : skeleton}
+      <CaseLoadError error={error} onRetry={refetch} />
     </Screen>
   );
 }

@@ -2,20 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { useDerivedValue } from 'react-native-reanimated';
 import Header from '@/components/header';
 import IconButton from '@/components/iconButton';
+import ContinuePrompt from '@/components/reader/continuePrompt';
 import { useShareAction } from '@/hooks/reader/useShareAction';
 import type { CaseDetail, ChapterSummary } from '@/types/api';
-import type { ReaderAction } from '@/types/reader';
+import type { ContinueOffer, ReaderAction } from '@/types/reader';
 
 /** Over the cover it is transparent and offers only Share: the title section shows the rest. */
 export default function ChapterTitleBar({
   caseDetail,
   chapterSummary,
   actions,
+  continueOffer,
   isOverCover,
 }: {
   caseDetail: CaseDetail;
   chapterSummary: ChapterSummary;
   actions: ReaderAction[];
+  continueOffer: ContinueOffer | null;
   isOverCover: boolean;
 }) {
   const { t } = useTranslation();
@@ -29,9 +32,14 @@ export default function ChapterTitleBar({
   return (
     <Header
       {...(!isOverCover && titles)}
-      actions={visibleActions.map((action, index) => (
-        <IconButton key={index} {...action} />
-      ))}
+      actions={
+        <>
+          {continueOffer && <ContinuePrompt {...continueOffer} isCompact />}
+          {visibleActions.map((action, index) => (
+            <IconButton key={index} {...action} />
+          ))}
+        </>
+      }
       isScrolled={isTinted}
     />
   );

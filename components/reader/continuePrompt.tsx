@@ -3,22 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '@/components/button';
 import IconButton from '@/components/iconButton';
+import { mergeClassNames } from '@/lib/classNames';
+import { MAX_BAR_FONT_SCALE } from '@/lib/readerLayout';
+import type { ContinueOffer } from '@/types/reader';
 
+/** With `isCompact`, it fits in the height of the top bar. */
 export default function ContinuePrompt({
   chapterIndex,
   onAccept,
   onDecline,
-}: {
-  chapterIndex: number;
-  onAccept: () => void;
-  onDecline: () => void;
-}) {
+  isCompact = false,
+}: ContinueOffer & { isCompact?: boolean }) {
   const { t } = useTranslation();
   return (
-    <View className="mx-gutter mb-3 flex-row items-center self-center rounded-card bg-accentFill pe-1">
+    <View
+      className={mergeClassNames(
+        'flex-row items-center self-center rounded-card bg-accentFill pe-1',
+        isCompact ? 'mx-2' : 'mx-gutter mb-3'
+      )}>
       <Button
         label={t('reader.continueFrom', { number: chapterIndex + 1 })}
-        className="shrink pe-2"
+        maxFontSizeMultiplier={isCompact ? MAX_BAR_FONT_SCALE : undefined}
+        className={mergeClassNames('shrink pe-2', isCompact && 'min-h-11 py-1')}
         onPress={onAccept}
       />
       <IconButton

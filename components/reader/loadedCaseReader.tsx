@@ -4,7 +4,6 @@ import List from 'lucide-react-native/icons/list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChapterListSheet from '@/components/reader/chapterListSheet';
-import ContinuePrompt from '@/components/reader/continuePrompt';
 import ReadingSettingsSheet from '@/components/reader/readingSettingsSheet';
 import ScrollReader from '@/components/reader/scrollReader';
 import SpreadReader from '@/components/spread/spreadReader';
@@ -72,13 +71,11 @@ export default function LoadedCaseReader({
     topBarActions: [saveAction],
     titleActions: [saveAction, listenAction, caseFileAction, chaptersAction],
     barActions: [chaptersAction, listenAction, caseFileAction, verdictAction, settingsAction],
-    prompt: offeredPosition && (
-      <ContinuePrompt
-        chapterIndex={offeredPosition.chapterIndex}
-        onAccept={() => jumpTo(offeredPosition)}
-        onDecline={declineOffer}
-      />
-    ),
+    continueOffer: offeredPosition && {
+      chapterIndex: offeredPosition.chapterIndex,
+      onAccept: () => jumpTo(offeredPosition),
+      onDecline: declineOffer,
+    },
   };
 
   return (

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import SelectionBar from '@/components/highlights/selectionBar';
 import ChapterControlBar from '@/components/reader/chapterControlBar';
 import ChapterTitleBar from '@/components/reader/chapterTitleBar';
+import ContinuePrompt from '@/components/reader/continuePrompt';
 import FadingOverlay from '@/components/reader/fadingOverlay';
 import SeekBar from '@/components/reader/seekBar';
 import Screen from '@/components/screen';
@@ -22,13 +23,16 @@ export default function ReaderChrome({
   position,
   topBarActions,
   barActions,
-  prompt,
+  continueOffer,
+  isOfferInTopBar = false,
   hasChapter,
   bars,
   textSelection: { selection, selectSentenceAt },
   backgroundColor,
   children,
 }: ReaderLayoutProps & {
+  /** For pages, whose text cannot scroll out from under an offer above the bottom bar. */
+  isOfferInTopBar?: boolean;
   hasChapter: boolean;
   bars: ReturnType<typeof useReaderBars>;
   textSelection: ReturnType<typeof useTextSelection>;
@@ -48,7 +52,10 @@ export default function ReaderChrome({
   return (
     <Screen backgroundColor={backgroundColor}>
       <View className="flex-1">
-        <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10">
+        <View
+          testID="reader-top-bar"
+          pointerEvents="box-none"
+          className="absolute inset-x-0 top-0 z-10">
           {/* Keeps the text from scrolling under the status bar while the top bar is hidden. */}
           <View className="absolute w-full" style={{ height: insets.top, backgroundColor }} />
           <FadingOverlay isShown={bars.isTopBarShown && !selection}>
@@ -56,13 +63,18 @@ export default function ReaderChrome({
               caseDetail={caseDetail}
               chapterSummary={chapterSummary}
               actions={topBarActions}
+              continueOffer={isOfferInTopBar ? continueOffer : null}
               isOverCover={bars.isOverCover}
             />
           </FadingOverlay>
         </View>
         {children}
         <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
-          <FadingOverlay isShown={bars.isTopBarShown && !selection}>{prompt}</FadingOverlay>
+          {continueOffer && !isOfferInTopBar && (
+            <FadingOverlay isShown={bars.isTopBarShown && !selection}>
+              <ContinuePrompt {...continueOffer} />
+            </FadingOverlay>
+          )}
           <FadingOverlay isShown={bars.isBottomBarShown && !selection}>
             <ChapterControlBar
               chapterIndex={chapterIndex}

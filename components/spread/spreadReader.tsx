@@ -13,6 +13,7 @@ import CenteredPage from '@/components/spread/centeredPage';
 import ChapterMeasurer from '@/components/spread/chapterMeasurer';
 import ChapterPager from '@/components/spread/chapterPager';
 import CoverPage from '@/components/spread/coverPage';
+import CoverSkeleton from '@/components/spread/coverSkeleton';
 import SpreadFrame from '@/components/spread/spreadFrame';
 import TextPageBody from '@/components/spread/textPageBody';
 import { useTextSelection } from '@/hooks/highlights/useTextSelection';
@@ -41,10 +42,8 @@ export default function SpreadReader({
   const { chapter, isLocked, hasFailed, retry } = useReadableChapter(chapterSummary);
   const isAtStart = position.getOffset() === 0;
   const isUnavailable = isLocked || hasFailed;
-  const bars = useReaderBars({
-    hasCover: isAtStart && position.chapterIndex === 0 && !isUnavailable,
-    isPinned: isUnavailable,
-  });
+  const hasCover = isAtStart && position.chapterIndex === 0 && !isUnavailable;
+  const bars = useReaderBars({ hasCover, isPinned: isUnavailable });
   const textSelection = useTextSelection(chapter, bars.toggleBars);
 
   const margins = usePageMargins();
@@ -54,7 +53,7 @@ export default function SpreadReader({
   const pagination = useChapterPages(caseDetail, chapter, pageStyle, pageSize);
   const pagesPerSpread = caseFilePane.isOpen ? 1 : geometry.columnCount;
   const placeholderPages = useMemo(() => createPlaceholderPages(pagesPerSpread), [pagesPerSpread]);
-  const pages = chapter ? pagination.pages : placeholderPages;
+  const pages = chapter || hasCover ? pagination.pages : placeholderPages;
 
   // Pages follow the direction of the text, which is not the interface's without a translation.
   const direction = getWritingDirection(language);
@@ -63,6 +62,12 @@ export default function SpreadReader({
   );
   // A turn into this chapter has shown its heading, which stays while the text is measured.
   const isAtHeading = isAtStart && position.chapterIndex > 0;
+  const frameProps = { geometry, direction, pagesPerSpread };
+  const pendingSpread = hasCover ? (
+    <CoverSkeleton {...frameProps} />
+  ) : (
+    <SpreadFrame {...frameProps} leadingPage={isAtHeading && heading} />
+  );
 
   function renderPage(page: Page, isInView: boolean) {
     switch (page.kind) {
@@ -106,6 +111,7 @@ export default function SpreadReader({
   return (
     <ReaderChrome
       {...layoutProps}
+      isOfferInTopBar
       hasChapter={!!chapter}
       bars={bars}
       textSelection={textSelection}
@@ -131,12 +137,7 @@ export default function SpreadReader({
                   onTurn={bars.hideBars}
                 />
               ) : (
-                <SpreadFrame
-                  geometry={geometry}
-                  direction={direction}
-                  pagesPerSpread={pagesPerSpread}
-                  leadingPage={isAtHeading && heading}
-                />
+                pendingSpread
               )}
               {chapter && !pages && (
                 <ChapterMeasurer
