@@ -6,7 +6,7 @@ import CoverImage from '@/components/case/coverImage';
 import CoverColumns from '@/components/coverColumns';
 import Screen from '@/components/screen';
 import { useCases } from '@/hooks/useCases';
-import { useIsLandscapeTablet } from '@/hooks/useIsTablet';
+import { useIsLandscapeTablet, useIsTallTablet } from '@/hooks/useIsTablet';
 import { useRevealFocusedField } from '@/hooks/useRevealFocusedField';
 import { mergeClassNames } from '@/lib/classNames';
 import { GUTTER } from '@/lib/layout';
@@ -37,6 +37,7 @@ export default function CoverLayout({
   const newestCoverUrl = useCases().data?.items[0]?.cover.imageUrl;
   const imageUrl = coverUrl ?? newestCoverUrl;
   const isCoverBeside = useIsLandscapeTablet();
+  const isCoverFullWidth = useIsTallTablet();
 
   return (
     <Screen>
@@ -53,16 +54,23 @@ export default function CoverLayout({
             onLayout={revealFocusedField}
             onContentSizeChange={revealFocusedField}
             contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + GUTTER }}>
-            <View ref={contentRef} className="w-full max-w-lg grow justify-center self-center">
+            <View ref={contentRef} className="grow items-center justify-center">
               {isCoverBeside ? (
                 <View style={{ height: insets.top + GUTTER }} />
               ) : (
-                <View className={imageUrl && 'grow'} style={{ minHeight: insets.top + 96 }}>
+                <View
+                  className={mergeClassNames(
+                    'w-full',
+                    !isCoverFullWidth && 'max-w-lg',
+                    !!imageUrl && 'grow'
+                  )}
+                  style={{ minHeight: insets.top + 96 }}>
                   {!!imageUrl && <CoverImage url={imageUrl} />}
                   <BackdropFade start={0.45} />
                 </View>
               )}
-              <View className={mergeClassNames('px-gutter', !isCoverBeside && '-mt-6')}>
+              <View
+                className={mergeClassNames('w-full max-w-lg px-gutter', !isCoverBeside && '-mt-6')}>
                 {children}
               </View>
             </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import NoCasesState from '@/components/case/noCasesState';
 import ContinueReadingCard from '@/components/home/continueReadingCard';
 import FeaturedCase from '@/components/home/featuredCase';
@@ -12,18 +12,15 @@ import Screen from '@/components/screen';
 import TabTitleBar from '@/components/tabs/tabTitleBar';
 import { useCases, useRefreshCases } from '@/hooks/useCases';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
-import { useIsTablet } from '@/hooks/useIsTablet';
+import { useHomeLayout } from '@/hooks/useHomeLayout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useSchedule } from '@/hooks/useSchedule';
 
 const RECENT_CASE_COUNT = 8;
-const MIN_RECENT_CELL_WIDTH = 150;
-const MAX_FEATURED_HEIGHT = 460;
 
 export default function HomeScreen() {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
-  const isTablet = useIsTablet();
+  const { hasTwoColumns, featuredHeight, gridColumnCount } = useHomeLayout();
   const casesQuery = useCases();
   const { refetch: refetchSchedule } = useSchedule();
   const { isScrolled, scrollProps } = useHeaderTint();
@@ -33,8 +30,6 @@ export default function HomeScreen() {
 
   const cases = casesQuery.data?.items ?? [];
   const [featuredCase, ...olderCases] = cases;
-  const featuredHeight = Math.min(width * 0.92, MAX_FEATURED_HEIGHT);
-  const gridColumnCount = isTablet ? Math.floor(width / 2 / MIN_RECENT_CELL_WIDTH) : undefined;
   const scrollViewProps = {
     ...scrollProps,
     refreshControl: <RefreshControl {...refreshProps} />,
@@ -43,7 +38,7 @@ export default function HomeScreen() {
   const content = (
     <View className="gap-4 pb-6">
       <View className="gap-3 px-gutter">
-        {featuredCase && !isTablet && (
+        {featuredCase && !hasTwoColumns && (
           <FeaturedCase caseSummary={featuredCase} minHeight={featuredHeight} />
         )}
         <NextCaseCard />
@@ -65,12 +60,10 @@ export default function HomeScreen() {
         actions={<NotificationBell />}
         isScrolled={isScrolled}
       />
-      {casesQuery.isPending && (
-        <HomeSkeleton featuredHeight={featuredHeight} gridColumnCount={gridColumnCount} />
-      )}
+      {casesQuery.isPending && <HomeSkeleton />}
       {!casesQuery.isPending && !featuredCase && <NoCasesState onRetry={refresh} />}
       {featuredCase &&
-        (isTablet ? (
+        (hasTwoColumns ? (
           <HomeColumns featuredCase={featuredCase} {...scrollViewProps}>
             {content}
           </HomeColumns>

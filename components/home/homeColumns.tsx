@@ -2,7 +2,7 @@ import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import FeaturedCase from '@/components/home/featuredCase';
 import type { CaseSummary } from '@/types/api';
 
-/** Home on a tablet: the featured case at full height, beside a scrolling column of `children`. */
+/** The featured case at full height, beside a scrolling column of `children`. */
 export default function HomeColumns({
   featuredCase,
   ...scrollViewProps

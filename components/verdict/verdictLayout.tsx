@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BackdropFade from '@/components/backdropFade';
 import CoverImage from '@/components/case/coverImage';
@@ -9,11 +9,10 @@ import Header from '@/components/header';
 import Text from '@/components/text';
 import { useHeaderTint } from '@/hooks/useHeaderTint';
 import { useIsLandscapeTablet } from '@/hooks/useIsTablet';
+import { useIllustrationHeight } from '@/hooks/verdict/useIllustrationHeight';
 import { mergeClassNames } from '@/lib/classNames';
 import { CONTENT_COLUMN_STYLE } from '@/lib/layout';
 import type { CaseDetail } from '@/types/api';
-
-const ILLUSTRATION_HEIGHT_RATIO = 0.25;
 
 /**
  * The illustration and the question above `children`, with `actions` at the bottom. On a tablet in
@@ -29,7 +28,7 @@ export default function VerdictLayout({
   children: ReactNode;
 }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const illustrationHeight = useIllustrationHeight();
   const insets = useSafeAreaInsets();
   const { isScrolled, scrollProps } = useHeaderTint();
   const isCoverBeside = useIsLandscapeTablet();
@@ -43,7 +42,7 @@ export default function VerdictLayout({
           <ScrollView focusable style={isCoverBeside && { flexGrow: 0 }} {...scrollProps}>
             <View style={CONTENT_COLUMN_STYLE}>
               {!isCoverBeside && (
-                <View style={{ height: Math.round(height * ILLUSTRATION_HEIGHT_RATIO) }}>
+                <View testID="verdict-illustration" style={{ height: illustrationHeight }}>
                   <CoverImage url={coverUrl} contentPosition={{ top: '12%', left: '50%' }} />
                   <BackdropFade start={0.45} end={0.98} />
                 </View>

@@ -1,6 +1,10 @@
 import { View } from 'react-native';
 import Skeleton from '@/components/skeleton';
 import { useIsLandscapeTablet } from '@/hooks/useIsTablet';
+import { useIllustrationHeight } from '@/hooks/verdict/useIllustrationHeight';
+
+/** The question overlaps the illustration, but its placeholder has a gap above it. */
+const QUESTION_OFFSET = 32;
 
 function BallotSkeleton() {
   return (
@@ -15,6 +19,7 @@ function BallotSkeleton() {
 }
 
 export default function VerdictSkeleton() {
+  const illustrationHeight = useIllustrationHeight();
   if (useIsLandscapeTablet()) {
     return (
       <Skeleton isFullHeight className="flex-1 flex-row pb-gutter ps-gutter">
@@ -27,7 +32,10 @@ export default function VerdictSkeleton() {
   }
   return (
     <Skeleton className="w-full max-w-[640px] gap-2.5 self-center px-gutter">
-      <View className="h-36 rounded-card bg-surface" />
+      <View
+        className="rounded-card bg-surface"
+        style={{ height: illustrationHeight - QUESTION_OFFSET }}
+      />
       <BallotSkeleton />
     </Skeleton>
   );

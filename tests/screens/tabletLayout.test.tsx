@@ -4,6 +4,7 @@ import { renderApp } from '@/tests/support/renderApp';
 import { VERDICT_URL } from '@/tests/support/verdict';
 
 const PORTRAIT_TABLET_WINDOW = { width: 820, height: 1180 };
+const FOLDABLE_WINDOW = { width: 690, height: 830 };
 const LANDSCAPE_PHONE_WINDOW = { width: 844, height: 390 };
 
 test.each(['/sign-in', '/paywall', VERDICT_URL])(
@@ -31,4 +32,29 @@ test('a rotation keeps the typed email address', async () => {
   setWindowSize(PORTRAIT_TABLET_WINDOW);
 
   expect(screen.getByDisplayValue('reader@')).toBeOnTheScreen();
+});
+
+test('Home has the featured case in one column on a tablet in portrait', async () => {
+  await renderApp({ windowSize: PORTRAIT_TABLET_WINDOW });
+
+  expect(screen.getByRole('button', { name: /^This week/ })).toBeOnTheScreen();
+  expect(screen.queryByTestId('home-columns')).toBeNull();
+});
+
+test('Home has two columns on an unfolded phone', async () => {
+  await renderApp({ windowSize: FOLDABLE_WINDOW });
+
+  expect(screen.getByTestId('home-columns')).toBeOnTheScreen();
+});
+
+test('the verdict’s illustration takes the unused height on a tablet in portrait', async () => {
+  await renderApp({ url: VERDICT_URL, windowSize: PORTRAIT_TABLET_WINDOW });
+
+  expect(screen.getByTestId('verdict-illustration')).toHaveStyle({ height: 540 });
+});
+
+test('the verdict’s illustration takes a quarter of a small phone’s height', async () => {
+  await renderApp({ url: VERDICT_URL, windowSize: { width: 320, height: 640 } });
+
+  expect(screen.getByTestId('verdict-illustration')).toHaveStyle({ height: 160 });
 });
