@@ -21,7 +21,8 @@ function convertToPoints(pixels: number): number {
 function createTextStyle(fontSize: number): TextStyle {
   return {
     fontSize: convertToPoints(fontSize),
-    lineHeight: convertToPoints(fontSize * 1.4),
+    // A fractional height leaves a row of the illustration visible below its fade.
+    lineHeight: convertToPoints(Math.round(fontSize * 1.4)),
     textAlign: 'center',
   };
 }
