@@ -6,8 +6,8 @@ import Text from '@/components/text';
 import { useWritingDirection } from '@/hooks/useLanguage';
 import { colors } from '@/lib/colors';
 import { CONTENT_COLUMN_STYLE, MAX_CONTENT_WIDTH } from '@/lib/layout';
+import { MAX_BAR_FONT_SCALE } from '@/lib/readerLayout';
 import { TAB_ROLE } from '@/lib/tabRoles';
-import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 
 const CASE_FILE_SECTIONS = ['evidence', 'timeline', 'map', 'theories'] as const;
 
@@ -36,7 +36,7 @@ function renderTab({
         variant="bodyStrong"
         color={isSelected ? 'text' : 'textMuted'}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {route.title}
       </Text>
     </Pressable>

@@ -11,6 +11,7 @@ import ReaderNotice from '@/components/reader/readerNotice';
 import Text from '@/components/text';
 import type { Language } from '@/lib/languages';
 import { listLocations } from '@/lib/mapPins';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 import type { Place } from '@/types/api';
 
 /** The map above the list of places. Without coordinates or tiles, the list stands alone. */
@@ -54,7 +55,7 @@ export default function PlacesSection({
             language={language}
             onError={() => setHasMapFailed(true)}
           />
-          <Text variant="caption" className="self-end">
+          <Text variant="caption" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} className="self-end">
             {t('caseFile.map.credit')}
           </Text>
           {selectedNumber !== null && (

@@ -9,6 +9,7 @@ import { useIsPremium } from '@/hooks/premium/useIsPremium';
 import { useServerMinute } from '@/hooks/useServerMinute';
 import { isInReleaseWeek } from '@/lib/countdown';
 import { openCase } from '@/lib/navigation';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 import type { CaseSummary } from '@/types/api';
 
 /** The newest case: this week's, or the latest in a week without a release. */
@@ -49,7 +50,9 @@ export default function FeaturedCase({
         <Text variant="title" language={language}>
           {title}
         </Text>
-        <Text variant="caption">{details}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+          {details}
+        </Text>
       </CoverCaption>
     </Pressable>
   );

@@ -4,6 +4,7 @@ import Button from '@/components/button';
 import Text from '@/components/text';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { openVerdict } from '@/lib/navigation';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 import { usePlaybackController } from '@/providers/playback';
 import type { Playback } from '@/store/playbackSlice';
 
@@ -21,7 +22,13 @@ function Notice({
       <Text role="alert" variant="caption" color="text" className="flex-1 py-1">
         {message}
       </Text>
-      <Button label={actionLabel} variant="link" className="max-w-[50%]" onPress={onPress} />
+      <Button
+        label={actionLabel}
+        variant="link"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        className="max-w-[50%]"
+        onPress={onPress}
+      />
     </View>
   );
 }

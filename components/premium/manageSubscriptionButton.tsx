@@ -3,6 +3,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '@/components/button';
 import { getManageSubscriptionUrl, openExternalUrl } from '@/lib/externalLinks';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 import type { SubscriptionDetails } from '@/types/api';
 
 export default function ManageSubscriptionButton({
@@ -18,6 +19,7 @@ export default function ManageSubscriptionButton({
       label={t(`subscription.manage.${subscription.store}`)}
       icon={ExternalLink}
       isIconDirectional
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       onPress={() => openExternalUrl(getManageSubscriptionUrl(subscription))}
     />
   );

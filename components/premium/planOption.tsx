@@ -29,7 +29,12 @@ export default function PlanOption({
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-0.5">
         <View className="grow basis-2/5 flex-row flex-wrap items-center gap-x-2.5 gap-y-0.5">
           <Text variant="bodyStrong">{name}</Text>
-          {saving !== null && <Badge label={saving} variant="note" />}
+          {saving !== null && (
+            // A badge aligns itself with the start of its parent, so the row centers this wrapper.
+            <View>
+              <Badge label={saving} variant="note" />
+            </View>
+          )}
         </View>
         <Text variant="bodyStrong">{price}</Text>
       </View>

@@ -17,6 +17,7 @@ import { useShelf, type ShelfEntry, type ShelfSection } from '@/hooks/shelf/useS
 import { useShelfRemoval } from '@/hooks/shelf/useShelfRemoval';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { CONTENT_COLUMN_STYLE, GUTTER, MAX_CONTENT_WIDTH } from '@/lib/layout';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 
 /** Lets the last row scroll clear of the undo bar. */
 const LIST_BOTTOM_PADDING = 64;
@@ -93,8 +94,15 @@ export default function AccountShelf() {
         />
         {lastRemoval && (
           <View className="absolute inset-x-0 bottom-3 mx-gutter flex-row items-center rounded-card bg-surfaceRaised py-1 pe-1 ps-4">
-            <Text className="flex-1">{lastRemoval.message}</Text>
-            <Button label={t('shelf.undo')} variant="link" onPress={lastRemoval.undo} />
+            <Text className="flex-1" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+              {lastRemoval.message}
+            </Text>
+            <Button
+              label={t('shelf.undo')}
+              variant="link"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              onPress={lastRemoval.undo}
+            />
           </View>
         )}
       </View>

@@ -31,7 +31,7 @@ export default function HighlightRow({
           <CoverImage url={cover.thumbnailUrl} contentPosition="center" />
         </View>
         <View className="flex-1">
-          <Text variant="cardTitle" language={language} numberOfLines={1}>
+          <Text variant="cardTitle" language={language} numberOfLines={2}>
             {title}
           </Text>
           <Text variant="caption">{t('common.chapterNumber', { number })}</Text>

@@ -6,6 +6,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform, Pressable, Text } from 'react-native';
 import ProviderLogo from '@/components/signIn/providerLogo';
+import { MAX_LABEL_FONT_SCALE } from '@/lib/typography';
 import type { IdentityProvider } from '@/types/api';
 
 const BUTTON_HEIGHT = 52;
@@ -53,7 +54,10 @@ export default function ProviderButton({
       ) : (
         <ProviderLogo provider={provider} />
       )}
-      <Text className="shrink text-center" style={{ color, fontSize: 17, fontWeight: '500' }}>
+      <Text
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        className="shrink text-center"
+        style={{ color, fontSize: 17, fontWeight: '500' }}>
         {label}
       </Text>
     </Pressable>
