@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { setWindowSize, TABLET_WINDOW } from '@/tests/support/device';
+import { advanceTime, setWindowSize, TABLET_WINDOW } from '@/tests/support/device';
 import { renderApp } from '@/tests/support/renderApp';
 import { VERDICT_URL } from '@/tests/support/verdict';
 
@@ -30,6 +30,7 @@ test('a rotation keeps the typed email address', async () => {
   await user.type(screen.getByLabelText('Email address'), 'reader@');
 
   setWindowSize(PORTRAIT_TABLET_WINDOW);
+  await advanceTime();
 
   expect(screen.getByDisplayValue('reader@')).toBeOnTheScreen();
 });
