@@ -23,7 +23,7 @@ export default function ContinuePrompt({
       )}>
       <Button
         label={t('reader.continueFrom', { number: chapterIndex + 1 })}
-        maxFontSizeMultiplier={isCompact ? MAX_BAR_FONT_SCALE : undefined}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         className={mergeClassNames('shrink pe-2', isCompact && 'min-h-11 py-1')}
         onPress={onAccept}
       />

@@ -20,3 +20,9 @@ test('limits the font scale of the offline strip', async () => {
 
   expect(screen.getByText('Offline')).toHaveProp('maxFontSizeMultiplier', MAX_LABEL_FONT_SCALE);
 });
+
+test('widens the countdown’s label with the font scale', async () => {
+  await renderApp({ windowSize: { width: 390, height: 844, fontScale: 1.5 } });
+
+  expect(screen.getByTestId('next-case-label')).toHaveStyle({ flexBasis: 159 });
+});
