@@ -48,6 +48,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await connectToApi(context, apiUrl);
     if (fontScale !== 1) await emulateFontScale(context, fontScale);
     await provide(context);
+    // A route handler that is still serving a background request would throw as the context closes.
+    for (const page of context.pages()) await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(uncaughtErrors).toEqual([]);
   },
   secondPage: async ({ browser, apiUrl }, provide) => {
